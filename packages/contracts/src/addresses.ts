@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { createTextInputSchema, parsePhoneNumber, parsePostalCode } from './inputNormalization';
+import { prefectureSchema } from './prefectures';
+
+export const MAX_SAVED_ADDRESS_COUNT = 20;
+export const MAX_RECIPIENT_NAME_LENGTH = 60;
+export const MAX_ADDRESS_LINE_LENGTH = 100;
+
+export const ADDRESS_ERROR_CODES = ['address_limit_reached', 'postal_code_not_found'] as const;
+
+const createLineSchema = (maximumLength: number) =>
+  z
+    .string()
+    .trim()
+    .max(maximumLength)
+    .regex(/^\P{Cc}*$/u, 'Expected one line of text without control characters');
+
+export const postalCodeInputSchema = createTextInputSchema(
+  parsePostalCode,
+  'Expected a postal code of 7 digits',
+);
+
+/** A stored address: `postalCode` and `phone` hold only ASCII digits. */
+export const addressSchema = z.object({
+  name: createLineSchema(MAX_RECIPIENT_NAME_LENGTH).min(1),
+  postalCode: z.string(),
+  prefecture: prefectureSchema,
+  line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH).min(1),
+  line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH).nullish(),
+  phone: z.string(),
+});
+export type Address = z.infer<typeof addressSchema>;
+
+/** An address as typed. The form and the server both parse it into an `Address`. */
+export const addressInputSchema = addressSchema.extend({
+  postalCode: postalCodeInputSchema,
+  phone: createTextInputSchema(
+    parsePhoneNumber,
+    'Expected a Japanese phone number of 10 or 11 digits',
+  ),
+});
+export type AddressInput = z.input<typeof addressInputSchema>;
+
+export const savedAddressSchema = addressSchema.extend({ id: z.uuid(), isDefault: z.boolean() });
+export type SavedAddress = z.infer<typeof savedAddressSchema>;
+
+export const saveAddressRequestSchema = addressInputSchema.extend({
+  isDefault: z.boolean().optional(),
+});
+export type SaveAddressRequest = z.infer<typeof saveAddressRequestSchema>;
+
+export const postalAreaSchema = z.object({
+  prefecture: prefectureSchema,
+  city: z.string(),
+  town: z.string(),
+});
+export type PostalArea = z.infer<typeof postalAreaSchema>;
+
+/** One postal code can cover several towns, cities or prefectures. */
+export const postalCodeLookupSchema = z.object({ items: z.array(postalAreaSchema) });
+
+/** Formats 7 digits as "150-0001". */
+export function formatPostalCode(postalCode: string): string {
+  return `${postalCode.slice(0, 3)}-${postalCode.slice(3)}`;
+}
+
+/** Returns the postal code, street and building lines of `address`, in Japanese order. */
+export function formatAddressLines({ postalCode, prefecture, line1, line2 }: Address): string[] {
+  return [`〒${formatPostalCode(postalCode)}`, `${prefecture}${line1}`, ...(line2 ? [line2] : [])];
+}

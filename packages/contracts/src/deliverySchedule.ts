@@ -1,0 +1,62 @@
+import holidayCalendar from '@holiday-jp/holiday_jp';
+
+export const ORDER_CUTOFF_HOUR = 13;
+export const TRANSIT_DAYS = 2;
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+/** Asia/Tokyo has no daylight saving time, so a fixed offset replaces Intl's time zone data. */
+const TOKYO_OFFSET_MS = 9 * HOUR_MS;
+
+/** Calendar dates in Asia/Tokyo, as YYYY-MM-DD. */
+export interface DeliverySchedule {
+  shipByDate: string;
+  arrivalDate: string;
+}
+
+/** Returns the calendar date of `instant` in Asia/Tokyo, as YYYY-MM-DD. */
+export function getTokyoDate(instant: Date): string {
+  return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+function isBusinessDay(date: string): boolean {
+  const weekdayIndex = new Date(date).getUTCDay();
+  return weekdayIndex !== 0 && weekdayIndex !== 6 && !(date in holidayCalendar.holidays);
+}
+
+function addBusinessDays(startDate: string, dayCount: number): string {
+  let date = startDate;
+  let remainingDayCount = dayCount;
+  while (remainingDayCount > 0) {
+    date = getTokyoDate(new Date(Date.parse(date) + DAY_MS));
+    if (isBusinessDay(date)) {
+      remainingDayCount -= 1;
+    }
+  }
+  return date;
+}
+
+/**
+ * Returns the ship-by and arrival dates of an order. An order is accepted on the same business day
+ * before the cut-off, otherwise on the next; production and transit count business days from there.
+ */
+export function calculateDeliverySchedule(
+  orderedAt: Date,
+  productionDays: number,
+): DeliverySchedule {
+  const orderDate = getTokyoDate(orderedAt);
+  const tokyoHour = new Date(orderedAt.getTime() + TOKYO_OFFSET_MS).getUTCHours();
+  const isAcceptedOnOrderDate = isBusinessDay(orderDate) && tokyoHour < ORDER_CUTOFF_HOUR;
+  const shipByDate = addBusinessDays(orderDate, productionDays + (isAcceptedOnOrderDate ? 0 : 1));
+  return { shipByDate, arrivalDate: addBusinessDays(shipByDate, TRANSIT_DAYS) };
+}
+
+/** Formats a YYYY-MM-DD date with its weekday: "Tue 19 Jan" or "1月19日(火)". */
+export function formatDeliveryDate(date: string, language: string): string {
+  return new Date(date).toLocaleDateString(language === 'ja' ? 'ja-JP' : 'en-GB', {
+    timeZone: 'UTC',
+    month: 'short',
+    day: 'numeric',
+    weekday: 'short',
+  });
+}
