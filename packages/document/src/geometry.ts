@@ -97,3 +97,9 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
 }
+
+/** Returns the equivalent angle that is greater than -180 and at most 180. */
+export function normalizeDegrees(degrees: number): number {
+  'worklet';
+  return 180 - ((((180 - degrees) % 360) + 360) % 360);
+}

@@ -13,3 +13,8 @@ export function isMaskSource(layer: Layer): boolean {
 export function isMaskTarget(layer: Layer): layer is ImageLayer | GradientLayer {
   return layer.type === 'image' || layer.type === 'gradient';
 }
+
+/** Returns the id of the layer that clips `layer`, or null. */
+export function getMaskSourceId(layer: Layer): string | null {
+  return isMaskTarget(layer) ? layer.maskSourceLayerId : null;
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_TEXT_LENGTH } from '../limits';
+import { MAX_QR_URL_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import { artworkSchema, MAX_PALETTE_SIZE } from './artwork';
 import { imageEffectParametersSchema, textEffectParametersSchema } from './effects';
 import { colorSchema, fillSchema, gradientSchema, unitIntervalSchema } from './fill';
@@ -126,7 +126,9 @@ export const shapeLayerSchema = z.object({
   stroke: z.object({ color: colorSchema, width: extentSchema }).nullable().default(null),
   cornerRadius: cornerRadiusSchema,
   /** The content of a `qrCode`. */
-  url: z.string().max(500).default(''),
+  url: z.string().max(MAX_QR_URL_LENGTH).default(''),
+  /** Fills the frame behind a `qrCode`, so that it scans on any background. */
+  qrBackgroundColor: colorSchema.nullable().default('#FFFFFF'),
 });
 
 export const gradientLayerSchema = z.object({

@@ -1,0 +1,83 @@
+import type { Rect } from '../geometry';
+import type { SizePx } from '../printUnits';
+import type { DesignDocument } from '../schema/document';
+import type { ImageLayer } from '../schema/layer';
+import { mapLayers } from './layers';
+
+/** An image that a layer can show. */
+export type ImageSource = Pick<ImageLayer, 'imageRef' | 'sourceSize'> &
+  Partial<Pick<ImageLayer, 'assetId' | 'credit'>>;
+
+type FrameSize = Pick<Rect, 'w' | 'h'>;
+
+/** Returns the largest centered crop of an image that fills `frame` without distortion. */
+export function getCoverCrop(sourceSize: SizePx | null, frame: FrameSize): Rect {
+  const ratio = sourceSize ? frame.w / frame.h / (sourceSize.width / sourceSize.height) : 1;
+  const w = Math.min(1, ratio);
+  const h = Math.min(1, 1 / ratio);
+  return { x: (1 - w) / 2, y: (1 - h) / 2, w, h };
+}
+
+/** Shows another image in a layer, which keeps its frame, effect and mask. */
+export function replaceImage(
+  document: DesignDocument,
+  layerId: string,
+  { imageRef, sourceSize, assetId = null, credit = null }: ImageSource,
+): DesignDocument {
+  return mapLayers(document, [layerId], layer =>
+    layer.type === 'image'
+      ? {
+          ...layer,
+          imageRef,
+          sourceSize,
+          assetId,
+          credit,
+          originalImageRef: null,
+          crop: getCoverCrop(sourceSize, layer),
+        }
+      : layer,
+  );
+}
+
+/** Shrinks the frame of a layer whose image size was unknown to the aspect ratio of `sourceSize`. */
+function containSource(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
+  const factor = Math.min(layer.w / sourceSize.width, layer.h / sourceSize.height);
+  const w = sourceSize.width * factor;
+  const h = sourceSize.height * factor;
+  return {
+    ...layer,
+    x: layer.x + (layer.w - w) / 2,
+    y: layer.y + (layer.h - h) / 2,
+    w,
+    h,
+    crop: { x: 0, y: 0, w: 1, h: 1 },
+  };
+}
+
+/**
+ * Renames an image, as when its upload finishes. `sourceSize` is the size of the stored image;
+ * a layer that had none takes its aspect ratio. Returns `document` itself if `fromRef` is unused.
+ */
+export function replaceImageRef(
+  document: DesignDocument,
+  fromRef: string,
+  toRef: string,
+  sourceSize?: SizePx,
+): DesignDocument {
+  const layerIds = document.layers.map(layer => layer.id);
+  return mapLayers(document, layerIds, layer => {
+    if (layer.type !== 'image') {
+      return layer;
+    }
+    const renamed =
+      layer.originalImageRef === fromRef ? { ...layer, originalImageRef: toRef } : layer;
+    if (renamed.imageRef !== fromRef) {
+      return renamed;
+    }
+    return {
+      ...(sourceSize && !renamed.sourceSize ? containSource(renamed, sourceSize) : renamed),
+      imageRef: toRef,
+      sourceSize: sourceSize ?? renamed.sourceSize,
+    };
+  });
+}
