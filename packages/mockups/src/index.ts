@@ -1,0 +1,5 @@
+export { DEFAULT_SKIN_TONE, SKIN_TONES } from './colors';
+export * from './createMockup';
+export * from './productAppearance';
+export * from './svgAttributes';
+export * from './types';
