@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { idSchema } from './fields';
 import { createTextInputSchema, parsePhoneNumber, parsePostalCode } from './inputNormalization';
 import { prefectureSchema } from './prefectures';
 
 export const MAX_SAVED_ADDRESS_COUNT = 20;
 export const MAX_RECIPIENT_NAME_LENGTH = 60;
 export const MAX_ADDRESS_LINE_LENGTH = 100;
-
-export const ADDRESS_ERROR_CODES = ['address_limit_reached', 'postal_code_not_found'] as const;
 
 const createLineSchema = (maximumLength: number) =>
   z
@@ -41,7 +40,7 @@ export const addressInputSchema = addressSchema.extend({
 });
 export type AddressInput = z.input<typeof addressInputSchema>;
 
-export const savedAddressSchema = addressSchema.extend({ id: z.uuid(), isDefault: z.boolean() });
+export const savedAddressSchema = addressSchema.extend({ id: idSchema, isDefault: z.boolean() });
 export type SavedAddress = z.infer<typeof savedAddressSchema>;
 
 export const saveAddressRequestSchema = addressInputSchema.extend({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from './fields';
 
 export const paymentConfigSchema = z.object({ cardFormUrl: z.url(), tokenizationUrl: z.url() });
 export type PaymentConfig = z.infer<typeof paymentConfigSchema>;
@@ -32,7 +33,7 @@ export const cardSummarySchema = z.object({
 export type CardSummary = z.infer<typeof cardSummarySchema>;
 
 export const cardFormQuerySchema = z.object({
-  language: z.enum(['en', 'ja']).default('ja'),
+  language: languageSchema.default('ja'),
   theme: z.enum(['light', 'dark']).default('light'),
 });
 export type CardFormQuery = z.infer<typeof cardFormQuerySchema>;
