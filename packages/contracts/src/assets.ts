@@ -1,6 +1,6 @@
 import { artworkSchema, colorSchema } from '@surimono/document';
 import { z } from 'zod';
-import { createPageSchema, pageQuerySchema } from './pagination';
+import { createPageSchema, pageQuerySchema } from './paging';
 import { allowEmptyParameter } from './queryParameters';
 import { searchQuerySchema } from './search';
 
@@ -89,7 +89,7 @@ export const assetScopeSchema = z.object({
 /** `GET /assets` */
 export const assetQuerySchema = z.object({
   ...assetScopeSchema.shape,
-  ...pageQuerySchema.shape,
+  page: allowEmptyParameter(pageQuerySchema.shape.page),
   q: searchQuerySchema,
   category: allowEmptyParameter(z.string().max(100).optional()),
   orientation: allowEmptyParameter(orientationSchema.optional()),

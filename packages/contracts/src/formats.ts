@@ -1,4 +1,6 @@
+import { MAX_DOCUMENT_SIDE_PX } from '@surimono/document';
 import { z } from 'zod';
+import { createIntegerInputSchema } from './inputNormalization';
 import { PRODUCT_TYPES } from './products';
 
 export const DIGITAL_FORMAT_GROUPS = [
@@ -35,5 +37,15 @@ export const formatSchema = z.object({
 
 export const formatListSchema = z.array(formatSchema);
 
+export const MIN_CUSTOM_SIDE_PX = 100;
+export const MAX_CUSTOM_SIDE_PX = MAX_DOCUMENT_SIDE_PX;
+
+const customSideSchema = createIntegerInputSchema(MIN_CUSTOM_SIDE_PX, MAX_CUSTOM_SIDE_PX);
+
+/** The custom size form: typed text in, pixels out. */
+export const customSizeSchema = z.object({ width: customSideSchema, height: customSideSchema });
+
+export type CustomSizeInput = z.input<typeof customSizeSchema>;
+export type CustomSize = z.infer<typeof customSizeSchema>;
 export type FormatGroup = z.infer<typeof formatGroupSchema>;
 export type Format = z.infer<typeof formatSchema>;

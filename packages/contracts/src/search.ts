@@ -1,12 +1,6 @@
-import { z } from 'zod';
+import { createTextSchema } from './fields';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 
 /** Free text. Punctuation and operators have no special meaning. */
-export const searchQuerySchema = z
-  .string()
-  .refine(
-    query => Array.from(query).length <= MAX_SEARCH_QUERY_LENGTH,
-    `q exceeds ${MAX_SEARCH_QUERY_LENGTH} characters`,
-  )
-  .default('');
+export const searchQuerySchema = createTextSchema(MAX_SEARCH_QUERY_LENGTH).default('');

@@ -1,7 +1,7 @@
 import { colorSchema, documentSchema } from '@surimono/document';
 import { z } from 'zod';
 import { formatGroupSchema } from './formats';
-import { createPageSchema, pageQuerySchema } from './pagination';
+import { createPageSchema, pageQuerySchema } from './paging';
 import { allowEmptyParameter } from './queryParameters';
 import { searchQuerySchema } from './search';
 
@@ -35,7 +35,7 @@ export const templateDetailSchema = templateSchema.extend({
 
 /** `GET /templates` */
 export const templateQuerySchema = z.object({
-  ...pageQuerySchema.shape,
+  page: allowEmptyParameter(pageQuerySchema.shape.page),
   q: searchQuerySchema,
   formatId: allowEmptyParameter(z.uuid().optional()),
   group: allowEmptyParameter(formatGroupSchema.optional()),
