@@ -93,6 +93,10 @@ export const imageLayerSchema = z.object({
     })
     .default({ x: 0, y: 0, w: 1, h: 1 }),
   cornerRadius: cornerRadiusSchema,
+  /** Makes white transparent: alpha falls to 0 as the darkest channel rises from 0.8 to 0.92. */
+  removesWhite: z.boolean().default(false),
+  /** Rounds alpha to 0 or 1, after `removesWhite`. */
+  binarizesAlpha: z.boolean().default(false),
   /** The image before its background was removed. */
   originalImageRef: z.string().min(1).max(500).nullable().default(null),
   /** The preset that `imageEffectParameters.filter` started from. */
