@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { rename } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+import type { Configuration } from '../configuration';
+import { ApiError } from '../http/apiError';
+
+export interface StoredFile {
+  stream: Readable;
+  byteLength: number;
+}
+
+/** Every method rejects with `service_unavailable` when the storage fails. */
+export interface Storage {
+  writeFile(storagePath: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves to null if the file does not exist, as `openFile` does. */
+  readFile(storagePath: string): Promise<Buffer | null>;
+  openFile(storagePath: string): Promise<StoredFile | null>;
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Succeeds if the file does not exist, as `deleteDirectory` does. */
+  deleteFile(storagePath: string): Promise<void>;
+  deleteDirectory(directory: string): Promise<void>;
+}
+
+/** Any other file is served as a download, so that stored content can never run as a page. */
+const CONTENT_TYPES: Record<string, string> = {
+  '.jpeg': 'image/jpeg',
+  '.jpg': 'image/jpeg',
+  '.pdf': 'application/pdf',
+  '.png': 'image/png',
+  '.webp': 'image/webp',
+};
+
+const S3_TIMEOUTS = { connectionTimeout: 5000, socketTimeout: 30_000 };
+
+/** Writes through a temporary file, so that a concurrent reader never gets a partial one. */
+class AtomicDirectoryDriver extends FSDriver {
+  constructor(private readonly directory: string) {
+    super({ location: directory, visibility: 'private' });
+  }
+
+  override async put(key: string, contents: string | Uint8Array): Promise<void> {
+    const temporaryKey = `${key}.${randomUUID()}.tmp`;
+    await super.put(temporaryKey, contents);
+    await rename(path.join(this.directory, temporaryKey), path.join(this.directory, key));
+  }
+}
+
+async function createDisk(options: Configuration['storage']): Promise<Disk> {
+  if (options.driver === 'directory') {
+    return new Disk(new AtomicDirectoryDriver(path.resolve(options.directory)));
+  }
+  // The AWS SDK is slow to load, so it is imported only where it is used.
+  const { S3Driver } = await import('flydrive/drivers/s3');
+  const { bucket, region, endpoint, credentials } = options;
+  return new Disk(
+    new S3Driver({
+      bucket,
+      region,
+      endpoint,
+      credentials,
+      forcePathStyle: endpoint !== undefined,
+      requestHandler: S3_TIMEOUTS,
+      visibility: 'private',
+      supportsACL: false,
+    }),
+  );
+}
+
+function isMissingFileError(error: unknown): boolean {
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  const identifiers = [error.name, 'code' in error && error.code];
+  return (
+    ['ENOENT', 'ENOTDIR', 'NoSuchKey', 'NotFound'].some(name => identifiers.includes(name)) ||
+    isMissingFileError(error.cause)
+  );
+}
+
+function ignoreMissingFile(error: unknown): null {
+  if (!isMissingFileError(error)) {
+    throw error;
+  }
+  return null;
+}
+
+export function getContentType(storagePath: string): string {
+  return CONTENT_TYPES[path.extname(storagePath)] ?? 'application/octet-stream';
+}
+
+export function createStorage(options: Configuration['storage']): Storage {
+  const diskPromise = createDisk(options);
+
+  async function accessDisk<Result>(operation: (disk: Disk) => Promise<Result>): Promise<Result> {
+    try {
+      return await operation(await diskPromise);
+    } catch (cause) {
+      throw new ApiError('service_unavailable', 'File storage failed', undefined, { cause });
+    }
+  }
+
+  return {
+    writeFile: (storagePath, bytes) =>
+      accessDisk(disk =>
+        disk.put(storagePath, bytes, { contentType: getContentType(storagePath) }),
+      ),
+    readFile: storagePath =>
+      accessDisk(async disk => Buffer.from(await disk.getBytes(storagePath))).catch(
+        ignoreMissingFile,
+      ),
+    openFile: storagePath =>
+      accessDisk(async disk => ({
+        byteLength: (await disk.getMetaData(storagePath)).contentLength,
+        stream: await disk.getStream(storagePath),
+      })).catch(ignoreMissingFile),
+    copyFile: (sourcePath, destinationPath) =>
+      accessDisk(disk => disk.copy(sourcePath, destinationPath)),
+    deleteFile: storagePath => accessDisk(disk => disk.delete(storagePath)),
+    deleteDirectory: directory => accessDisk(disk => disk.deleteAll(directory)),
+  };
+}

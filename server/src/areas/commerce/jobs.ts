@@ -1,0 +1,5 @@
+import type { AreaJobs } from '../area';
+
+export interface CommerceJobPayloads {}
+
+export const commerceJobs: AreaJobs<CommerceJobPayloads> = { handlers: {} };

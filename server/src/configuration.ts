@@ -1,0 +1,105 @@
+import { identityProviderSchema } from '@surimono/contracts/auth';
+import { z } from 'zod';
+import { commerceEnvironmentSchema } from './areas/commerce/configuration';
+import { type Environment, parseEnvironment } from './environment';
+
+const countSchema = z.coerce.number().int().positive();
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+const listSchema = z
+  .string()
+  .transform(list => list.split(',').map(item => item.trim()))
+  .default([]);
+const jsonSchema = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue({ code: 'custom', message: 'is not valid JSON' });
+    return z.NEVER;
+  }
+});
+
+export const databaseEnvironmentSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_POOL_SIZE: countSchema.default(10),
+  })
+  .transform(variables => ({
+    url: variables.DATABASE_URL,
+    poolSize: variables.DATABASE_POOL_SIZE,
+  }));
+
+export const storageEnvironmentSchema = z
+  .object({
+    STORAGE_DIRECTORY: z.string().optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_REGION: z.string().default('ap-northeast-1'),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+  })
+  .transform((variables, context) => {
+    const { STORAGE_DIRECTORY: directory, S3_BUCKET: bucket } = variables;
+    if (directory && !bucket) {
+      return { driver: 'directory' as const, directory };
+    }
+    if (bucket && !directory) {
+      const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = variables;
+      return {
+        driver: 's3' as const,
+        bucket,
+        region: variables.S3_REGION,
+        endpoint: variables.S3_ENDPOINT,
+        credentials: accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined,
+      };
+    }
+    context.addIssue({
+      code: 'custom',
+      path: ['STORAGE_DIRECTORY'],
+      message: 'set either this or S3_BUCKET',
+    });
+    return z.NEVER;
+  });
+
+const serverEnvironmentSchema = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    PUBLIC_URL: httpUrlSchema,
+    TRUSTED_PROXIES: listSchema,
+    CORS_ORIGINS: listSchema,
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string(),
+    OIDC_PROVIDERS: jsonSchema.pipe(z.array(identityProviderSchema)).default([]),
+    IMAGE_THREAD_COUNT: countSchema.default(2),
+    JOB_CONCURRENCY: countSchema.default(5),
+  })
+  .transform(variables => ({
+    host: variables.HOST,
+    port: variables.PORT,
+    /** The API's address as clients see it, without a trailing slash. */
+    publicUrl: variables.PUBLIC_URL,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    corsOrigins: variables.CORS_ORIGINS,
+    logLevel: variables.LOG_LEVEL,
+    mail: { smtpUrl: variables.SMTP_URL, from: variables.MAIL_FROM },
+    identityProviders: variables.OIDC_PROVIDERS,
+    imageThreadCount: variables.IMAGE_THREAD_COUNT,
+    jobConcurrency: variables.JOB_CONCURRENCY,
+  }));
+
+/** Throws a `ConfigurationError` that names every missing or invalid variable. */
+export function loadConfiguration(environment: Environment) {
+  const { server, ...sections } = parseEnvironment(
+    {
+      server: serverEnvironmentSchema,
+      database: databaseEnvironmentSchema,
+      storage: storageEnvironmentSchema,
+      commerce: commerceEnvironmentSchema,
+    },
+    environment,
+  );
+  return { ...server, ...sections };
+}
+
+export type Configuration = ReturnType<typeof loadConfiguration>;

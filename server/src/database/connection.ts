@@ -1,0 +1,44 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  type Transaction as KyselyTransaction,
+  PostgresDialect,
+} from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import type { Tables } from './tables';
+
+/** A `Transaction` is also a `Database`. Identifiers are camelCase here and snake_case in SQL. */
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+interface ConnectionOptions {
+  url: string;
+  poolSize: number;
+}
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+// The default parser would interpret a calendar date in the process's time zone.
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createConnectionPool({ url, poolSize }: ConnectionOptions, logger: Logger) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // Without listeners, a dropped connection would end the process.
+  const logError = (error: Error) => logger.warn({ err: error }, 'Database connection lost');
+  return pool.on('error', logError).on('connect', client => client.on('error', logError));
+}
+
+export function createDatabase(options: ConnectionOptions, logger: Logger): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool: createConnectionPool(options, logger) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,48 @@
+import { createOidcVerifier, type IdentityVerifier } from './adapters/identityVerifier';
+import { createSmtpMailer, type Mailer } from './adapters/mailer';
+import { createStorage } from './adapters/storage';
+import { AREAS } from './areas';
+import type { Area } from './areas/area';
+import { type CommerceAdapters, createCommerceAdapters } from './areas/commerce/adapters';
+import type { Configuration } from './configuration';
+import { createDatabase } from './database/connection';
+import { createLogger, type Logger } from './logger';
+import type { Stores } from './stores';
+import { createThreadPool, type ThreadPool } from './threadPool';
+import type * as imageTasks from './threads/imageTasks';
+
+const IMAGE_QUEUE_LENGTH = 24;
+
+export interface Dependencies extends Stores, CommerceAdapters {
+  configuration: Configuration;
+  logger: Logger;
+  mailer: Mailer;
+  identityVerifier: IdentityVerifier;
+  imagePool: ThreadPool<typeof imageTasks>;
+  areas: readonly Area[];
+}
+
+/** Builds the production adapters. Connections and threads are opened on first use. */
+export function createDependencies(
+  configuration: Configuration,
+  logger = createLogger(configuration.logLevel),
+): Dependencies {
+  return {
+    configuration,
+    logger,
+    database: createDatabase(configuration.database, logger),
+    storage: createStorage(configuration.storage),
+    mailer: createSmtpMailer(configuration.mail, logger),
+    identityVerifier: createOidcVerifier(configuration.identityProviders),
+    imagePool: createThreadPool('imageTasks', {
+      threadCount: configuration.imageThreadCount,
+      maxQueueLength: IMAGE_QUEUE_LENGTH,
+    }),
+    areas: AREAS,
+    ...createCommerceAdapters(configuration),
+  };
+}
+
+export async function closeDependencies({ database, imagePool }: Dependencies): Promise<void> {
+  await Promise.all([database.destroy(), imagePool.close()]);
+}

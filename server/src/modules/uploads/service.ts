@@ -1,0 +1,70 @@
+import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
+import { randomUUID } from 'node:crypto';
+import type { Dependencies } from '../../dependencies';
+import { findRecordedOutcome, type IdempotencyKey, runIdempotently } from '../../http/idempotency';
+import { cancelJob, enqueueJob } from '../../jobs/queue';
+import { getUploadDirectory } from '../media/paths';
+import { writeImage } from '../media/renditions';
+import type { ProcessedUpload } from './processUpload';
+import { getCollectionTime, toUserUpload } from './repository';
+
+interface UploadOptions {
+  ownerId: string;
+  purpose: UploadPurpose;
+  bgRemoved?: boolean;
+  idempotencyKey: IdempotencyKey | null;
+}
+
+const ORPHAN_DELETION_DELAY_MS = 60 * 60_000;
+
+/** Stores the files of a processed image, and then its row. */
+export async function storeUpload(
+  { database, storage }: Dependencies,
+  image: ProcessedUpload,
+  { ownerId, purpose, bgRemoved, idempotencyKey }: UploadOptions,
+): Promise<UserUpload> {
+  const id = randomUUID();
+  const storagePath = `${getUploadDirectory(ownerId)}/${id}.${image.extension}`;
+
+  // The job is canceled by the commit of the row, so it runs only if the files are orphaned.
+  const runAt = new Date(Date.now() + ORPHAN_DELETION_DELAY_MS);
+  const jobKey = `orphanedUpload:${id}`;
+  await enqueueJob(database, 'deleteFiles', { storagePaths: [storagePath] }, { runAt, jobKey });
+  await writeImage(storage, storagePath, image);
+
+  return runIdempotently(database, idempotencyKey, async transaction => {
+    await cancelJob(transaction, jobKey);
+    const row = await transaction
+      .insertInto('uploads')
+      .values({
+        id,
+        ownerId,
+        purpose,
+        storagePath,
+        bgRemoved,
+        widthPx: image.widthPx,
+        heightPx: image.heightPx,
+        isBlank: image.isBlank,
+        collectAfter: purpose === 'image' ? null : getCollectionTime(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toUserUpload(row);
+  });
+}
+
+export async function createUpload(
+  dependencies: Dependencies,
+  bytes: Uint8Array,
+  options: UploadOptions,
+): Promise<UserUpload> {
+  const { purpose, idempotencyKey } = options;
+  const outcome =
+    idempotencyKey &&
+    (await findRecordedOutcome<UserUpload>(dependencies.database, idempotencyKey));
+  if (outcome) {
+    return outcome.result;
+  }
+  const image = await dependencies.imagePool.run('processUpload', { bytes, purpose });
+  return storeUpload(dependencies, image, options);
+}

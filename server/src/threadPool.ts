@@ -1,0 +1,64 @@
+import path from 'node:path';
+import { Piscina } from 'piscina';
+import { ApiError } from './http/apiError';
+
+type TaskModule<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
+
+/** Runs a module's exported functions in worker threads. A `Buffer` crosses as a `Uint8Array`. */
+export interface ThreadPool<Tasks extends TaskModule<Tasks>> {
+  /** Rejects at once with `server_busy` when the queue is full. */
+  run<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  /** Throws `server_busy` when the queue is full, so that a caller need not buffer its input. */
+  assertCapacity(): void;
+  close(): Promise<void>;
+}
+
+interface ThreadPoolOptions {
+  threadCount: number;
+  maxQueueLength: number;
+}
+
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+
+/** Creates a pool for `threads/<moduleName>`. Each file there is an entry point of the build. */
+export function createThreadPool<Tasks extends TaskModule<Tasks>>(
+  moduleName: string,
+  { threadCount, maxQueueLength }: ThreadPoolOptions,
+): ThreadPool<Tasks> {
+  const extension = path.extname(import.meta.url);
+  const loaderUrl = new URL('../scripts/registerTypeScript.js', import.meta.url).href;
+  const pool = new Piscina({
+    filename: new URL(`threads/${moduleName}${extension}`, import.meta.url).href,
+    // A worker thread does not inherit the TypeScript loader of its parent.
+    execArgv: extension === '.ts' ? ['--import', loaderUrl] : [],
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  let taskCount = 0;
+
+  function assertCapacity() {
+    if (taskCount >= threadCount + maxQueueLength) {
+      throw new ApiError('server_busy', `The ${moduleName} queue holds ${maxQueueLength} tasks`);
+    }
+  }
+
+  return {
+    assertCapacity,
+    async run(name, input) {
+      assertCapacity();
+      taskCount += 1;
+      try {
+        return await pool.run(input, { name });
+      } catch (error) {
+        throw ApiError.restore(error);
+      } finally {
+        taskCount -= 1;
+      }
+    },
+    close: () => pool.close(),
+  };
+}

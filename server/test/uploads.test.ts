@@ -1,0 +1,216 @@
+import { MAX_UPLOAD_BYTES } from '@surimono/contracts/uploads';
+import { randomBytes } from 'node:crypto';
+import { crc32 } from 'node:zlib';
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+import { createPng, createSolidImage, readPixel } from './support/images';
+import { startTestServer } from './support/testServer';
+
+const server = await startTestServer();
+afterAll(server.stop);
+const member = await server.createUser();
+
+async function uploadAndDownload(bytes, purpose = 'image') {
+  const { status, body: upload } = await member.uploadFile(bytes, purpose);
+  expect(status, upload.message).toBe(200);
+  return { upload, stored: (await member.get(`/media/${upload.storagePath}`)).bytes };
+}
+
+function expectColor(actual, expected, tolerance = 4) {
+  const differences = expected.map((value, index) => Math.abs(value - actual[index]));
+  expect(Math.max(...differences), `${actual} against ${expected}`).toBeLessThanOrEqual(tolerance);
+}
+
+function createNoise(side) {
+  return sharp(randomBytes(side * side * 3), { raw: { width: side, height: side, channels: 3 } });
+}
+
+describe('normalization', () => {
+  test('stores a 4032x3024 JPEG with orientation 6 as 3000x4000', async () => {
+    const photo = await createSolidImage(4032, 3024)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    const { upload, stored } = await uploadAndDownload(photo);
+    expect(upload).toMatchObject({ widthPx: 3000, heightPx: 4000, bgRemoved: false });
+    expect(await sharp(stored).metadata()).toMatchObject({ width: 3000, height: 4000 });
+  });
+
+  test.each([
+    [1, 5, 5],
+    [2, 75, 5],
+    [3, 75, 35],
+    [4, 5, 35],
+    [5, 5, 5],
+    [6, 35, 5],
+    [7, 35, 75],
+    [8, 5, 75],
+  ])('moves the first stored corner of orientation %i to (%i, %i)', async (orientation, x, y) => {
+    const photo = await createSolidImage(80, 40, 'white')
+      .composite([{ input: await createPng(16, 16, 'black'), left: 0, top: 0 }])
+      .withMetadata({ orientation })
+      .jpeg()
+      .toBuffer();
+    const { upload, stored } = await uploadAndDownload(photo);
+    expect(upload.widthPx).toBe(orientation < 5 ? 80 : 40);
+    expectColor(await readPixel(stored, x, y), [0, 0, 0]);
+  });
+
+  test('strips EXIF location data', async () => {
+    const photo = await createSolidImage(32, 32)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 39/1 0/1' } })
+      .jpeg()
+      .toBuffer();
+    expect((await sharp(photo).metadata()).exif).toBeDefined();
+    const { stored } = await uploadAndDownload(photo, 'chatAttachment');
+    expect((await sharp(stored).metadata()).exif).toBeUndefined();
+  });
+
+  test('keeps the transparent corners of a 4100x4100 PNG', async () => {
+    const artwork = await createSolidImage(4100, 4100, '#00000000')
+      .composite([{ input: await createPng(400, 400, '#FF0000') }])
+      .png()
+      .toBuffer();
+    const { upload, stored } = await uploadAndDownload(artwork);
+    expect(upload).toMatchObject({ widthPx: 4000, heightPx: 4000 });
+    expect((await readPixel(stored, 0, 0))[3]).toBe(0);
+    expect(await readPixel(stored, 2000, 2000)).toEqual([255, 0, 0, 255]);
+  });
+
+  test.each([
+    ['Display P3', image => image.withIccProfile('p3').png(), 2],
+    ['CMYK', image => image.removeAlpha().toColourspace('cmyk').withIccProfile('cmyk').jpeg(), 14],
+    ['16-bit', image => image.toColourspace('rgb16').png(), 1],
+    ['16-bit Display P3', image => image.toColourspace('rgb16').withIccProfile('p3').png(), 2],
+    ['palette', image => image.png({ palette: true }), 1],
+    ['interlaced', image => image.png({ progressive: true }), 1],
+  ])('converts a %s image to 8-bit sRGB', async (_name, encode, tolerance) => {
+    const source = await encode(createSolidImage(16, 16, '#C85040')).toBuffer();
+    const { stored } = await uploadAndDownload(source);
+    expect(await sharp(stored).metadata()).toMatchObject({ space: 'srgb', hasProfile: false });
+    expectColor(await readPixel(stored, 8, 8), [200, 80, 64], tolerance);
+  });
+
+  test('keeps the alpha of a grayscale PNG', async () => {
+    const source = await createSolidImage(8, 8, '#80808080').toColourspace('b-w').png().toBuffer();
+    const { stored } = await uploadAndDownload(source);
+    expectColor(await readPixel(stored, 4, 4), [128, 128, 128, 128], 1);
+  });
+
+  test.each(['a.jpeg', 'A.PNG', 'scan', '表紙　最終.png'])(
+    'recognizes a PNG named %s by its content',
+    async fileName => {
+      const { body } = await member.uploadFile(await createPng(), 'image', {}, fileName);
+      expect(body.storagePath).toBe(`uploads/${member.user.id}/${body.id}.png`);
+    },
+  );
+
+  test.each(['png', 'webp'])('stores a %s print render byte for byte', async format => {
+    const render = await createNoise(300).toFormat(format).toBuffer();
+    const { upload, stored } = await uploadAndDownload(render, 'printRender');
+    expect(stored.equals(render)).toBe(true);
+    expect(upload).toMatchObject({ widthPx: 300, heightPx: 300 });
+  });
+
+  test.each([
+    ['#FFFFFF00', true],
+    ['#FFFFFF01', false],
+  ])('records a print render filled with %s as blank: %s', async (color, isBlank) => {
+    const { body } = await member.uploadFile(await createPng(50, 50, color), 'printRender');
+    const query = server.database.selectFrom('uploads').select('isBlank').where('id', '=', body.id);
+    expect(await query.execute()).toEqual([{ isBlank }]);
+  });
+});
+
+describe('refusals', () => {
+  async function createPaddedPng(byteLength) {
+    return Buffer.concat([await createPng()], byteLength);
+  }
+
+  async function createTruncatedFile(format) {
+    const bytes = await createNoise(200).toFormat(format).toBuffer();
+    return bytes.subarray(0, bytes.length / 2);
+  }
+
+  async function createPngWithDeclaredSize(side) {
+    const bytes = await createPng();
+    bytes.writeUInt32BE(side, 16);
+    bytes.writeUInt32BE(side, 20);
+    bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
+    return bytes;
+  }
+
+  test.each([
+    ['an empty file', () => Buffer.alloc(0), 400, 'file_empty'],
+    ['20 MB plus one byte', () => createPaddedPng(MAX_UPLOAD_BYTES + 1), 413, 'file_too_large'],
+    ['121 megapixels', () => createPngWithDeclaredSize(11_000), 413, 'too_many_pixels'],
+    ['half a JPEG', () => createTruncatedFile('jpeg'), 422, 'file_corrupt'],
+    ['half a PNG', () => createTruncatedFile('png'), 422, 'file_corrupt'],
+    ['an SVG', () => Buffer.from('<svg width="9" height="9"/>'), 415, 'unsupported_file_type'],
+  ])('refuses %s and stores nothing', async (_name, createFile, status, code) => {
+    const filesBefore = await server.listStoredFiles();
+    const response = await member.uploadFile(await createFile());
+    expect([response.status, response.body.code]).toEqual([status, code]);
+    expect(await server.listStoredFiles()).toEqual(filesBefore);
+  });
+
+  test('accepts exactly 20 MB', async () => {
+    expect((await member.uploadFile(await createPaddedPng(MAX_UPLOAD_BYTES))).status).toBe(200);
+  });
+
+  test('refuses a JPEG print render, which has no alpha', async () => {
+    const response = await member.uploadFile(await createNoise(8).jpeg().toBuffer(), 'printRender');
+    expect(response.body.code).toBe('unsupported_file_type');
+  });
+
+  test('refuses a body without the multipart field', async () => {
+    const form = new FormData();
+    form.set('image', new Blob([await createPng()]));
+    expect((await member.post('/uploads', form)).body.code).toBe('invalid_request');
+    expect((await member.post('/uploads', { file: 'x' })).body.code).toBe('invalid_request');
+  });
+});
+
+describe('Idempotency-Key', () => {
+  test('creates one upload and keeps one set of files for concurrent retries', async () => {
+    const owner = await server.createUser();
+    const png = await createPng();
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => owner.uploadFile(png, 'image', { 'idempotency-key': 'first' })),
+    );
+    expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
+    expect((await owner.get('/uploads')).body.items).toEqual([responses[0].body]);
+
+    await server.runJobs({ includeScheduled: true });
+    const { storagePath } = responses[0].body;
+    expect((await server.listStoredFiles()).filter(file => file.includes(owner.user.id))).toEqual([
+      storagePath,
+      `${storagePath}.proxy.webp`,
+      `${storagePath}.thumbnail.webp`,
+    ]);
+  });
+
+  test('refuses the same key with another file, but not from another member', async () => {
+    const headers = { 'idempotency-key': 'shared' };
+    await member.uploadFile(await createPng(10, 10), 'image', headers);
+    const otherFile = await createPng(20, 20);
+    expect((await member.uploadFile(otherFile, 'image', headers)).body.code).toBe(
+      'idempotency_key_reused',
+    );
+    const other = await server.createUser();
+    expect((await other.uploadFile(otherFile, 'image', headers)).body.widthPx).toBe(20);
+  });
+});
+
+test('lists only images, newest first, until they are removed', async () => {
+  const owner = await server.createUser();
+  const { body: first } = await owner.uploadFile(await createPng());
+  await owner.uploadFile(await createPng(), 'thumbnail');
+  const { body: second } = await owner.uploadFile(await createPng());
+  expect((await owner.get('/uploads')).body).toEqual({ items: [second, first], next: null });
+
+  expect((await member.delete(`/uploads/${first.id}`)).status).toBe(404);
+  expect((await owner.delete(`/uploads/${first.id}`)).status).toBe(204);
+  expect((await owner.get('/uploads')).body.items).toEqual([second]);
+  expect((await owner.get(`/media/${first.storagePath}`)).status).toBe(200);
+});
