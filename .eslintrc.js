@@ -6,7 +6,7 @@ const TEST_FILES = ['**/*.test.*', '**/test/**', '**/__tests__/**', 'e2e/**'];
 /** The workspace packages that each package may import. */
 const PACKAGE_DEPENDENCIES = {
   document: [],
-  fonts: [],
+  fonts: ['typography'],
   typography: ['document'],
   contracts: ['document'],
   mockups: ['document'],
