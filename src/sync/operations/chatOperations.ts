@@ -1,0 +1,3 @@
+import type { Operation } from './defineOperation';
+
+export const chatOperations: Operation[] = [];
