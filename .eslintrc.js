@@ -66,6 +66,7 @@ module.exports = {
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     'no-bitwise': 'off',
+    'react/react-in-jsx-scope': 'off',
     'no-void': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },

@@ -1,0 +1,7 @@
+import { SvgXml } from 'react-native-svg';
+import { useTheme } from '@/theme';
+import { createLogoSvg } from '@/theme/logo';
+
+export function Logo({ size = 32 }: { size?: number }) {
+  return <SvgXml xml={createLogoSvg(useTheme().colors)} width={size} height={size} />;
+}

@@ -1,0 +1,5 @@
+import type { Workspace } from '@/sync/workspace';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [WorkspaceContext, useWorkspace] =
+  createRequiredContext<Workspace>('WorkspaceContext');

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useErrorMessage } from './useErrorMessage';
+import { useSyncEvent } from './useSyncEvent';
+
+/** Tells the member about conflicts, refusals and failed writes, on whichever screen they are. */
+export function useSyncToasts(): void {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const getErrorMessage = useErrorMessage();
+  useSyncEvent(event => {
+    switch (event.type) {
+      case 'localWriteFailed':
+        return showToast({ tone: 'danger', message: t('common.sync.localWriteFailed') });
+      case 'conflictCopy':
+      case 'recovered':
+        return showToast({
+          tone: 'warning',
+          message: t(`common.sync.${event.type}`, { title: event.title }),
+        });
+      case 'designRefused':
+        return showToast({
+          tone: 'danger',
+          message: t('common.sync.designRefused', {
+            title: event.title,
+            reason: getErrorMessage(event.refusal),
+          }),
+        });
+      case 'uploadRefused':
+      case 'operationRefused':
+        return showToast({
+          tone: 'danger',
+          message: t(`common.sync.${event.type}`, { reason: getErrorMessage(event.refusal) }),
+        });
+    }
+  });
+}

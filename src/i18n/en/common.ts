@@ -1,0 +1,52 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Retry',
+  copy: 'Copy',
+  copied: 'Copied',
+  loading: 'Loading',
+  seeAll: 'See all',
+  clearSearch: 'Clear search',
+  select: 'Select',
+  offlineTitle: "You're offline",
+  offlineMessage: 'This will load as soon as you are back online.',
+  errorTitle: "Couldn't load this",
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your designs are saved on this device.',
+  tabs: { Home: 'Home', MyDesigns: 'My Designs', Cart: 'Cart', Chat: 'Chat', Account: 'Account' },
+  permissions: {
+    openSettings: 'Open Settings',
+    readPhotos: {
+      title: 'Allow access to your photos',
+      message: 'To add your own photos, allow Surimono to use your photo library in Settings.',
+    },
+    savePhotos: {
+      title: 'Allow saving to your photos',
+      message:
+        'To save images, allow Surimono to add to your photo library in Settings. You can still share the image.',
+    },
+    camera: {
+      title: 'Allow access to the camera',
+      message: 'To take a photo, allow Surimono to use the camera in Settings.',
+    },
+  },
+  sync: {
+    localWriteFailed: "Couldn't save on this device. Free up some storage to keep your changes.",
+    conflictCopy: '“{{title}}” was also edited on another device. Both versions are in My Designs.',
+    recovered: '“{{title}}” was deleted on another device. Your changes are kept as a copy.',
+    designRefused: "“{{title}}” couldn't be synced. {{reason}}",
+    uploadRefused: "An image couldn't be uploaded. {{reason}}",
+    operationRefused: "A change made offline couldn't be applied. {{reason}}",
+  },
+  errors: {
+    offline: "You're offline",
+    no_network: "Can't connect: no network. Check your connection and try again.",
+    timeout: 'The server took too long to answer. There may be no network; try again.',
+    unknown: 'Something went wrong. Please try again.',
+  },
+};

@@ -1,0 +1,7 @@
+import type { ScreenList } from '../routes';
+
+export type OutputRoutes = {
+  Export: { designId: string };
+};
+
+export const outputScreens: ScreenList<OutputRoutes> = {};

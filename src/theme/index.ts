@@ -1,0 +1,2 @@
+export * from './themeContext';
+export * from './tokens';
