@@ -1,4 +1,4 @@
-import type { Rect } from '../geometry';
+import { clampNumber, type Point, type Rect } from '../geometry';
 import type { SizePx } from '../printUnits';
 import type { DesignDocument } from '../schema/document';
 import type { ImageLayer } from '../schema/layer';
@@ -16,6 +16,26 @@ export function getCoverCrop(sourceSize: SizePx | null, frame: FrameSize): Rect 
   const w = Math.min(1, ratio);
   const h = Math.min(1, 1 / ratio);
   return { x: (1 - w) / 2, y: (1 - h) / 2, w, h };
+}
+
+/**
+ * Returns the crop for a resized frame. The image keeps its scale until it runs out, and is then
+ * enlarged. `anchor` is the point of the current crop that stays fixed, in fractions of its size.
+ */
+export function resizeCrop(
+  { crop, w, h }: ImageLayer,
+  frame: FrameSize,
+  anchor: Point = { x: 0.5, y: 0.5 },
+): Rect {
+  const unlimitedW = (crop.w * frame.w) / w;
+  const unlimitedH = (crop.h * frame.h) / h;
+  const excess = Math.max(1, unlimitedW, unlimitedH);
+  const size = { w: unlimitedW / excess, h: unlimitedH / excess };
+  return {
+    x: clampNumber(crop.x + (crop.w - size.w) * anchor.x, 0, 1 - size.w),
+    y: clampNumber(crop.y + (crop.h - size.h) * anchor.y, 0, 1 - size.h),
+    ...size,
+  };
 }
 
 /** Shows another image in a layer, which keeps its frame, effect and mask. */

@@ -1,8 +1,9 @@
-import { clampNumber, type Rect } from '../geometry';
+import type { Rect } from '../geometry';
 import { getMaskSourceId } from '../masks';
 import type { SizePx } from '../printUnits';
 import type { DesignDocument } from '../schema/document';
-import type { ImageLayer, Layer } from '../schema/layer';
+import type { Layer } from '../schema/layer';
+import { resizeCrop } from './images';
 import { scaleLayer, translateLayer } from './transform';
 
 /** A layer this close to an edge, as a fraction of the document's side, touches that edge. */
@@ -27,19 +28,6 @@ function isStretchable(layer: Layer): boolean {
   }
 }
 
-/** Returns the crop that fills `frame` around the center of the current crop, undistorted. */
-function refitCrop({ crop, w, h }: ImageLayer, frame: Rect): Rect {
-  const unlimitedW = (crop.w * frame.w) / w;
-  const unlimitedH = (crop.h * frame.h) / h;
-  const excess = Math.max(1, unlimitedW, unlimitedH);
-  const size = { w: unlimitedW / excess, h: unlimitedH / excess };
-  return {
-    x: clampNumber(crop.x + (crop.w - size.w) / 2, 0, 1 - size.w),
-    y: clampNumber(crop.y + (crop.h - size.h) / 2, 0, 1 - size.h),
-    ...size,
-  };
-}
-
 /** Extends a backdrop or band from the edges that `original` touched to those of `target`. */
 function extendToEdges(original: Layer, fitted: Layer, from: SizePx, target: Rect): Layer {
   const touchesLeft = original.x <= from.width * EDGE_TOLERANCE;
@@ -56,7 +44,7 @@ function extendToEdges(original: Layer, fitted: Layer, from: SizePx, target: Rec
   const bottom = Math.max(fitted.y + fitted.h, touchesBottom ? target.y + target.h : -Infinity);
   const frame = { x, y, w: right - x, h: bottom - y };
   return fitted.type === 'image'
-    ? { ...fitted, ...frame, crop: refitCrop(fitted, frame) }
+    ? { ...fitted, ...frame, crop: resizeCrop(fitted, frame) }
     : { ...fitted, ...frame };
 }
 
