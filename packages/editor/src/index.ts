@@ -1,0 +1,12 @@
+export * from './Editor';
+export * from './gestures/feedback';
+export * from './gestures/GestureController';
+export * from './handles';
+export * from './hitTesting';
+export * from './placement';
+export * from './resizing';
+export * from './selection';
+export * from './viewport';
+export { createPointers } from './gestures/pointers';
+export type * from './gestures/types';
+export { canRedo, canUndo, MAX_HISTORY_STEPS } from './history';

@@ -1,0 +1,158 @@
+import {
+  centerLayer,
+  createLayer,
+  getCenter,
+  getMaskSourceId,
+  inflateRect,
+  mapLayers,
+  reorderLayers,
+  resizeCrop,
+  type Artwork,
+  type DesignDocument,
+  type IllustrationLayer,
+  type ImageLayer,
+  type ImageSource,
+  type Layer,
+  type Point,
+  type Rect,
+  type ShapeLayer,
+  type SizePx,
+} from '@surimono/document';
+
+/** Shares of the document that a new layer takes. */
+const IMAGE_COVERAGE = 0.7;
+const ARTWORK_COVERAGE = 0.5;
+const SHAPE_COVERAGE = 0.4;
+/** Fractions of the document's shorter side. */
+const CASCADE_STEP = 0.04;
+const PATTERN_TILE_WIDTH = 0.2;
+const MAX_CASCADE_COUNT = 6;
+
+const SHAPE_DEFAULTS: Record<ShapeLayer['shape'], { aspectRatio: number; cornerRadius?: number }> =
+  {
+    rectangle: { aspectRatio: 1 },
+    ellipse: { aspectRatio: 1 },
+    line: { aspectRatio: 40, cornerRadius: 0.5 },
+    triangle: { aspectRatio: 1.15 },
+    star: { aspectRatio: 1.05 },
+    heart: { aspectRatio: 1.12 },
+    speechBubble: { aspectRatio: 1.3, cornerRadius: 0.3 },
+    qrCode: { aspectRatio: 1 },
+  };
+
+/** An illustration, calligraphy or pattern from the catalog. */
+export interface ArtworkSource extends Partial<
+  Pick<IllustrationLayer, 'assetId' | 'credit' | 'colours'>
+> {
+  artwork: Artwork;
+  isPattern?: boolean;
+}
+
+/** Returns the document's rectangle, extended by `bleedPx` on every side. */
+export function getCanvasRect({ width, height }: SizePx, bleedPx = 0): Rect {
+  return inflateRect({ x: 0, y: 0, w: width, h: height }, bleedPx);
+}
+
+/** Returns the offset between a layer and its copy. */
+export function getCascadeOffset({ width, height }: SizePx): Point {
+  const distance = Math.min(width, height) * CASCADE_STEP;
+  return { x: distance, y: distance };
+}
+
+/** Centers `layer` on the canvas, offset where it would exactly hide a layer of the same size. */
+export function positionNewLayer<Target extends Layer>(
+  document: DesignDocument,
+  layer: Target,
+): Target {
+  const center = getCenter(getCanvasRect(document));
+  const step = getCascadeOffset(document);
+  const candidates = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) =>
+    centerLayer(layer, { x: center.x + step.x * index, y: center.y + step.y * index }),
+  );
+  const isVacant = (candidate: Target) =>
+    !document.layers.some(other =>
+      (['x', 'y', 'w', 'h'] as const).every(key => Math.abs(other[key] - candidate[key]) < 1),
+    );
+  return candidates.find(isVacant) ?? centerLayer(layer, center);
+}
+
+function getInitialFrame({ width, height }: SizePx, aspectRatio: number, coverage: number): Rect {
+  const w = Math.min(width, height * aspectRatio) * coverage;
+  return { x: 0, y: 0, w, h: w / aspectRatio };
+}
+
+export function createImageLayer(size: SizePx, image: ImageSource): ImageLayer {
+  const { imageRef, sourceSize, assetId, credit } = image;
+  const aspectRatio = sourceSize ? sourceSize.width / sourceSize.height : 1;
+  const frame = getInitialFrame(size, aspectRatio, IMAGE_COVERAGE);
+  return createLayer('image', { ...frame, imageRef, sourceSize, assetId, credit });
+}
+
+/** A pattern covers the canvas and its bleed; other artwork keeps its aspect ratio. */
+export function createArtworkLayer(
+  size: SizePx,
+  { isPattern, ...fields }: ArtworkSource,
+  bleedPx: number,
+): IllustrationLayer {
+  if (isPattern) {
+    const tileWidth = Math.min(size.width, size.height) * PATTERN_TILE_WIDTH;
+    return createLayer('illustration', {
+      ...fields,
+      ...getCanvasRect(size, bleedPx),
+      tiling: { tileWidth },
+    });
+  }
+  const aspectRatio = fields.artwork.width / fields.artwork.height;
+  return createLayer('illustration', {
+    ...fields,
+    ...getInitialFrame(size, aspectRatio, ARTWORK_COVERAGE),
+  });
+}
+
+export function createShapeLayer(
+  size: SizePx,
+  fields: Pick<ShapeLayer, 'shape'> & Partial<Pick<ShapeLayer, 'fill' | 'url'>>,
+): ShapeLayer {
+  const { aspectRatio, cornerRadius } = SHAPE_DEFAULTS[fields.shape];
+  return createLayer('shape', {
+    ...fields,
+    ...getInitialFrame(size, aspectRatio, SHAPE_COVERAGE),
+    cornerRadius,
+  });
+}
+
+/** Returns the index above the bottom run of layers that each cover the whole canvas. */
+export function getBackdropIndex({ width, height, layers }: DesignDocument): number {
+  const index = layers.findIndex(
+    layer =>
+      layer.x > 1 ||
+      layer.y > 1 ||
+      layer.x + layer.w < width - 1 ||
+      layer.y + layer.h < height - 1 ||
+      getMaskSourceId(layer) !== null,
+  );
+  return index === -1 ? layers.length : index;
+}
+
+/** Tests whether `layer` can take the canvas's aspect ratio without distortion. */
+export function canBeBackdrop(layer: Layer): boolean {
+  return layer.type === 'illustration'
+    ? layer.tiling !== null
+    : (layer.type === 'image' || layer.type === 'gradient') && layer.maskSourceLayerId === null;
+}
+
+/** Makes a layer cover the canvas and its bleed, behind everything but other backdrops. */
+export function convertToBackdrop(
+  document: DesignDocument,
+  layerId: string,
+  bleedPx: number,
+): DesignDocument {
+  const frame = { ...getCanvasRect(document, bleedPx), rotation: 0 };
+  const otherLayers = document.layers.filter(layer => layer.id !== layerId);
+  const resized = mapLayers(document, [layerId], layer =>
+    layer.type === 'image'
+      ? { ...layer, ...frame, crop: resizeCrop(layer, frame) }
+      : { ...layer, ...frame },
+  );
+  return reorderLayers(resized, [layerId], getBackdropIndex({ ...document, layers: otherLayers }));
+}

@@ -1,0 +1,82 @@
+import { clampNumber, getCenter, type Point, type Rect, type SizePx } from '@surimono/document';
+
+/** A view point, in density-independent pixels, is a document point × `scale` + (`x`, `y`). */
+export interface Viewport extends Point {
+  scale: number;
+}
+
+export interface ViewportLimits {
+  minScale: number;
+  maxScale: number;
+  /** The canvas in document pixels, part of which always stays in view. */
+  content: Rect;
+  viewSize: SizePx;
+}
+
+const FIT_PADDING_DP = 20;
+const MIN_VISIBLE_DP = 64;
+/** Multiples of the scale at which the canvas fits the view. */
+const MIN_ZOOM = 0.3;
+const MAX_ZOOM = 12;
+
+export function convertToDocumentPoint(point: Point, { scale, x, y }: Viewport): Point {
+  'worklet';
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function convertToViewRect<Target extends Rect>(
+  rect: Target,
+  { scale, x, y }: Viewport,
+): Target {
+  'worklet';
+  return {
+    ...rect,
+    x: rect.x * scale + x,
+    y: rect.y * scale + y,
+    w: rect.w * scale,
+    h: rect.h * scale,
+  };
+}
+
+function centerViewport(point: Point, scale: number, { width, height }: SizePx): Viewport {
+  return { scale, x: width / 2 - point.x * scale, y: height / 2 - point.y * scale };
+}
+
+/** Returns the viewport that shows all of `content`, centered. */
+export function fitViewport(content: Rect, viewSize: SizePx): Viewport {
+  const getAvailableLength = (length: number) =>
+    Math.max(1, length / 2, length - 2 * FIT_PADDING_DP);
+  const scale = Math.min(
+    getAvailableLength(viewSize.width) / content.w,
+    getAvailableLength(viewSize.height) / content.h,
+  );
+  return centerViewport(getCenter(content), scale, viewSize);
+}
+
+/** Returns `viewport` itself if it shows all of `rect`; otherwise centers it, zooming out if needed. */
+export function revealRect(viewport: Viewport, rect: Rect, viewSize: SizePx): Viewport {
+  const { x, y, w, h } = convertToViewRect(rect, viewport);
+  if (x >= 0 && y >= 0 && x + w <= viewSize.width && y + h <= viewSize.height) {
+    return viewport;
+  }
+  const scale = Math.min(viewport.scale, fitViewport(rect, viewSize).scale);
+  return centerViewport(getCenter(rect), scale, viewSize);
+}
+
+export function getViewportLimits(content: Rect, viewSize: SizePx): ViewportLimits {
+  const { scale } = fitViewport(content, viewSize);
+  return { minScale: scale * MIN_ZOOM, maxScale: Math.max(1, scale * MAX_ZOOM), content, viewSize };
+}
+
+/** Pans `viewport` by the least distance that keeps part of the canvas in view. */
+export function clampViewport(viewport: Viewport, { content, viewSize }: ViewportLimits): Viewport {
+  'worklet';
+  const { x, y, w, h } = convertToViewRect(content, viewport);
+  const visibleW = Math.min(w, MIN_VISIBLE_DP);
+  const visibleH = Math.min(h, MIN_VISIBLE_DP);
+  return {
+    scale: viewport.scale,
+    x: viewport.x - x + clampNumber(x, visibleW - w, viewSize.width - visibleW),
+    y: viewport.y - y + clampNumber(y, visibleH - h, viewSize.height - visibleH),
+  };
+}
