@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, storagePathSchema, timestampSchema } from './fields';
+import { allowEmptyParameter } from './queryParameters';
 import { roleSchema } from './users';
 
 /*
@@ -31,8 +32,8 @@ export const chatMessageSchema = z.object({
  * after it; otherwise the last messages, before `before` if that is given.
  */
 export const chatMessagesQuerySchema = z.object({
-  since: timestampSchema.optional(),
-  before: timestampSchema.optional(),
+  since: allowEmptyParameter(timestampSchema.optional()),
+  before: allowEmptyParameter(timestampSchema.optional()),
 });
 
 /** Oldest first. `hasMore` refers to the direction of the query. */

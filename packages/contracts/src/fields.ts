@@ -18,3 +18,8 @@ export function createTextSchema(maxLength: number) {
     .trim()
     .refine(text => Array.from(text).length <= maxLength, `exceeds ${maxLength} characters`);
 }
+
+/** Keeps the first `maxLength` code points. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { allowEmptyParameter } from './queryParameters';
 
 const MAX_PAGE_NUMBER = 100_000;
 
 export const pageQuerySchema = z.object({
-  page: z.coerce.number().int().min(1).max(MAX_PAGE_NUMBER).default(1),
+  page: allowEmptyParameter(z.coerce.number().int().min(1).max(MAX_PAGE_NUMBER).default(1)),
 });
 
 export interface Page<Item> {

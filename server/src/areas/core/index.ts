@@ -1,12 +1,34 @@
+import { registerAccountRoutes } from '../../modules/account/routes';
+import { registerAuthRoutes } from '../../modules/auth/routes';
+import {
+  canReadAttachment,
+  deleteChatData,
+  findAttachedUploads,
+} from '../../modules/chat/attachments';
+import { registerChatRoutes } from '../../modules/chat/routes';
+import { registerConsoleRoutes } from '../../modules/console/routes';
+import { findUploadsInDesigns } from '../../modules/designs/repository';
+import { registerDesignRoutes } from '../../modules/designs/routes';
 import { registerHealthRoutes } from '../../modules/health/routes';
 import { registerMediaRoutes } from '../../modules/media/routes';
 import { registerUploadRoutes } from '../../modules/uploads/routes';
 import type { Area } from '../area';
 
 export const coreArea: Area = {
-  registerRoutes(app, dependencies) {
+  async registerRoutes(app, dependencies) {
     registerHealthRoutes(app, dependencies);
+    registerAuthRoutes(app, dependencies);
+    registerAccountRoutes(app, dependencies);
+    registerDesignRoutes(app, dependencies);
     registerUploadRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
+    registerChatRoutes(app, dependencies);
+    await registerConsoleRoutes(app);
   },
+  canReadMedia: canReadAttachment,
+  findReferencedUploads: async (database, storagePaths) => [
+    ...(await findUploadsInDesigns(database, storagePaths)),
+    ...(await findAttachedUploads(database, storagePaths)),
+  ],
+  onAccountDeletion: deleteChatData,
 };

@@ -32,8 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table email_codes (
       user_id uuid not null references users on delete cascade,
       purpose text not null,
-      code_hash text not null,
-      attempt_count integer not null default 0,
+      code_hash text,
       expires_at timestamptz not null,
       primary key (user_id, purpose)
     );

@@ -59,6 +59,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       design_id uuid not null,
       device_id text not null,
       revision bigint not null,
+      conflict_copy_id uuid,
       primary key (owner_id, design_id, device_id)
     );
   `.execute(database);

@@ -21,8 +21,8 @@ export interface AccountTables {
   emailCodes: {
     userId: string;
     purpose: CodePurpose;
-    codeHash: string;
-    attemptCount: Generated<number>;
+    /** Null until the mail job has generated the code. */
+    codeHash: string | null;
     expiresAt: Date;
   };
   attemptCounters: { keyHash: string; attemptCount: number; expiresAt: Date };

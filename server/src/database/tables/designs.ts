@@ -45,5 +45,12 @@ export interface DesignTables {
     changeNumber: number;
   };
   designChangeCounters: { ownerId: string; changeNumber: number };
-  designDeviceRevisions: { ownerId: string; designId: string; deviceId: string; revision: number };
+  /** The last write received from each device, and the conflict copy that it produced. */
+  designDeviceRevisions: {
+    ownerId: string;
+    designId: string;
+    deviceId: string;
+    revision: number;
+    conflictCopyId: string | null;
+  };
 }

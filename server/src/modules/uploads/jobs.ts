@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
-import { enqueueJob } from '../../jobs/queue';
-import { getCollectionTime } from './repository';
+import { deleteUploads, getCollectionTime } from './repository';
 
 const BATCH_SIZE = 500;
 
@@ -27,11 +26,7 @@ async function collectBatch(transaction: Transaction, areas: Dependencies['areas
     const referencedPaths = (await area.findReferencedUploads?.(transaction, candidatePaths)) ?? [];
     referencedPaths.forEach(storagePath => unreferencedPaths.delete(storagePath));
   }
-  if (unreferencedPaths.size > 0) {
-    const storagePaths = [...unreferencedPaths];
-    await transaction.deleteFrom('uploads').where('storagePath', 'in', storagePaths).execute();
-    await enqueueJob(transaction, 'deleteFiles', { storagePaths });
-  }
+  await deleteUploads(transaction, [...unreferencedPaths]);
   await transaction
     .updateTable('uploads')
     .set({ collectAfter: getCollectionTime() })

@@ -1,11 +1,12 @@
 import type { Page } from '@surimono/contracts/paging';
 import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
 import { type Selectable, sql } from 'kysely';
-import type { Database } from '../../database/connection';
+import type { Database, Transaction } from '../../database/connection';
 import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
 import { addToNow } from '../../database/time';
 import { ApiError } from '../../http/apiError';
+import { enqueueJob } from '../../jobs/queue';
 
 export type UploadRow = Selectable<Tables['uploads']>;
 type UploadReference = { id: string } | { storagePath: string };
@@ -96,5 +97,13 @@ export async function removeLibraryUpload(database: Database, ownerId: string, i
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) {
     throw new ApiError('not_found', `Upload ${id} does not exist`);
+  }
+}
+
+/** Deletes uploads and queues the deletion of their files. */
+export async function deleteUploads(transaction: Transaction, storagePaths: string[]) {
+  if (storagePaths.length > 0) {
+    await transaction.deleteFrom('uploads').where('storagePath', 'in', storagePaths).execute();
+    await enqueueJob(transaction, 'deleteFiles', { storagePaths });
   }
 }

@@ -1,0 +1,127 @@
+import type {
+  ChatMessage,
+  ChatMessages,
+  ChatMessagesQuery,
+  SendChatMessageRequest,
+} from '@surimono/contracts/chat';
+import type { Role } from '@surimono/contracts/users';
+import { type Selectable, sql } from 'kysely';
+import type { Database, Transaction } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { ApiError } from '../../http/apiError';
+import { type IdempotencyKey, runIdempotently } from '../../http/idempotency';
+import { selectUser } from '../account/repository';
+import { requireUpload } from '../uploads/repository';
+
+/** A caller's position in a member's thread. */
+export interface Participant {
+  threadUserId: string;
+  callerId: string;
+  role: Role;
+}
+
+const PAGE_SIZE = 50;
+
+function toChatMessage(row: Selectable<Tables['chatMessages']>): ChatMessage {
+  return { ...row, sentAt: row.sentAt.toISOString() };
+}
+
+export async function listMessages(
+  database: Database,
+  { threadUserId }: Participant,
+  { since, before }: ChatMessagesQuery,
+): Promise<ChatMessages> {
+  let query = database.selectFrom('chatMessages').selectAll().where('userId', '=', threadUserId);
+  if (since) {
+    query = query.where('sentAt', '>', new Date(since));
+  }
+  if (before) {
+    query = query.where('sentAt', '<', new Date(before));
+  }
+  const rows = await query
+    .orderBy('sentAt', since ? 'asc' : 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const items = rows.slice(0, PAGE_SIZE).map(toChatMessage);
+  return { items: since ? items : items.reverse(), hasMore: rows.length > PAGE_SIZE };
+}
+
+/**
+ * Returns a time after the thread's last message, and holds the thread's row lock until the
+ * transaction ends. A reader that has seen one message has therefore seen every earlier one.
+ */
+async function allocateSentAt(transaction: Transaction, userId: string): Promise<Date> {
+  await selectUser(transaction, { id: userId })
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `User ${userId} does not exist`));
+  const { lastMessageAt } = await transaction
+    .insertInto('chatThreads')
+    .values({ userId, lastMessageAt: sql`clock_timestamp()` })
+    .onConflict(conflict =>
+      conflict.column('userId').doUpdateSet({
+        lastMessageAt: sql`greatest(clock_timestamp(), chat_threads.last_message_at + '1 ms')`,
+      }),
+    )
+    .returning('lastMessageAt')
+    .executeTakeFirstOrThrow();
+  return lastMessageAt;
+}
+
+function requireOrder(database: Database, userId: string, id: string) {
+  return database
+    .withTables<{ orders: { id: string; userId: string; orderNumber: string } }>()
+    .selectFrom('orders')
+    .select(['id as orderId', 'orderNumber'])
+    .where(expression => expression.and({ id, userId }))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Order ${id} does not exist`));
+}
+
+export async function sendMessage(
+  database: Database,
+  { threadUserId, callerId, role }: Participant,
+  { body, attachmentPath, orderId }: SendChatMessageRequest,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<ChatMessage> {
+  // Only the id is recorded, because a staff member's key outlives the member's account.
+  const { id } = await runIdempotently(database, idempotencyKey, async transaction => {
+    const attachment = attachmentPath
+      ? await requireUpload(transaction, callerId, 'chatAttachment', attachmentPath)
+      : undefined;
+    return transaction
+      .insertInto('chatMessages')
+      .values({
+        userId: threadUserId,
+        senderRole: role,
+        body,
+        attachmentPath,
+        attachmentWidthPx: attachment?.widthPx,
+        attachmentHeightPx: attachment?.heightPx,
+        ...(orderId && (await requireOrder(transaction, threadUserId, orderId))),
+        clientKey: idempotencyKey?.key,
+        sentAt: await allocateSentAt(transaction, threadUserId),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+  const row = await database
+    .selectFrom('chatMessages')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'The thread was deleted'));
+  return toChatMessage(row);
+}
+
+export async function markMessagesRead(
+  database: Database,
+  { threadUserId, role }: Participant,
+  sentAt: string,
+): Promise<void> {
+  await database
+    .updateTable('chatMessages')
+    .set({ isRead: true })
+    .where('userId', '=', threadUserId)
+    .where('senderRole', '=', role === 'staff' ? 'member' : 'staff')
+    .where('isRead', '=', false)
+    .where('sentAt', '<=', new Date(sentAt))
+    .execute();
+}

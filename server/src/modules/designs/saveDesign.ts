@@ -1,0 +1,168 @@
+import type { SaveDesignRequest, SaveDesignResponse } from '@surimono/contracts/designs';
+import { type DesignDocument, MAX_DOCUMENT_BYTES } from '@surimono/document';
+import type { Database, Transaction } from '../../database/connection';
+import { isConstraintViolation } from '../../database/errors';
+import { computeDigest } from '../../digest';
+import { ApiError } from '../../http/apiError';
+import { isCatalogPath } from '../media/paths';
+import { requireUpload, requireUploads } from '../uploads/repository';
+import { getContentKey, hasDiverged, storeConflictCopy } from './conflicts';
+import {
+  allocateChangeNumber,
+  type DesignKey,
+  type DesignRow,
+  findDesign,
+  findTombstone,
+  toDesign,
+  writeDesign,
+} from './repository';
+
+interface SaveOutcome {
+  /** Undefined if the design is deleted. */
+  winner: DesignRow | undefined;
+  conflictCopyId: string | null;
+}
+
+function describeDocument(documentJson: DesignDocument) {
+  // Parsing has put the keys in schema order and filled in defaults, so this text is canonical.
+  const text = JSON.stringify(documentJson);
+  if (Buffer.byteLength(text) > MAX_DOCUMENT_BYTES) {
+    const limit = `${MAX_DOCUMENT_BYTES / 2 ** 20} MB`;
+    throw new ApiError('document_too_large', `documentJson exceeds the limit of ${limit}`);
+  }
+  const imageRefs = documentJson.layers.flatMap(layer =>
+    layer.type === 'image' ? [layer.imageRef, layer.originalImageRef ?? layer.imageRef] : [],
+  );
+  const uploadPaths = [...new Set(imageRefs)].filter(imageRef => !isCatalogPath(imageRef));
+  return { documentJson, documentHash: computeDigest(text), uploadPaths };
+}
+
+async function applyVersion(
+  transaction: Transaction,
+  stored: DesignRow | undefined,
+  incoming: DesignRow,
+  request: SaveDesignRequest,
+): Promise<SaveOutcome> {
+  const tombstone = stored ? undefined : await findTombstone(transaction, incoming);
+  // A write from the deleting device was overtaken by its own deletion.
+  const isOvertaken = incoming.deviceId !== null && incoming.deviceId === tombstone?.deviceId;
+  if (isOvertaken || incoming.documentHash === tombstone?.documentHash) {
+    return { winner: undefined, conflictCopyId: null };
+  }
+
+  await requireUploads(transaction, incoming.ownerId, 'image', incoming.uploadPaths);
+  if (request.thumbnailPath) {
+    await requireUpload(transaction, incoming.ownerId, 'thumbnail', request.thumbnailPath);
+  }
+  if (tombstone) {
+    return { winner: undefined, conflictCopyId: await storeConflictCopy(transaction, incoming) };
+  }
+
+  const { winner, loser } = stored
+    ? resolveVersions(stored, incoming, request)
+    : { winner: incoming };
+  if (winner !== stored) {
+    await writeDesign(transaction, winner);
+  }
+  return { winner, conflictCopyId: loser ? await storeConflictCopy(transaction, loser) : null };
+}
+
+/** Decides which version the design keeps, and which becomes a conflict copy. */
+function resolveVersions(
+  stored: DesignRow,
+  incoming: DesignRow,
+  request: SaveDesignRequest,
+): { winner: DesignRow; loser?: DesignRow } {
+  const { thumbnailPath = stored.thumbnailPath } = request;
+  if (getContentKey(stored) === getContentKey(incoming)) {
+    // Not a new version: a new `updatedAt` would make other devices' edits look diverged.
+    return { winner: { ...stored, thumbnailPath, changeNumber: incoming.changeNumber } };
+  }
+  const isConflict = hasDiverged(stored, request);
+  if (isConflict && incoming.updatedAt < stored.updatedAt) {
+    return { winner: stored, loser: incoming };
+  }
+  const updatedAt = new Date(
+    Math.max(incoming.updatedAt.getTime(), stored.updatedAt.getTime() + 1),
+  );
+  const { favourite, conflictSourceId } = stored;
+  return {
+    winner: { ...incoming, thumbnailPath, updatedAt, favourite, conflictSourceId },
+    loser: isConflict ? stored : undefined,
+  };
+}
+
+/** Applies each `deviceRevision` once, and none that a later one has overtaken. */
+async function applyRevision(
+  transaction: Transaction,
+  incoming: DesignRow,
+  request: SaveDesignRequest,
+): Promise<SaveOutcome> {
+  const stored = await findDesign(transaction, incoming);
+  const { deviceId, deviceRevision: revision } = request;
+  if (!deviceId || revision === undefined) {
+    return applyVersion(transaction, stored, incoming, request);
+  }
+
+  const revisionKey = { ownerId: incoming.ownerId, designId: incoming.id, deviceId };
+  const lastWrite = await transaction
+    .selectFrom('designDeviceRevisions')
+    .select(['revision', 'conflictCopyId'])
+    .where(expression => expression.and(revisionKey))
+    .executeTakeFirst();
+  const isUnchanged = stored && getContentKey(stored) === getContentKey(incoming);
+  if (lastWrite && revision <= lastWrite.revision) {
+    // An unchanged version may still bring its thumbnail.
+    const { winner } = isUnchanged
+      ? await applyVersion(transaction, stored, incoming, request)
+      : { winner: stored };
+    return { winner, conflictCopyId: lastWrite.conflictCopyId };
+  }
+
+  const outcome = await applyVersion(transaction, stored, incoming, request);
+  const write = { revision, conflictCopyId: outcome.conflictCopyId };
+  await transaction
+    .insertInto('designDeviceRevisions')
+    .values({ ...revisionKey, ...write })
+    .onConflict(conflict =>
+      conflict.columns(['ownerId', 'designId', 'deviceId']).doUpdateSet(write),
+    )
+    .execute();
+  return outcome;
+}
+
+/** Stores a device's version of a design. No version that holds an unseen edit is discarded. */
+export async function saveDesign(
+  database: Database,
+  key: DesignKey,
+  request: SaveDesignRequest,
+): Promise<SaveDesignResponse> {
+  const version = {
+    ...key,
+    ...describeDocument(request.documentJson),
+    formatId: request.formatId,
+    variantId: request.variantId ?? null,
+    title: request.title,
+    thumbnailPath: request.thumbnailPath ?? null,
+    favourite: false,
+    conflictSourceId: null,
+    deviceId: request.deviceId ?? null,
+    updatedAt: new Date(Math.max(0, Math.min(Date.parse(request.updatedAt), Date.now()))),
+  };
+  const { winner, conflictCopyId } = await database
+    .transaction()
+    .execute(async transaction => {
+      const changeNumber = await allocateChangeNumber(transaction, key.ownerId);
+      return applyRevision(transaction, { ...version, changeNumber }, request);
+    })
+    .catch(error => {
+      const constraints = ['designs_format_exists', 'designs_variant_exists'];
+      throw constraints.some(name => isConstraintViolation(error, name))
+        ? new ApiError('unknown_format', 'formatId or variantId does not exist')
+        : error;
+    });
+  if (!winner) {
+    throw new ApiError('design_deleted', `Design ${key.id} was deleted`, { conflictCopyId });
+  }
+  return { ...toDesign(winner), conflictCopyId };
+}
