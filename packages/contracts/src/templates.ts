@@ -1,5 +1,6 @@
 import { colorSchema, documentSchema } from '@surimono/document';
 import { z } from 'zod';
+import { idSchema } from './fields';
 import { formatGroupSchema } from './formats';
 import { createPageSchema, pageQuerySchema } from './paging';
 import { allowEmptyParameter } from './queryParameters';
@@ -37,7 +38,7 @@ export const templateDetailSchema = templateSchema.extend({
 export const templateQuerySchema = z.object({
   page: allowEmptyParameter(pageQuerySchema.shape.page),
   q: searchQuerySchema,
-  formatId: allowEmptyParameter(z.uuid().optional()),
+  formatId: allowEmptyParameter(idSchema.optional()),
   group: allowEmptyParameter(formatGroupSchema.optional()),
 });
 

@@ -1,0 +1,81 @@
+import { PREFECTURES } from '@surimono/contracts/prefectures';
+import {
+  getStem,
+  isKana,
+  isSingleKana,
+  segmentToken,
+  splitTokenByScript,
+  tokenizeText,
+  type Token,
+} from './tokenizer';
+
+export interface SearchableText {
+  titles: readonly string[];
+  keywords: readonly string[];
+}
+
+/** Their kanji say nothing about the subject: a photo of 青森 is not thereby one of a 森. */
+const PREFECTURE_PATTERN = new RegExp(
+  PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, '')).join('|'),
+  'g',
+);
+
+/** Returns the lexeme of a whole word in any field. */
+export function getWordLexeme(token: Token): string {
+  return `=${getStem(token)}`;
+}
+
+/** Returns the lexeme of a whole word in a title. */
+export function getTitleLexeme(token: Token): string {
+  return `^${getStem(token)}`;
+}
+
+/** Returns the lexeme of a filter value. No token contains `#`, so text cannot produce one. */
+export function getFilterLexeme(name: string, value: string): string {
+  return `#${name}=${value}`;
+}
+
+function getBigrams(text: string): string[] {
+  const characters = Array.from(text);
+  return characters.slice(1).map((character, index) => characters[index] + character);
+}
+
+/**
+ * Returns the lexemes that a row has when it contains `token`, even inside a longer Japanese word.
+ * One or two kana occur in too many unrelated words (かわ in かわいい), so they match only whole.
+ */
+export function getSubstringLexemes(token: Token): string[] {
+  const { text, isJapanese } = token;
+  if (!isJapanese || (isKana(text) && text.length <= 2)) {
+    return [getWordLexeme(token)];
+  }
+  const bigrams = getBigrams(text);
+  return bigrams.length > 0 ? bigrams : [text];
+}
+
+function extractWords(token: Token): Token[] {
+  if (!token.isJapanese) {
+    return [token];
+  }
+  const parts = [...segmentToken(token), ...splitTokenByScript(token)];
+  return [token, ...parts.filter(part => !isSingleKana(part))];
+}
+
+function extractNgrams({ text }: Token): string[] {
+  const kanji = text.replace(PREFECTURE_PATTERN, '').match(/\p{sc=Han}/gu) ?? [];
+  return [...getBigrams(text), ...kanji];
+}
+
+/** Returns the distinct lexemes under which a row is indexed, and the words that it contains. */
+export function analyzeText({ titles, keywords }: SearchableText) {
+  const titleTokens = titles.flatMap(tokenizeText);
+  const keywordTokens = keywords.flatMap(tokenizeText);
+  const titleWords = titleTokens.flatMap(extractWords);
+  const words = [...titleWords, ...keywordTokens.flatMap(extractWords)];
+  const lexemes = new Set([
+    ...titleWords.map(getTitleLexeme),
+    ...words.map(getWordLexeme),
+    ...[...titleTokens, ...keywordTokens].filter(token => token.isJapanese).flatMap(extractNgrams),
+  ]);
+  return { lexemes: [...lexemes], words };
+}

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { SynonymGroupInput } from '../catalog/inputs';
+import { listTermKeys, parseQuery, type QueryTerm, removeStopWords } from './queryParser';
+import { getTermKey, type Token, tokenizeText } from './tokenizer';
+import { recordWords, SYNONYM_SCOPE } from './vocabulary';
+
+function tokenizeTerms(terms: readonly string[]): Token[][] {
+  return terms.map(term => removeStopWords(tokenizeText(term))).filter(tokens => tokens.length > 0);
+}
+
+/** Adds synonym groups. A group whose key exists is skipped, unless `replacesExisting` is set. */
+export function insertSynonymGroups(
+  database: Database,
+  groups: readonly SynonymGroupInput[],
+  { replacesExisting = false } = {},
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const rows = await transaction
+      .insertInto('searchSynonyms')
+      .values(
+        groups.map(group => ({ ...group, termKeys: tokenizeTerms(group.terms).map(getTermKey) })),
+      )
+      .onConflict(conflict =>
+        replacesExisting
+          ? conflict.column('key').doUpdateSet(({ ref }) => ({
+              terms: ref('excluded.terms'),
+              termKeys: ref('excluded.termKeys'),
+            }))
+          : conflict.doNothing(),
+      )
+      .returning('terms')
+      .execute();
+    await recordWords(
+      transaction,
+      rows.map(({ terms }) => ({ scope: SYNONYM_SCOPE, words: tokenizeTerms(terms).flat() })),
+    );
+  });
+}
+
+/** Parses each of `queries` with the synonyms of its words, which are read in one statement. */
+export async function parseQueries(
+  database: Database,
+  queries: readonly (readonly Token[])[],
+): Promise<QueryTerm[][]> {
+  const groups = await database
+    .selectFrom('searchSynonyms')
+    .select(['terms', 'termKeys'])
+    .where('termKeys', '&&', sql.val([...new Set(queries.flatMap(listTermKeys))]))
+    .execute();
+  const synonymMap = new Map<string, Token[][]>();
+  for (const { terms, termKeys } of groups) {
+    const synonyms = tokenizeTerms(terms);
+    for (const termKey of new Set(termKeys)) {
+      synonymMap.set(termKey, [...(synonymMap.get(termKey) ?? []), ...synonyms]);
+    }
+  }
+  return queries.map(tokens => parseQuery(tokens, synonymMap));
+}

@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { CatalogTables } from '../../database/tables/catalog';
+import { listSpellingVariants } from './spellingVariants';
+import { isLatinWord, type Token } from './tokenizer';
+
+/** The scope of the words in the synonym table, which every search consults. */
+export const SYNONYM_SCOPE = 'synonym';
+
+const MAX_WORD_LENGTH = 24;
+const MIN_CORRECTABLE_LENGTH = 4;
+const MAX_COMPLETION_COUNT_PER_SCOPE = 6;
+const MAX_CODE_POINT = String.fromCodePoint(0x10ffff);
+
+/** Counts each word once per item, in the item's scope. */
+export async function recordWords(
+  database: Database,
+  items: readonly { scope: string; words: readonly Token[] }[],
+): Promise<void> {
+  const rows = new Map<string, CatalogTables['searchVocabulary']>();
+  for (const { scope, words } of items) {
+    for (const [word, spelling] of new Map(words.map(token => [token.text, token.spelling]))) {
+      const key = `${scope} ${word}`;
+      rows.set(key, { scope, word, spelling, frequency: (rows.get(key)?.frequency ?? 0) + 1 });
+    }
+  }
+  // Concurrent writers lock rows in the same order, so they cannot deadlock.
+  await sql`
+    insert into search_vocabulary
+    select * from json_populate_recordset(null::search_vocabulary, ${JSON.stringify([...rows.values()])})
+    where length(word) <= ${MAX_WORD_LENGTH}
+    order by scope, word
+    on conflict (scope, word)
+    do update set frequency = search_vocabulary.frequency + excluded.frequency
+  `.execute(database);
+}
+
+/** Returns the most frequent words that extend `prefix`: those of `scopes`, then synonyms. */
+export async function findCompletions(
+  database: Database,
+  scopes: readonly string[],
+  prefix: Token,
+): Promise<Token[]> {
+  const { rows } = await sql<{ word: string; spelling: string }>`
+    select word, spelling
+    from unnest(${[...scopes, SYNONYM_SCOPE]}::text[]) as scopes (name),
+    lateral (
+      select * from search_vocabulary
+      where scope = scopes.name and word > ${prefix.text} and word < ${prefix.text + MAX_CODE_POINT}
+      order by frequency desc, length(word), word
+      limit ${MAX_COMPLETION_COUNT_PER_SCOPE}
+    ) as completions
+    order by scope = ${SYNONYM_SCOPE}, frequency desc, length(word), word
+  `.execute(database);
+  return rows
+    .filter((row, index) => rows.findIndex(({ word }) => word === row.word) === index)
+    .map(({ word, spelling }) => ({ ...prefix, text: word, spelling }));
+}
+
+function includeSingular(word: string): string[] {
+  return word.endsWith('s') ? [word, word.slice(0, -1)] : [word];
+}
+
+/** Returns the likeliest word within one edit of an unknown Latin word, or else `token` itself. */
+export async function correctSpelling(
+  database: Database,
+  scopes: readonly string[],
+  token: Token,
+): Promise<Token> {
+  const { text } = token;
+  if (!isLatinWord(text) || text.length < MIN_CORRECTABLE_LENGTH || text.length > MAX_WORD_LENGTH) {
+    return token;
+  }
+  const typedForms = includeSingular(text);
+  const candidates = [...typedForms, ...listSpellingVariants(text).flatMap(includeSingular)];
+  const { rows } = await sql<{ word: string }>`
+    select word from search_vocabulary
+    where scope = any(${[...scopes, SYNONYM_SCOPE]}) and word = any(${candidates})
+    order by word <> all(${typedForms}), scope = ${SYNONYM_SCOPE}, frequency desc, word
+    limit 1
+  `.execute(database);
+  const word = rows[0]?.word;
+  return word && !typedForms.includes(word) ? { ...token, text: word, spelling: word } : token;
+}

@@ -1,0 +1,108 @@
+import { formatGroupSchema } from '@surimono/contracts/formats';
+import type { Template, TemplateDetail, TemplateSection } from '@surimono/contracts/templates';
+import { type InferResult, type NotNull, sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { addToNow } from '../../database/time';
+import { getMediaUrl } from '../catalog/mediaUrls';
+import { sortByIds } from '../search/entries';
+
+const NEW_TEMPLATE_DAYS = 14;
+const SECTION_LENGTH = 10;
+const SIMILAR_TEMPLATE_COUNT = 10;
+/** A template of the same format group is as similar as one that shares this many tags. */
+const SAME_GROUP_SCORE = 3;
+
+/** Selects the templates that members can see, without their documents. */
+export function selectPublishedTemplates(database: Database) {
+  return database
+    .selectFrom('templates')
+    .innerJoin('searchEntries', 'searchEntries.id', 'templates.id')
+    .innerJoin('formats', 'formats.id', 'templates.formatId')
+    .where('visibleFrom', '<=', sql<Date>`now()`)
+    .select([
+      'templates.id',
+      'templates.widthPx',
+      'templates.heightPx',
+      'formatId',
+      'variantId',
+      'title',
+      'titleJa',
+      'tags',
+      'previewPath',
+      'dominantColor',
+      'publishedAt',
+      'group',
+      sql<boolean>`published_at > ${addToNow(-NEW_TEMPLATE_DAYS, 'days')}`.as('isNew'),
+    ])
+    .$narrowType<{ previewPath: NotNull; publishedAt: NotNull }>();
+}
+
+type PublishedTemplateRow = InferResult<ReturnType<typeof selectPublishedTemplates>>[number];
+
+export function toTemplate(row: PublishedTemplateRow, publicUrl: string): Template {
+  return {
+    ...row,
+    previewUrl: getMediaUrl(publicUrl, row.previewPath),
+    thumbnailUrl: getMediaUrl(publicUrl, row.previewPath, 'thumbnail'),
+    publishedAt: row.publishedAt.toISOString(),
+  };
+}
+
+/** Returns the published templates among `ids`, in that order. */
+export async function findTemplates(database: Database, ids: readonly string[], publicUrl: string) {
+  const rows = await selectPublishedTemplates(database)
+    .where('templates.id', '=', sql<string>`any(${ids})`)
+    .execute();
+  return sortByIds(rows, ids).map(row => toTemplate(row, publicUrl));
+}
+
+export async function findTemplateDetail(
+  database: Database,
+  id: string,
+  publicUrl: string,
+): Promise<TemplateDetail | null> {
+  const row = await selectPublishedTemplates(database)
+    .select('documentJson')
+    .where('templates.id', '=', id)
+    .executeTakeFirst();
+  if (!row) {
+    return null;
+  }
+  const similarity = sql<number>`
+    (select count(*) from unnest(tags) as tag where tag = any(${row.tags}))
+    + ("group" = ${row.group})::integer * ${SAME_GROUP_SCORE}
+  `;
+  const similarRows = await selectPublishedTemplates(database)
+    .where('templates.id', '!=', id)
+    .where(similarity, '>', 0)
+    .orderBy(similarity, 'desc')
+    .orderBy('rank')
+    .limit(SIMILAR_TEMPLATE_COUNT)
+    .execute();
+  return {
+    ...toTemplate(row, publicUrl),
+    documentJson: row.documentJson,
+    similar: similarRows.map(similarRow => toTemplate(similarRow, publicUrl)),
+  };
+}
+
+export async function listTemplateSections(
+  database: Database,
+  publicUrl: string,
+): Promise<TemplateSection[]> {
+  const numberedTemplates = selectPublishedTemplates(database)
+    .select(sql<number>`row_number() over (partition by "group" order by rank)`.as('rowNumber'))
+    .as('numberedTemplates');
+  const rows = await database
+    .selectFrom(numberedTemplates)
+    .selectAll()
+    .where('rowNumber', '<=', SECTION_LENGTH)
+    .orderBy('rowNumber')
+    .execute();
+  return formatGroupSchema.options
+    .map(group => ({
+      group,
+      templates: rows.filter(row => row.group === group).map(row => toTemplate(row, publicUrl)),
+    }))
+    .filter(section => section.templates.length > 0);
+}
