@@ -1,0 +1,65 @@
+import type {
+  ColorFilterFactory,
+  DataFactory,
+  ImageFactory,
+  ImageFilterFactory,
+  PathBuilderFactory,
+  PathFactory,
+  RuntimeEffectFactory,
+  ShaderFactory,
+  SkCanvas,
+  SkMatrix,
+  SkPaint,
+  SurfaceFactory,
+} from './skiaTypes';
+
+/** The part of React Native Skia's `Skia` object that the renderer uses. */
+export interface SkiaApi {
+  ColorFilter: ColorFilterFactory;
+  Data: DataFactory;
+  Image: ImageFactory;
+  ImageFilter: ImageFilterFactory;
+  Matrix(): SkMatrix;
+  Paint(): SkPaint;
+  Path: PathFactory;
+  PathBuilder: PathBuilderFactory;
+  RuntimeEffect: RuntimeEffectFactory;
+  Shader: ShaderFactory;
+  Surface: SurfaceFactory;
+}
+
+interface Disposable {
+  dispose(): void;
+}
+
+export interface DrawContext {
+  skia: SkiaApi;
+  canvas: SkCanvas;
+  /** Surface pixels per document pixel. */
+  scale: number;
+  /** Registers `resource` for disposal at the end of the drawing, and returns it. */
+  trackResource<Resource extends Disposable>(resource: Resource): Resource;
+}
+
+/** Calls `draw`, then restores the canvas state and disposes every tracked resource. */
+export function withDrawContext(
+  { skia, canvas, scale }: Omit<DrawContext, 'trackResource'>,
+  draw: (context: DrawContext) => void,
+): void {
+  const resources: Disposable[] = [];
+  const saveCount = canvas.save();
+  try {
+    draw({
+      skia,
+      canvas,
+      scale,
+      trackResource(resource) {
+        resources.push(resource);
+        return resource;
+      },
+    });
+  } finally {
+    canvas.restoreToCount(saveCount);
+    resources.forEach(resource => resource.dispose());
+  }
+}

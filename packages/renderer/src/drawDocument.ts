@@ -1,0 +1,185 @@
+import {
+  intersectRects,
+  type DesignDocument,
+  type ImageLayer,
+  type Rect,
+  type SizePx,
+  type TextLayer,
+} from '@surimono/document';
+import { FontLoadError, type FontRegistry } from '@surimono/typography';
+import { convertToSkColor } from './colors';
+import { findTextLayer, getDrawableBounds, listDrawables, type Drawable } from './drawables';
+import { drawBackground, getDocumentRect } from './drawBackground';
+import { withDrawContext, type DrawContext } from './drawContext';
+import { drawLayer } from './drawLayer';
+import { getImageRect, readPixels, type RgbaPixels } from './pixels';
+import { convertToSkRect } from './rects';
+import { MissingResourceError, type ImageLease, type RenderResources } from './resources';
+import { CLIP_INTERSECT } from './skiaEnums';
+import type { SkImage } from './skiaTypes';
+import { createSurface } from './surfaces';
+import { getVisualBounds } from './visualBounds';
+
+/** Larger outputs are drawn in horizontal bands, which bounds each offscreen layer to 64 MB. */
+const MAX_BAND_PIXEL_COUNT = 4000 * 4000;
+/** The longest time between yields to the event loop, unless one layer takes longer. */
+const TIME_SLICE_MS = 40;
+
+export interface RenderOptions {
+  /** Output pixels per document pixel; 1 by default. */
+  scale?: number;
+  /** Reduces the scale so that the output's longer side is at most this. */
+  maxSidePx?: number;
+  /** The area to draw, in document pixels; the document by default. The background covers it. */
+  region?: Rect;
+  /** Drawn under the background; transparent by default. */
+  matteColor?: string;
+  /** Draws only these layers, with their masks and without the background. */
+  layerIds?: readonly string[];
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+export class RenderAbortedError extends Error {
+  constructor() {
+    super('The render was aborted');
+    this.name = 'AbortError';
+  }
+}
+
+function getOutputSize({ w, h }: Rect, { scale = 1, maxSidePx = Infinity }: RenderOptions): SizePx {
+  const outputScale = Math.min(scale, maxSidePx / Math.max(w, h));
+  return {
+    width: Math.max(1, Math.round(w * outputScale)),
+    height: Math.max(1, Math.round(h * outputScale)),
+  };
+}
+
+function splitIntoBands(region: Rect, { width, height }: SizePx): Rect[] {
+  const rowCount = Math.floor(MAX_BAND_PIXEL_COUNT / width);
+  const bandHeight = (rowCount * region.h) / height;
+  return Array.from({ length: Math.ceil(height / rowCount) }, (_, index) => ({
+    ...region,
+    y: region.y + index * bandHeight,
+    h: Math.min(bandHeight, region.h - index * bandHeight),
+  }));
+}
+
+async function prepareFonts(fonts: FontRegistry, layer: TextLayer): Promise<void> {
+  try {
+    await fonts.prepare([layer]);
+  } catch (error) {
+    const fontId = error instanceof FontLoadError ? error.fontId : layer.fontId;
+    throw new MissingResourceError('font', fontId, layer, error);
+  }
+}
+
+async function acquireLayerImage(
+  resources: RenderResources,
+  layer: ImageLayer,
+  scale: number,
+): Promise<ImageLease> {
+  const maxSidePx = Math.ceil(Math.max(layer.w / layer.crop.w, layer.h / layer.crop.h) * scale);
+  try {
+    return await resources.acquireImage(layer.imageRef, maxSidePx);
+  } catch (error) {
+    throw new MissingResourceError('image', layer.imageRef, layer, error);
+  }
+}
+
+async function loadAndDrawLayer(
+  target: Omit<DrawContext, 'trackResource'>,
+  resources: RenderResources,
+  drawable: Drawable,
+  bands: Rect[],
+): Promise<void> {
+  const { layer } = drawable;
+  const { fonts } = resources;
+  let lease: ImageLease | null = null;
+  if (layer.type === 'image') {
+    const imageBounds = getVisualBounds(layer, fonts);
+    if (!bands.some(band => intersectRects(band, imageBounds))) {
+      return;
+    }
+    lease = await acquireLayerImage(resources, layer, target.scale);
+  }
+  try {
+    const textLayer = findTextLayer(drawable);
+    // A concurrent render can evict the font between `prepare` and the continuation of this one.
+    while (textLayer && !fonts.isPrepared(textLayer)) {
+      await prepareFonts(fonts, textLayer);
+    }
+    const bounds = getDrawableBounds(drawable, fonts);
+    for (const band of bands.filter(candidate => bounds && intersectRects(candidate, bounds))) {
+      target.canvas.save();
+      target.canvas.clipRect(convertToSkRect(band), CLIP_INTERSECT, false);
+      drawLayer(target, drawable, { fonts, image: lease?.image ?? null });
+      target.canvas.restore();
+    }
+  } finally {
+    lease?.release();
+  }
+}
+
+/**
+ * Draws `document` on a CPU surface and returns the image, which the caller disposes.
+ * It holds one decoded image at a time, and never draws a placeholder.
+ *
+ * @throws MissingResourceError if a font or image cannot be loaded.
+ */
+export async function drawDocument(
+  resources: RenderResources,
+  document: DesignDocument,
+  options: RenderOptions = {},
+): Promise<SkImage> {
+  const { region = getDocumentRect(document), matteColor, layerIds, onProgress, signal } = options;
+  const size = getOutputSize(region, options);
+  const bands = splitIntoBands(region, size);
+  const drawables = listDrawables(document).filter(
+    ({ layer }) => layer.opacity > 0 && (!layerIds || layerIds.includes(layer.id)),
+  );
+  const surface = createSurface(resources.skia, size);
+  try {
+    const canvas = surface.getCanvas();
+    const target = { skia: resources.skia, canvas, scale: size.width / region.w };
+    canvas.scale(size.width / region.w, size.height / region.h);
+    canvas.translate(-region.x, -region.y);
+    if (matteColor) {
+      canvas.clear(convertToSkColor(matteColor));
+    }
+    if (!layerIds) {
+      withDrawContext(target, context => drawBackground(context, document));
+    }
+
+    let sliceStartMs = Date.now();
+    for (const [index, drawable] of drawables.entries()) {
+      if (Date.now() - sliceStartMs > TIME_SLICE_MS) {
+        onProgress?.(index / drawables.length);
+        await new Promise<void>(resolve => setTimeout(resolve, 0));
+        sliceStartMs = Date.now();
+      }
+      if (signal?.aborted) {
+        throw new RenderAbortedError();
+      }
+      await loadAndDrawLayer(target, resources, drawable, bands);
+    }
+    onProgress?.(1);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** Draws `document` and returns its unpremultiplied pixels. */
+export async function renderDocumentPixels(
+  resources: RenderResources,
+  document: DesignDocument,
+  options?: RenderOptions,
+): Promise<RgbaPixels> {
+  const image = await drawDocument(resources, document, options);
+  try {
+    return readPixels(image, getImageRect(image));
+  } finally {
+    image.dispose();
+  }
+}

@@ -1,0 +1,15 @@
+export type { SkiaApi } from './drawContext';
+export * from './drawDocument';
+export {
+  composeColorMatrices,
+  createAdjustmentMatrix,
+  createChannelMatrix,
+  type ColorAdjustments,
+} from './effects/colorMatrices';
+export * from './imageCodec';
+export * from './pixels';
+export * from './resources';
+export * from './scene/Scene';
+export * from './scene/sceneFrame';
+export { getImageByteCount, SurfaceAllocationError } from './surfaces';
+export { getVisualBounds } from './visualBounds';

@@ -1,0 +1,225 @@
+import { inflateRect, intersectRects, type DesignDocument, type Point } from '@surimono/document';
+import { readPixels } from '../pixels';
+import { translateRect } from '../rects';
+import type { RenderResources } from '../resources';
+import { BYTES_PER_PIXEL } from '../surfaces';
+import { LayerBitmapCache } from './LayerBitmapCache';
+import { getActiveGrid, getPageGrid } from './pixelGrids';
+import { PlaneCompositor } from './PlaneCompositor';
+import type { PixelGrid, PixelViewport, SceneFrame, ScenePlane } from './sceneFrame';
+import { SceneImages } from './SceneImages';
+import { buildSceneNodes, type SceneNode } from './sceneNodes';
+
+export const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
+
+export interface SceneOptions {
+  resources: RenderResources;
+  /** Schedules the next frame, as `requestAnimationFrame` does. Changes until then are drawn once. */
+  requestFrame(callback: () => void): void;
+  /** How far layers and the background extend beyond the document, in document pixels. */
+  bleedPx?: number;
+  maxBitmapBytes?: number;
+}
+
+type FrameListener = (frame: SceneFrame) => void;
+
+/** The editor's retained drawing of a document: one bitmap per layer, composited incrementally. */
+export class Scene {
+  private readonly bitmaps: LayerBitmapCache;
+  private readonly images: SceneImages;
+  private readonly compositors = new Map<keyof SceneFrame, PlaneCompositor>();
+  private listener: FrameListener | null = null;
+  private document: DesignDocument | null = null;
+  private viewport: PixelViewport | null = null;
+  private nodes: readonly SceneNode[] = [];
+  private transform: { document: DesignDocument | null; layerIds: Set<string> } | null = null;
+  private areNodesStale = false;
+  private isFrameRequested = false;
+  private isLoadingFonts = false;
+
+  constructor(private readonly options: SceneOptions) {
+    const { resources, maxBitmapBytes = LAYER_BITMAP_BUDGET_BYTES } = options;
+    this.bitmaps = new LayerBitmapCache(resources, maxBitmapBytes);
+    this.images = new SceneImages(resources, () => this.invalidate());
+  }
+
+  get bitmapByteCount(): number {
+    return this.bitmaps.byteCount;
+  }
+
+  /**
+   * Starts sending frames to `listener`. The returned function stops that and frees every surface,
+   * bitmap and image; the scene can be attached again afterwards.
+   */
+  attach(listener: FrameListener): () => void {
+    this.listener = listener;
+    this.invalidate();
+    return () => {
+      this.listener = null;
+      this.nodes = [];
+      this.compositors.forEach(compositor => compositor.dispose());
+      this.compositors.clear();
+      this.bitmaps.retainLayers([]);
+      this.images.synchronize([]);
+    };
+  }
+
+  setDocument(document: DesignDocument): void {
+    if (document !== this.document) {
+      this.document = document;
+      this.invalidate();
+    }
+  }
+
+  setViewport(viewport: PixelViewport): void {
+    this.viewport = viewport;
+    this.invalidate();
+  }
+
+  /**
+   * Moves these layers, and the layers that they mask, to the frame's `active` plane, which the
+   * view transforms without redrawing. Frames show the current document until `endTransform`.
+   */
+  beginTransform(layerIds: readonly string[]): void {
+    this.transform = { document: this.document, layerIds: new Set(layerIds) };
+    this.invalidate();
+  }
+
+  endTransform(): void {
+    this.transform = null;
+    this.invalidate();
+  }
+
+  /**
+   * Returns the layer's highest alpha, from 0 to 1, within `radius` document pixels of `point`
+   * on either axis. It includes the mask and effects, and ignores the layer's opacity.
+   */
+  getLayerAlpha(layerId: string, point: Point, radius = 0): number {
+    const node = this.updateNodes().find(({ layer }) => layer.id === layerId);
+    const grid = this.getProbeGrid(point, radius);
+    let maxAlpha = 0;
+    if (node) {
+      this.bitmaps.withBitmap(node, grid, ({ image, pixelRect }) => {
+        const area = intersectRects(pixelRect, grid.pixelRect);
+        const data = area
+          ? readPixels(image, translateRect(area, -pixelRect.x, -pixelRect.y)).data
+          : [];
+        for (let offset = 3; offset < data.length; offset += BYTES_PER_PIXEL) {
+          maxAlpha = Math.max(maxAlpha, data[offset]!);
+        }
+      });
+    }
+    return maxAlpha / 255;
+  }
+
+  /** Returns the composited color at `point` as `#RRGGBB`, or null where nothing is drawn. */
+  getColorAt(point: Point): string | null {
+    const grid = this.getProbeGrid(point, 0);
+    const pageGrid = this.getPageGrid();
+    if (!pageGrid || !intersectRects(pageGrid.pixelRect, grid.pixelRect)) {
+      return null;
+    }
+    const compositor = new PlaneCompositor(this.options.resources.skia, this.bitmaps, grid);
+    try {
+      const { surface } = compositor.update(this.updateNodes(), this.document);
+      const { data } = readPixels(surface.getCanvas(), { x: 0, y: 0, w: 1, h: 1 });
+      const digits = Array.from(data.subarray(0, 3), value => value.toString(16).padStart(2, '0'));
+      return data[3] === 0 ? null : `#${digits.join('').toUpperCase()}`;
+    } finally {
+      compositor.dispose();
+    }
+  }
+
+  private getPageGrid(): PixelGrid | null {
+    const { document, viewport } = this;
+    return document && viewport && getPageGrid(document, this.options.bleedPx ?? 0, viewport);
+  }
+
+  private getProbeGrid({ x, y }: Point, radius: number): PixelGrid {
+    const scale = this.viewport?.scale ?? 1;
+    const pixel = { x: Math.floor(x * scale), y: Math.floor(y * scale), w: 1, h: 1 };
+    return { pixelRect: inflateRect(pixel, Math.round(radius * scale)), scale };
+  }
+
+  private invalidate(): void {
+    this.areNodesStale = true;
+    if (this.listener && !this.isFrameRequested) {
+      this.isFrameRequested = true;
+      this.options.requestFrame(() => {
+        this.isFrameRequested = false;
+        this.listener?.(this.drawFrame());
+      });
+    }
+  }
+
+  private updateNodes(): readonly SceneNode[] {
+    const document = this.transform?.document ?? this.document;
+    if (this.areNodesStale && this.listener && document) {
+      this.areNodesStale = false;
+      this.images.synchronize(document.layers);
+      void this.loadFonts(document);
+      this.nodes = buildSceneNodes(document, this.nodes, this.options.resources.fonts, imageRef =>
+        this.images.findImage(imageRef),
+      );
+      this.bitmaps.retainLayers(this.nodes);
+    }
+    return this.nodes;
+  }
+
+  private async loadFonts({ layers }: DesignDocument): Promise<void> {
+    const { fonts } = this.options.resources;
+    const textLayers = layers.filter(layer => layer.type === 'text');
+    const pendingLayers = textLayers.filter(layer => !fonts.isPrepared(layer));
+    if (this.isLoadingFonts || pendingLayers.length === 0) {
+      return;
+    }
+    this.isLoadingFonts = true;
+    // One call keeps the registry from evicting any of the document's fonts. If a font is
+    // unreadable, the other layers still get theirs, and the next change tries it again.
+    await fonts
+      .prepare(textLayers)
+      .catch(() => Promise.allSettled(pendingLayers.map(layer => fonts.prepare([layer]))));
+    this.isLoadingFonts = false;
+    if (pendingLayers.some(layer => fonts.isPrepared(layer))) {
+      this.invalidate();
+    }
+  }
+
+  private drawFrame(): SceneFrame {
+    const nodes = this.updateNodes();
+    const pageGrid = this.getPageGrid();
+    const layerIds = this.transform?.layerIds;
+    const isActive = ({ layer, maskSource }: SceneNode) =>
+      layerIds && (layerIds.has(layer.id) || (maskSource && layerIds.has(maskSource.id)));
+    const activeNodes = nodes.filter(isActive);
+    // A selection that is not contiguous moves at the depth of its top layer.
+    const topNode = activeNodes[activeNodes.length - 1];
+    const splitIndex = topNode ? nodes.indexOf(topNode) : nodes.length;
+    const belowNodes = nodes.slice(0, splitIndex).filter(node => !isActive(node));
+    const aboveNodes = nodes.slice(splitIndex + 1);
+    const activeGrid = pageGrid && getActiveGrid(activeNodes, pageGrid.scale);
+    return {
+      base: this.drawPlane('base', pageGrid, belowNodes),
+      active: this.drawPlane('active', activeGrid, activeNodes),
+      above: this.drawPlane('above', aboveNodes.length > 0 ? pageGrid : null, aboveNodes),
+    };
+  }
+
+  private drawPlane(
+    name: keyof SceneFrame,
+    grid: PixelGrid | null,
+    nodes: readonly SceneNode[],
+  ): ScenePlane | null {
+    let compositor = this.compositors.get(name);
+    if (!grid || !compositor?.hasGrid(grid)) {
+      compositor?.dispose();
+      this.compositors.delete(name);
+      if (!grid) {
+        return null;
+      }
+      compositor = new PlaneCompositor(this.options.resources.skia, this.bitmaps, grid);
+      this.compositors.set(name, compositor);
+    }
+    return compositor.update(nodes, name === 'base' ? this.document : null);
+  }
+}

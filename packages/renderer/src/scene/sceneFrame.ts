@@ -1,0 +1,53 @@
+import type { Rect, SizePx } from '@surimono/document';
+import type { SkSurface } from '../skiaTypes';
+
+/** Maps document points to view points: `view = document * scale + (x, y)`. */
+export interface Viewport {
+  scale: number;
+  x: number;
+  y: number;
+}
+
+/** A viewport and the size of its view, both in physical pixels. */
+export type PixelViewport = Viewport & SizePx;
+
+/** Scales, then rotates (degrees clockwise) about the origin, then translates; in document pixels. */
+export interface LayerTransform {
+  originX: number;
+  originY: number;
+  translateX: number;
+  translateY: number;
+  scaleX: number;
+  scaleY: number;
+  rotation: number;
+}
+
+export const IDENTITY_TRANSFORM: LayerTransform = {
+  originX: 0,
+  originY: 0,
+  translateX: 0,
+  translateY: 0,
+  scaleX: 1,
+  scaleY: 1,
+  rotation: 0,
+};
+
+/** A grid of pixels over the document. `pixelRect` is in document coordinates times `scale`. */
+export interface PixelGrid {
+  pixelRect: Rect;
+  scale: number;
+}
+
+/** Composited layers. The surface is valid only during the frame listener's call. */
+export interface ScenePlane extends PixelGrid {
+  surface: SkSurface;
+  /** The areas of the surface that differ from this plane of the previous frame. */
+  changedRects: Rect[];
+}
+
+/** What the view shows, bottom first. Outside a transform gesture, `base` has every layer. */
+export interface SceneFrame {
+  base: ScenePlane | null;
+  active: ScenePlane | null;
+  above: ScenePlane | null;
+}
