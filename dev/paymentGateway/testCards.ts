@@ -1,4 +1,5 @@
 import { declineReasonSchema } from '@surimono/contracts/payments';
+import type { TokenizationResponse } from '@surimono/server/adapters/paymentGateway/tokenization';
 import { z } from 'zod';
 import cards from '../cards.json' with { type: 'json' };
 
@@ -20,4 +21,19 @@ export function getTestCardNumber(outcome: TestCard['outcome']): string {
     throw new Error(`cards.json has no card with outcome "${outcome}"`);
   }
   return testCard.cardNumber;
+}
+
+/** Tokenizes a test card as the card entry page does, for clients that skip that page. */
+export async function tokenizeTestCard(gatewayUrl: string, outcome: TestCard['outcome']) {
+  const response = await fetch(`${gatewayUrl}/tokens`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({
+      cardNumber: getTestCardNumber(outcome),
+      expiryMonth: 12,
+      expiryYear: new Date().getFullYear() + 3,
+      cvc: '123',
+    }),
+  });
+  return (await response.json()) as TokenizationResponse;
 }

@@ -43,6 +43,10 @@ export type AddressInput = z.input<typeof addressInputSchema>;
 export const savedAddressSchema = addressSchema.extend({ id: idSchema, isDefault: z.boolean() });
 export type SavedAddress = z.infer<typeof savedAddressSchema>;
 
+/** The response of every `/addresses` route, with the default address first. */
+export const savedAddressListSchema = z.array(savedAddressSchema);
+
+/** `PUT /addresses/:id` */
 export const saveAddressRequestSchema = addressInputSchema.extend({
   isDefault: z.boolean().optional(),
 });

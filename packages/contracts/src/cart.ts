@@ -12,13 +12,15 @@ export const cartItemSchema = lineItemSchema.extend({
   renderPath: z.string(),
   /** Null on a reordered line, whose render does not follow the design. */
   documentHash: z.string().nullable(),
+  /** False once the variant is withdrawn or has another print area. */
+  isAvailable: z.boolean(),
   /** The design was edited after this render was approved. */
   isRenderOutdated: z.boolean(),
   /** The price when the member last changed the line, if the current price differs. */
   previousUnitPriceJpy: z.int().nullable(),
 });
 
-/** Totals and `arrivalDate` leave out lines whose variant is no longer active. */
+/** Totals and `arrivalDate` leave out unavailable lines. */
 export const cartSchema = totalsSchema.extend({
   items: z.array(cartItemSchema),
   cartVersion: z.string(),

@@ -55,6 +55,8 @@ export const placeOrderRequestSchema = z.object({
   address: addressInputSchema,
   paymentToken: z.string().min(1).max(2000),
   cartVersion: z.string().min(1).max(200),
+  /** The date that the member reviewed. If it has moved, the order is refused as `cart_changed`. */
+  arrivalDate: z.iso.date().nullish(),
 });
 
 /** `POST /orders/:id/reorder`: the cart, and the number of items whose variant is withdrawn. */
@@ -89,3 +91,7 @@ export type ReorderResponse = z.infer<typeof reorderResponseSchema>;
 export type ReceiptQuery = z.infer<typeof receiptQuerySchema>;
 export type Shipment = z.infer<typeof shipmentSchema>;
 export type ChangeOrderStatusRequest = z.infer<typeof changeOrderStatusRequestSchema>;
+
+export function getReceiptFileName({ orderNumber }: OrderSummary): string {
+  return `receipt-${orderNumber}.pdf`;
+}

@@ -1,12 +1,10 @@
 import type { z } from 'zod';
 import { chargeSchema, refundSchema, type PaymentGateway } from './paymentGateway';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
-
 export interface HttpPaymentGatewayOptions {
   url: string;
   apiKey: string;
-  timeoutMs?: number;
+  timeoutMs: number;
 }
 
 async function parseResponse<Schema extends z.ZodType>(response: Response, schema: Schema) {
@@ -21,7 +19,7 @@ async function parseResponse<Schema extends z.ZodType>(response: Response, schem
 export function createHttpPaymentGateway({
   url,
   apiKey,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutMs,
 }: HttpPaymentGatewayOptions): PaymentGateway {
   const baseUrl = url.replace(/\/$/, '');
 

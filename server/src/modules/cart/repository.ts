@@ -1,0 +1,108 @@
+import type { CartItem } from '@surimono/contracts/cart';
+import { calculateLineTotal } from '@surimono/contracts/pricing';
+import { productVariantSchema } from '@surimono/contracts/products';
+import { sql } from 'kysely';
+import type { Database, Transaction } from '../../database/connection';
+import { acquireAdvisoryLock } from '../../database/locks';
+
+/** Serializes cart edits, checkout and the removal of paid lines for one member. */
+export function lockCart(transaction: Transaction, userId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `cart:${userId}`);
+}
+
+/** Returns the member's lines in order of addition, at current prices. */
+export async function listCartItems(database: Database, userId: string): Promise<CartItem[]> {
+  const rows = await database
+    .selectFrom('cartItems')
+    .innerJoin('productVariants', 'productVariants.id', 'cartItems.variantId')
+    .innerJoin('products', 'products.id', 'productVariants.productId')
+    .leftJoin('designs', 'designs.id', 'cartItems.designId')
+    .selectAll('productVariants')
+    .select([
+      'cartItems.id as itemId',
+      'cartItems.designId',
+      'cartItems.title',
+      'cartItems.formatId as renderFormatId',
+      'cartItems.quantity',
+      'cartItems.renderPath',
+      'cartItems.documentHash',
+      'cartItems.quotedUnitPriceJpy',
+      'cartItems.acknowledgedWarnings',
+      'designs.title as designTitle',
+      'designs.documentHash as designHash',
+      'products.type',
+      'products.name',
+      'products.nameJa',
+      'products.productionDays',
+    ])
+    .where('cartItems.userId', '=', userId)
+    .where('cartItems.isRemoved', '=', false)
+    .orderBy('cartItems.position')
+    .execute();
+
+  return rows.map(({ type, name, nameJa, productionDays, ...row }) => ({
+    id: row.itemId,
+    userId,
+    designId: row.designId,
+    title: row.designTitle ?? row.title,
+    variantId: row.id,
+    variant: productVariantSchema.parse(row),
+    product: { id: row.productId, type, name, nameJa, productionDays },
+    quantity: row.quantity,
+    unitPriceJpy: row.unitPriceJpy,
+    lineTotalJpy: calculateLineTotal(row),
+    previousUnitPriceJpy:
+      row.quotedUnitPriceJpy === row.unitPriceJpy ? null : row.quotedUnitPriceJpy,
+    renderPath: row.renderPath,
+    documentHash: row.documentHash,
+    acknowledgedWarnings: row.acknowledgedWarnings,
+    isAvailable: row.active && row.formatId === row.renderFormatId,
+    isRenderOutdated: row.documentHash !== null && row.documentHash !== row.designHash,
+  }));
+}
+
+export async function findPendingOrderId(database: Database, userId: string) {
+  const order = await database
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending_payment')
+    .executeTakeFirst();
+  return order?.id ?? null;
+}
+
+/** Subtracts the order's quantities from the lines that it bought. Pieces added since then stay. */
+export async function removePurchasedItems(
+  transaction: Transaction,
+  userId: string,
+  orderId: string,
+): Promise<void> {
+  await lockCart(transaction, userId);
+  await transaction
+    .deleteFrom('cartItems')
+    .using('orderItems')
+    .where('orderItems.orderId', '=', orderId)
+    .whereRef('orderItems.cartItemId', '=', 'cartItems.id')
+    .whereRef('orderItems.quantity', '>=', 'cartItems.quantity')
+    .execute();
+  await transaction
+    .updateTable('cartItems')
+    .from('orderItems')
+    .set({ quantity: sql`cart_items.quantity - order_items.quantity` })
+    .where('orderItems.orderId', '=', orderId)
+    .whereRef('orderItems.cartItemId', '=', 'cartItems.id')
+    .execute();
+}
+
+/** Returns those of `storagePaths` that are the render of a cart line. */
+export async function findCartRenderPaths(
+  database: Database,
+  storagePaths: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('cartItems')
+    .select('renderPath')
+    .where('renderPath', '=', sql<string>`any(${storagePaths})`)
+    .execute();
+  return rows.map(row => row.renderPath);
+}
