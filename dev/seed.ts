@@ -1,13 +1,21 @@
+import { seedEssentials } from '@surimono/content/essentials/seedEssentials';
+import { seedContent } from '@surimono/content/seed';
+import type { SeedContext } from '@surimono/content/seedContext';
+import { createCatalogService } from '@surimono/server/modules/catalog/service';
 import type { Stores } from '@surimono/server/stores';
+import { seedSamplePhotos } from './samplePhotos/seedSamplePhotos';
 
-export interface DevSeedOptions {
-  scope: 'small' | 'full';
-  /** Throws once the stack is stopping, which ends the seed. */
-  reportProgress(progress: { stage: string; completedCount: number; totalCount: number }): void;
-}
+/** `reportProgress` throws once the stack is stopping, which ends the seed. */
+export type DevSeedOptions = Omit<SeedContext, 'catalog'>;
 
 /** Seeds what the app cannot start without. */
-export async function seedDevEssentials(_stores: Stores): Promise<void> {}
+export function seedDevEssentials(stores: Stores): Promise<void> {
+  return seedEssentials(createCatalogService(stores));
+}
 
-/** Seeds the rest of the starter catalog and the sample photos. */
-export async function seedDevContent(_stores: Stores, _options: DevSeedOptions): Promise<void> {}
+/** Seeds the sample photos and the rest of the starter catalog. */
+export async function seedDevContent(stores: Stores, options: DevSeedOptions): Promise<void> {
+  const context = { ...options, catalog: createCatalogService(stores) };
+  await seedSamplePhotos(context);
+  await seedContent(context);
+}

@@ -1,0 +1,6 @@
+import { effectPresetListSchema } from '@surimono/contracts/effectPresets';
+import type { HttpClient } from './httpClient';
+
+export function fetchEffectPresets(http: HttpClient) {
+  return http.requestJson('GET', '/effect-presets', effectPresetListSchema);
+}
