@@ -1,0 +1,3 @@
+export * from './printChecker';
+export * from './printConditions';
+export * from './types';
