@@ -16,3 +16,7 @@ export const DEFAULT_SKIN_TONE = SKIN_TONES[1];
 export function getBrightness(color: string): number {
   return colord(color).brightness();
 }
+
+export function isDarkColor(color: string): boolean {
+  return getBrightness(color) < 0.3;
+}

@@ -1,5 +1,6 @@
-export { DEFAULT_SKIN_TONE, SKIN_TONES } from './colors';
+export { DEFAULT_SKIN_TONE, isDarkColor, SKIN_TONES } from './colors';
 export * from './createMockup';
 export * from './productAppearance';
 export * from './svgAttributes';
 export * from './types';
+export * from './viewerMessages';

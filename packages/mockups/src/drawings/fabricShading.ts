@@ -1,4 +1,4 @@
-import { getBrightness } from '../colors';
+import { getBrightness, isDarkColor } from '../colors';
 import type { MockupPath } from '../types';
 import type { PathBuilder, ShadingBand } from './PathBuilder';
 
@@ -16,7 +16,7 @@ export function createFabricShading(
     ...builder.createShading(highlights, '#FFFFFF', 0.085 + 0.04 * brightness),
     ...builder.createShading(
       shadows,
-      brightness < 0.3 ? '#000000' : SHADOW_COLOR,
+      isDarkColor(color) ? '#000000' : SHADOW_COLOR,
       0.235 + 0.3 * (1 - brightness) ** 2,
     ),
   ];
@@ -30,6 +30,6 @@ export function createSeam(
   strength: number,
   width: number,
 ): MockupPath {
-  const seamColor = getBrightness(color) < 0.3 ? '#FFFFFF' : SHADOW_COLOR;
+  const seamColor = isDarkColor(color) ? '#FFFFFF' : SHADOW_COLOR;
   return builder.createStroke(data, seamColor, 0.16 * strength, width);
 }

@@ -1,0 +1,136 @@
+import { Matrix4, Sphere, Vector3 } from 'three';
+import type { ClothMesh } from './clothMesh';
+
+/** Each axis is tested in both directions. */
+const AXIS_COUNT = 40;
+const DEPTH_MAP_SIZE = 160;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+/** In depth map cells. Keeps a surface from occluding itself. */
+const SURFACE_OFFSET = 1.1;
+const SMOOTHING_PASS_COUNT = 2;
+
+/** Per point: the sum of the blocked directions (3), then the blocked share outside and inside. */
+export const OCCLUSION_STRIDE = 5;
+
+interface DepthMap {
+  minimums: Float32Array;
+  maximums: Float32Array;
+}
+
+function addTo(values: Float32Array, index: number, amount: number): void {
+  values[index] = (values[index] ?? 0) + amount;
+}
+
+function rasterizeTriangle({ minimums, maximums }: DepthMap, a: Vector3, b: Vector3, c: Vector3) {
+  const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
+  const minX = Math.ceil(Math.min(a.x, b.x, c.x));
+  const maxX = Math.max(a.x, b.x, c.x);
+  const maxY = Math.max(a.y, b.y, c.y);
+  for (let y = Math.ceil(Math.min(a.y, b.y, c.y)); y <= maxY; y++) {
+    for (let x = minX; x <= maxX; x++) {
+      const weightB = ((x - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) / area;
+      const weightC = ((b.x - a.x) * (y - a.y) - (x - a.x) * (b.y - a.y)) / area;
+      if (weightB >= 0 && weightC >= 0 && weightB + weightC <= 1) {
+        const depth = a.z + weightB * (b.z - a.z) + weightC * (c.z - a.z);
+        const cell = y * DEPTH_MAP_SIZE + x;
+        minimums[cell] = Math.min(minimums[cell] ?? depth, depth);
+        maximums[cell] = Math.max(maximums[cell] ?? depth, depth);
+      }
+    }
+  }
+}
+
+/** Tests whether other cloth lies along the depth axis, on the `side` (1 or -1) of `normal`. */
+function isBlocked(depthMap: DepthMap, position: Vector3, normal: Vector3, side: number): boolean {
+  const offset = side * SURFACE_OFFSET;
+  const depth = position.z + normal.z * offset;
+  const cell =
+    Math.round(position.y + normal.y * offset) * DEPTH_MAP_SIZE +
+    Math.round(position.x + normal.x * offset);
+  return normal.z * side > 0
+    ? (depthMap.maximums[cell] ?? depth) > depth
+    : (depthMap.minimums[cell] ?? depth) < depth;
+}
+
+/** Averages each point's values with those of the triangles around it. */
+function smoothOcclusion({ points, triangles }: ClothMesh, values: Float32Array): Float32Array {
+  const sums = new Float32Array(values.length);
+  const weights = new Float32Array(points.length);
+  for (const triangle of triangles) {
+    for (const { point: target } of triangle) {
+      addTo(weights, target.index, triangle.length);
+      for (const { point: source } of triangle) {
+        for (let channel = 0; channel < OCCLUSION_STRIDE; channel++) {
+          addTo(
+            sums,
+            target.index * OCCLUSION_STRIDE + channel,
+            values[source.index * OCCLUSION_STRIDE + channel] ?? 0,
+          );
+        }
+      }
+    }
+  }
+  return sums.map((sum, index) => sum / (weights[Math.floor(index / OCCLUSION_STRIDE)] ?? 1));
+}
+
+/**
+ * Measures the cosine-weighted directions in which the mesh shadows each of its points, so that
+ * soft shadows from any light cost nothing per frame. Returns `OCCLUSION_STRIDE` values per point.
+ */
+export function computeOcclusion(mesh: ClothMesh): Float32Array {
+  const { center, radius } = new Sphere().setFromPoints(mesh.points.map(point => point.position));
+  const cellsPerMm = (DEPTH_MAP_SIZE / 2 - 3) / radius;
+  const projections = mesh.points.map(point => ({ point, position: new Vector3() }));
+  const getProjection = (index: number) => projections[index]?.position ?? center;
+  const projectedTriangles = mesh.triangles.map(([a, b, c]) => ({
+    a: getProjection(a.point.index),
+    b: getProjection(b.point.index),
+    c: getProjection(c.point.index),
+  }));
+  const depthMap = {
+    minimums: new Float32Array(DEPTH_MAP_SIZE ** 2),
+    maximums: new Float32Array(DEPTH_MAP_SIZE ** 2),
+  };
+  const normal = new Vector3();
+  let values: Float32Array = new Float32Array(mesh.points.length * OCCLUSION_STRIDE);
+
+  for (let axisIndex = 0; axisIndex < AXIS_COUNT; axisIndex++) {
+    const axis = new Vector3().setFromSphericalCoords(
+      1,
+      Math.acos((axisIndex + 0.5) / AXIS_COUNT),
+      axisIndex * GOLDEN_ANGLE,
+    );
+    const rotation = new Matrix4().lookAt(axis, new Vector3(), new Vector3(0, 1, 0)).invert();
+    for (const { point, position } of projections) {
+      position
+        .subVectors(point.position, center)
+        .applyMatrix4(rotation)
+        .multiplyScalar(cellsPerMm)
+        .addScalar(DEPTH_MAP_SIZE / 2);
+    }
+    depthMap.minimums.fill(Infinity);
+    depthMap.maximums.fill(-Infinity);
+    for (const { a, b, c } of projectedTriangles) {
+      rasterizeTriangle(depthMap, a, b, c);
+    }
+    for (const { point, position } of projections) {
+      normal.copy(point.normal).applyMatrix4(rotation);
+      // The mean cosine over a hemisphere is 1/2.
+      const signedWeight = (2 * normal.z) / AXIS_COUNT;
+      const offset = point.index * OCCLUSION_STRIDE;
+      if (isBlocked(depthMap, position, normal, 1)) {
+        addTo(values, offset, axis.x * signedWeight);
+        addTo(values, offset + 1, axis.y * signedWeight);
+        addTo(values, offset + 2, axis.z * signedWeight);
+        addTo(values, offset + 3, Math.abs(signedWeight));
+      }
+      if (isBlocked(depthMap, position, normal, -1)) {
+        addTo(values, offset + 4, Math.abs(signedWeight));
+      }
+    }
+  }
+  for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+    values = smoothOcclusion(mesh, values);
+  }
+  return values;
+}

@@ -1,0 +1,79 @@
+import { MathUtils, Plane, Vector3 } from 'three';
+import { createClothMesh } from '../meshes/clothMesh';
+import { DRAPE_UNITS_PER_MM } from '../meshes/shirtMesh';
+import { createFlatShirtPanels } from '../meshes/shirtPattern';
+import { createClothConstraints, solveClothConstraints } from './clothConstraints';
+import { createMannequin, type DistanceField } from './mannequin';
+
+const STEP_COUNT = 1200;
+const STEPS_PER_CONTACT_UPDATE = 6;
+/** Millimeters per step squared. */
+const GRAVITY = 0.004;
+const VELOCITY_RETENTION = 0.985;
+const CONTACT_VELOCITY_RETENTION = 0.9;
+const GRADIENT_STEP_MM = 0.05;
+
+/** Sets `plane` to the linear approximation of the surface of `field` near `position`. */
+function updateContactPlane(plane: Plane, field: DistanceField, position: Vector3): void {
+  const { x, y, z } = position;
+  const distance = field(x, y, z);
+  plane.normal
+    .set(
+      field(x + GRADIENT_STEP_MM, y, z),
+      field(x, y + GRADIENT_STEP_MM, z),
+      field(x, y, z + GRADIENT_STEP_MM),
+    )
+    .subScalar(distance)
+    .divideScalar(GRADIENT_STEP_MM);
+  plane.constant = distance - plane.normal.dot(position);
+  plane.normalize();
+}
+
+/**
+ * Drapes the T-shirt pattern on a mannequin with a position-based cloth simulation, which keeps
+ * the pattern's lengths. Returns the coordinates that `createShirtMesh` takes.
+ */
+export function drapeShirt(): Int16Array {
+  const mesh = createClothMesh(createFlatShirtPanels());
+  const constraints = createClothConstraints(mesh);
+  const particles = mesh.points.map(({ position }) => ({
+    position,
+    previousPosition: position.clone(),
+    contactPlane: new Plane(),
+  }));
+  const velocity = new Vector3();
+
+  for (let step = 0; step < STEP_COUNT; step++) {
+    const progress = step / STEP_COUNT;
+    if (step % STEPS_PER_CONTACT_UPDATE === 0) {
+      const mannequin = createMannequin(progress);
+      particles.forEach(({ contactPlane, position }) =>
+        updateContactPlane(contactPlane, mannequin, position),
+      );
+    }
+    const gravity = GRAVITY * MathUtils.smoothstep(progress, 0.05, 0.3);
+    const retention = MathUtils.lerp(
+      0.6,
+      VELOCITY_RETENTION,
+      MathUtils.smoothstep(progress, 0, 0.15),
+    );
+    for (const { position, previousPosition } of particles) {
+      velocity.subVectors(position, previousPosition);
+      previousPosition.copy(position);
+      position.addScaledVector(velocity, retention);
+      position.y -= gravity;
+    }
+    solveClothConstraints(constraints);
+    for (const { position, previousPosition, contactPlane } of particles) {
+      const distance = contactPlane.distanceToPoint(position);
+      if (distance < 0) {
+        position.addScaledVector(contactPlane.normal, -distance);
+        previousPosition.lerp(position, 1 - CONTACT_VELOCITY_RETENTION);
+      }
+    }
+  }
+  return Int16Array.from(
+    mesh.vertices.flatMap(vertex => vertex.point.position.toArray()),
+    coordinate => Math.round(coordinate * DRAPE_UNITS_PER_MM),
+  );
+}

@@ -1,0 +1,35 @@
+import { CanvasTexture, SRGBColorSpace } from 'three';
+
+const TEXTURE_SIZE_PX = 512;
+
+/** From the center outward. Mid-tones in both themes, so that white and black both stand out. */
+const BACKDROP_COLORS = {
+  light: ['#E6E4E1', '#DEDBD8', '#D2CFCB', '#C8C5C1'],
+  dark: ['#6E6E75', '#5E5E65', '#45454B', '#323237'],
+};
+
+/** Returns the picture of a studio wall, lit behind the product. */
+export function createBackdrop(isDark: boolean): CanvasTexture {
+  const canvas = document.createElement('canvas');
+  canvas.width = canvas.height = TEXTURE_SIZE_PX;
+  const context = canvas.getContext('2d');
+  if (!context) {
+    throw new Error('getContext("2d") returned null');
+  }
+  const center = TEXTURE_SIZE_PX / 2;
+  const gradient = context.createRadialGradient(
+    center,
+    center,
+    0,
+    center,
+    center,
+    center * Math.SQRT2,
+  );
+  const colors = BACKDROP_COLORS[isDark ? 'dark' : 'light'];
+  colors.forEach((color, index) => gradient.addColorStop(index / (colors.length - 1), color));
+  context.fillStyle = gradient;
+  context.fillRect(0, 0, TEXTURE_SIZE_PX, TEXTURE_SIZE_PX);
+  const texture = new CanvasTexture(canvas);
+  texture.colorSpace = SRGBColorSpace;
+  return texture;
+}

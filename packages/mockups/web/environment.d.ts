@@ -1,0 +1,7 @@
+/** The result of `drapeShirt`, defined by the build. */
+declare const DRAPED_SHIRT_BASE64: string;
+
+declare module '*.glsl' {
+  const source: string;
+  export default source;
+}
