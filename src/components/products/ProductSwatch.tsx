@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { Touchable } from '@/components/common/Touchable';
+import { createThemedStyles, radii, TOUCH_TARGET_SIZE } from '@/theme';
+
+interface ProductSwatchProps {
+  color: string;
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ProductSwatch({ color, label, isSelected, onPress }: ProductSwatchProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.ring, isSelected && styles.selected]}
+    >
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  ring: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.accentText },
+  swatch: {
+    flex: 1,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: `${colors.textMuted}80`,
+  },
+}));
