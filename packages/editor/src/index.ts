@@ -3,6 +3,7 @@ export * from './gestures/feedback';
 export * from './gestures/GestureController';
 export * from './handles';
 export * from './hitTesting';
+export * from './inputParsing';
 export * from './placement';
 export * from './resizing';
 export * from './selection';

@@ -10,7 +10,9 @@ const gradientStopSchema = z.object({
   color: colorSchema,
 });
 
-const gradientStopsSchema = z.array(gradientStopSchema).min(2).max(8);
+export const MAX_GRADIENT_STOP_COUNT = 8;
+
+const gradientStopsSchema = z.array(gradientStopSchema).min(2).max(MAX_GRADIENT_STOP_COUNT);
 
 const solidFillSchema = z.object({
   type: z.literal('solid'),

@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+
+/** The pills that float at the bottom of the canvas, above the toolbar. */
+export function EditorNotices() {
+  return <View style={styles.notices} />;
+}
+
+const styles = StyleSheet.create({
+  notices: { alignItems: 'center', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,3 @@
+import type { EditorTool } from './editorTool';
+
+export const printTools: EditorTool[] = [];
