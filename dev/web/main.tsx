@@ -1,3 +1,4 @@
+import { withPremultipliedSurfaces } from '@surimono/renderer/canvaskit';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { AppRegistry } from 'react-native';
@@ -11,7 +12,9 @@ document
 async function startApp() {
   // React Native Skia reads this global when it is first imported.
   Object.assign(globalThis, {
-    CanvasKit: await initializeCanvasKit({ locateFile: () => canvasKitUrl }),
+    CanvasKit: withPremultipliedSurfaces(
+      await initializeCanvasKit({ locateFile: () => canvasKitUrl }),
+    ),
   });
   const [{ default: App }, { browserServices }] = await Promise.all([
     import('../../App'),

@@ -1,5 +1,7 @@
+import type { ImageCodec, LayerTransform, Scene, Viewport } from '@surimono/renderer';
 import type { ComponentType, PropsWithChildren, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -97,6 +99,14 @@ export type LinearGradientProps = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
+export interface SceneCanvasProps {
+  scene: Scene;
+  /** In layout points. */
+  viewport: Pick<SharedValue<Viewport>, 'get'>;
+  /** Applies to the scene's active plane. */
+  activeTransform: Pick<SharedValue<LayerTransform>, 'get'>;
+}
+
 /** Everything that the app needs from its host. The entry point supplies it to `App`. */
 export interface PlatformServices {
   apiUrl: string;
@@ -119,6 +129,9 @@ export interface PlatformServices {
   /** Runs the OIDC authorization code flow; resolves to null when the member cancels. */
   requestIdToken(provider: { issuer: string; clientId: string }): Promise<string | null>;
   loadFontFile(fileName: string): Promise<Uint8Array>;
+  imageCodec: ImageCodec;
+  /** Puts the planes that a scene has composited on the screen, and moves them. */
+  SceneCanvas: ComponentType<SceneCanvasProps>;
   WebView: ComponentType<WebViewProps>;
   LinearGradient: ComponentType<LinearGradientProps>;
 }

@@ -1,4 +1,5 @@
 import type { CatalogService } from '@surimono/server/modules/catalog/service';
+import { EFFECT_PRESETS } from '../effects/effectPresets';
 import { DIGITAL_FORMATS } from './digitalFormats';
 import { PHOTO_TOPICS } from './photoTopics';
 import { PRODUCTS } from './products';
@@ -12,4 +13,5 @@ export async function seedEssentials(catalog: CatalogService): Promise<void> {
   }
   await catalog.addSynonyms(listSynonymGroups());
   await catalog.addCategories(PHOTO_TOPICS);
+  await catalog.addEffectPresets(EFFECT_PRESETS);
 }

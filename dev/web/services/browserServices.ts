@@ -1,8 +1,10 @@
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { CssLinearGradient } from './CssLinearGradient';
+import { DomSceneCanvas } from './DomSceneCanvas';
 import { fileStorage } from './fileStorage';
 import { fileTransfer } from './fileTransfer';
 import { FrameWebView } from './FrameWebView';
+import { imageCodec } from './imageCodec';
 import { permissions } from './permissions';
 import { pickFile } from './pickFile';
 import { requestIdToken } from './requestIdToken';
@@ -56,6 +58,8 @@ export const browserServices: PlatformServices = {
     }
     return new Uint8Array(await response.arrayBuffer());
   },
+  imageCodec,
+  SceneCanvas: DomSceneCanvas,
   WebView: FrameWebView,
   LinearGradient: CssLinearGradient,
 };

@@ -65,17 +65,26 @@ function splitIntoBands(region: Rect, { width, height }: SizePx): Rect[] {
   }));
 }
 
-async function prepareFonts(fonts: FontRegistry, layer: TextLayer): Promise<void> {
+async function prepareFonts(
+  fonts: FontRegistry,
+  document: DesignDocument,
+  layer: TextLayer,
+): Promise<void> {
   try {
     await fonts.prepare([layer]);
   } catch (error) {
     const fontId = error instanceof FontLoadError ? error.fontId : layer.fontId;
-    throw new MissingResourceError('font', fontId, layer, error);
+    throw new MissingResourceError(
+      { kind: 'font', resourceId: fontId, layerId: layer.id },
+      document,
+      error,
+    );
   }
 }
 
 async function acquireLayerImage(
   resources: RenderResources,
+  document: DesignDocument,
   layer: ImageLayer,
   scale: number,
 ): Promise<ImageLease> {
@@ -83,13 +92,18 @@ async function acquireLayerImage(
   try {
     return await resources.acquireImage(layer.imageRef, maxSidePx);
   } catch (error) {
-    throw new MissingResourceError('image', layer.imageRef, layer, error);
+    throw new MissingResourceError(
+      { kind: 'image', resourceId: layer.imageRef, layerId: layer.id },
+      document,
+      error,
+    );
   }
 }
 
 async function loadAndDrawLayer(
   target: Omit<DrawContext, 'trackResource'>,
   resources: RenderResources,
+  document: DesignDocument,
   drawable: Drawable,
   bands: Rect[],
 ): Promise<void> {
@@ -101,13 +115,13 @@ async function loadAndDrawLayer(
     if (!bands.some(band => intersectRects(band, imageBounds))) {
       return;
     }
-    lease = await acquireLayerImage(resources, layer, target.scale);
+    lease = await acquireLayerImage(resources, document, layer, target.scale);
   }
   try {
     const textLayer = findTextLayer(drawable);
     // A concurrent render can evict the font between `prepare` and the continuation of this one.
     while (textLayer && !fonts.isPrepared(textLayer)) {
-      await prepareFonts(fonts, textLayer);
+      await prepareFonts(fonts, document, textLayer);
     }
     const bounds = getDrawableBounds(drawable, fonts);
     for (const band of bands.filter(candidate => bounds && intersectRects(candidate, bounds))) {
@@ -161,7 +175,7 @@ export async function drawDocument(
       if (signal?.aborted) {
         throw new RenderAbortedError();
       }
-      await loadAndDrawLayer(target, resources, drawable, bands);
+      await loadAndDrawLayer(target, resources, document, drawable, bands);
     }
     onProgress?.(1);
     return surface.makeImageSnapshot();

@@ -11,5 +11,6 @@ export * from './pixels';
 export * from './resources';
 export * from './scene/Scene';
 export * from './scene/sceneFrame';
+export { PROXY_SIDE_PX } from './scene/SceneImages';
 export { getImageByteCount, SurfaceAllocationError } from './surfaces';
 export { getVisualBounds } from './visualBounds';

@@ -1,4 +1,4 @@
-import type { Layer } from '@surimono/document';
+import type { DesignDocument } from '@surimono/document';
 import type { FontRegistry } from '@surimono/typography';
 import type { SkiaApi } from './drawContext';
 import type { SkImage } from './skiaTypes';
@@ -16,18 +16,33 @@ export interface RenderResources {
   acquireImage(imageRef: string, maxSidePx: number): Promise<ImageLease>;
 }
 
-/** A font or image that a visible layer needs could not be loaded. */
-export class MissingResourceError extends Error {
-  readonly kind: 'font' | 'image';
+interface MissingResource {
+  kind: 'font' | 'image';
   /** The `fontId` or `imageRef`. */
-  readonly resourceId: string;
-  readonly layer: Layer;
+  resourceId: string;
+  layerId: string;
+}
 
-  constructor(kind: 'font' | 'image', resourceId: string, layer: Layer, cause: unknown) {
-    super(`Cannot load ${kind} "${resourceId}" of layer "${layer.id}"`, { cause });
+/** A font or image that a visible layer needs could not be loaded. */
+export class MissingResourceError extends Error implements MissingResource {
+  readonly kind: MissingResource['kind'];
+  readonly resourceId: string;
+  readonly layerId: string;
+  readonly cause: unknown;
+  /** Counted from 1 at the top, as in the layer list. */
+  readonly layerPosition: number;
+
+  constructor(
+    { kind, resourceId, layerId }: MissingResource,
+    { layers }: DesignDocument,
+    cause: unknown,
+  ) {
+    super(`Cannot load ${kind} "${resourceId}" of layer "${layerId}"`);
+    this.cause = cause;
     this.name = 'MissingResourceError';
     this.kind = kind;
     this.resourceId = resourceId;
-    this.layer = layer;
+    this.layerId = layerId;
+    this.layerPosition = layers.length - layers.findIndex(layer => layer.id === layerId);
   }
 }

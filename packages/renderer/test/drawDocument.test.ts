@@ -37,7 +37,8 @@ describe('drawDocument', () => {
     await expect(renderLayers([createImage('gone', { id: 'photo' })])).rejects.toMatchObject({
       kind: 'image',
       resourceId: 'gone',
-      layer: { id: 'photo' },
+      layerId: 'photo',
+      layerPosition: 1,
     });
     const pixels = await renderLayers([
       createImage('gone', { hidden: true }),

@@ -5,7 +5,9 @@ import { usePlatform } from '@/contexts/PlatformContext';
 import { useCurrentUser, useHttpClient } from '@/contexts/SessionContext';
 import { WorkspaceContext } from '@/contexts/WorkspaceContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { DesignRendererContext } from '@/hooks/useDesignRenderer';
 import { loadQueryClient } from '@/queries/queryClient';
+import { createDesignRenderer } from '@/rendering/createDesignRenderer';
 import { openWorkspace } from '@/sync/workspace';
 import { LaunchView } from './LaunchView';
 
@@ -18,6 +20,9 @@ export function MemberProviders({ children }: PropsWithChildren) {
   const services = useAsyncValue(
     useCallback(async () => {
       const { keyValueStorage, fileStorage } = platform;
+      const renderer = createDesignRenderer(platform, (imageRef, rendition): Promise<Uint8Array> =>
+        workspace.media.readBytes(imageRef, rendition),
+      );
       const [workspace, queries] = await Promise.all([
         openWorkspace({
           userId,
@@ -25,11 +30,11 @@ export function MemberProviders({ children }: PropsWithChildren) {
           keyValueStorage,
           fileStorage,
           getTimeMs: Date.now,
-          renderThumbnail: () => Promise.reject(new Error('no renderer is attached')),
+          renderThumbnail: async document => (await renderer.renderThumbnail(document)).bytes,
         }),
         loadQueryClient(userId, fileStorage),
       ]);
-      return { workspace, ...queries };
+      return { workspace, renderer, ...queries };
     }, [platform, http, userId]),
   );
 
@@ -51,6 +56,7 @@ export function MemberProviders({ children }: PropsWithChildren) {
       stopPersistence();
       workspace.setBackgroundSync(false);
       void workspace.flushWrites();
+      services.renderer.releaseMemory();
     };
   }, [services]);
 
@@ -59,7 +65,9 @@ export function MemberProviders({ children }: PropsWithChildren) {
   }
   return (
     <QueryClientProvider client={services.queryClient}>
-      <WorkspaceContext value={services.workspace}>{children}</WorkspaceContext>
+      <WorkspaceContext value={services.workspace}>
+        <DesignRendererContext value={services.renderer}>{children}</DesignRendererContext>
+      </WorkspaceContext>
     </QueryClientProvider>
   );
 }

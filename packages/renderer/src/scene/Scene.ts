@@ -158,8 +158,8 @@ export class Scene {
       this.areNodesStale = false;
       this.images.synchronize(document.layers);
       void this.loadFonts(document);
-      this.nodes = buildSceneNodes(document, this.nodes, this.options.resources.fonts, imageRef =>
-        this.images.findImage(imageRef),
+      this.nodes = buildSceneNodes(document, this.nodes, this.options.resources.fonts, layerId =>
+        this.images.findImage(layerId),
       );
       this.bitmaps.retainLayers(this.nodes);
     }

@@ -26,23 +26,34 @@ function getProxySidePx(imageCount: number): number {
 /** Holds a decoded proxy of each image in the open document, and retries those that fail to load. */
 export class SceneImages {
   private readonly slots = new Map<string, ImageSlot>();
+  /** The `imageRef` that each layer shows, by layer id. */
+  private shownRefs = new Map<string, string>();
 
   constructor(
     private readonly resources: RenderResources,
     private readonly onChange: () => void,
   ) {}
 
-  findImage(imageRef: string): SkImage | null {
-    return this.slots.get(imageRef)?.lease?.image ?? null;
+  findImage(layerId: string): SkImage | null {
+    const imageRef = this.shownRefs.get(layerId);
+    return (imageRef && this.slots.get(imageRef)?.lease?.image) || null;
   }
 
   /** Requests the images of `layers` and releases all others. */
   synchronize(layers: DesignDocument['layers']): void {
-    const imageRefs = new Set(
-      layers.flatMap(layer => (layer.type === 'image' ? layer.imageRef : [])),
+    const imageLayers = layers.filter(layer => layer.type === 'image');
+    // A layer keeps its image while the next one loads, as when an upload replaces a local file.
+    this.shownRefs = new Map(
+      imageLayers.map(({ id, imageRef }) => {
+        const slot = this.slots.get(imageRef);
+        const isLoading = !slot?.lease && slot?.retryTimer === undefined;
+        return [id, isLoading ? (this.shownRefs.get(id) ?? imageRef) : imageRef];
+      }),
     );
+    const imageRefs = new Set(imageLayers.map(layer => layer.imageRef));
+    const retainedRefs = new Set([...imageRefs, ...this.shownRefs.values()]);
     this.slots.forEach((slot, imageRef) => {
-      if (!imageRefs.has(imageRef)) {
+      if (!retainedRefs.has(imageRef)) {
         clearTimeout(slot.retryTimer);
         slot.lease?.release();
         this.slots.delete(imageRef);

@@ -40,12 +40,12 @@ export function buildSceneNodes(
   document: DesignDocument,
   previousNodes: readonly SceneNode[],
   fonts: FontRegistry,
-  findImage: (imageRef: string) => SkImage | null,
+  findImage: (layerId: string) => SkImage | null,
 ): SceneNode[] {
   const previousNodesById = new Map(previousNodes.map(node => [node.layer.id, node]));
   return listDrawables(document).flatMap(({ layer: documentLayer, maskSource }) => {
     const isImage = documentLayer.type === 'image';
-    const image = isImage ? findImage(documentLayer.imageRef) : null;
+    const image = isImage ? findImage(documentLayer.id) : null;
     const layer = isImage && !image ? getPlaceholder(documentLayer) : documentLayer;
     const previous = previousNodesById.get(layer.id);
     if (

@@ -1,0 +1,31 @@
+import type { Rect } from '@surimono/document';
+import { readPixels } from '@surimono/renderer';
+
+/** Copies Skia pixels for a 2D canvas. CanvasKit's own unpremultiplying read is 15 times slower. */
+export function readImageData(source: Parameters<typeof readPixels>[0], rect: Rect): ImageData {
+  const { data, width, height } = readPixels(source, rect, { premultiplied: true });
+  const channels = new Uint8ClampedArray(data.buffer as ArrayBuffer, data.byteOffset, data.length);
+  for (let offset = 0; offset < channels.length; offset += 4) {
+    const alpha = channels[offset + 3]!;
+    if (alpha !== 255 && alpha !== 0) {
+      const factor = 255 / alpha;
+      channels[offset]! *= factor;
+      channels[offset + 1]! *= factor;
+      channels[offset + 2]! *= factor;
+    }
+  }
+  return new ImageData(channels, width, height);
+}
+
+export function premultiplyImageData({ data: channels }: ImageData): Uint8Array {
+  for (let offset = 0; offset < channels.length; offset += 4) {
+    const alpha = channels[offset + 3]!;
+    if (alpha !== 255) {
+      const factor = alpha / 255;
+      channels[offset]! *= factor;
+      channels[offset + 1]! *= factor;
+      channels[offset + 2]! *= factor;
+    }
+  }
+  return new Uint8Array(channels.buffer);
+}

@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { DesignRenderer } from '@/rendering/DesignRenderer';
+import { useDesignRenderer } from './useDesignRenderer';
+import { useIsOnline } from './useIsOnline';
+
+export type ImageRender = (renderer: DesignRenderer, signal: AbortSignal) => Promise<string>;
+
+/**
+ * Returns the image URI that the memoized `render` produces. The previous image stays until the
+ * next is ready, and a render that has been superseded is aborted.
+ */
+export function useRenderedImage(render: ImageRender | undefined) {
+  const renderer = useDesignRenderer();
+  const isOnline = useIsOnline();
+  const [result, setResult] = useState<{ uri?: string; error?: unknown }>({});
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (!render) {
+      return;
+    }
+    const controller = new AbortController();
+    // A task of its own lets the screen paint before a row of previews is drawn.
+    const timer = setTimeout(async () => {
+      const outcome = await render(renderer, controller.signal).then(
+        uri => ({ uri }),
+        (error: unknown) => ({ error }),
+      );
+      if (!controller.signal.aborted) {
+        setResult(outcome);
+      }
+    }, 0);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [renderer, render, attemptCount, isOnline]);
+
+  const retry = useCallback(() => {
+    setResult({});
+    setAttemptCount(count => count + 1);
+  }, []);
+  return { uri: result.uri, error: result.error, retry };
+}
