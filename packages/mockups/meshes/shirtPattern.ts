@@ -5,7 +5,7 @@ import { createPanel, getPanelVertex, UNSTITCHED_DISTANCE_MM, type Panel } from 
 /** 1 for the front half of the shirt and -1 for the back; likewise for the +x and -x sleeves. */
 type Sign = 1 | -1;
 
-const NECK_POINT = new Vector2(90, 0);
+const NECK_POINT = new Vector2(92, 0);
 const SHOULDER_POINT = new Vector2(230, 62);
 const UNDERARM_POINT = new Vector2(REFERENCE_SHIRT_MM.w / 2, 284);
 const BACK_NECK_DROP_MM = 30;
@@ -31,6 +31,17 @@ const ARMHOLE_CURVE = new CubicBezierCurve(
   UNDERARM_POINT,
 );
 
+/** Returns half the neckline, from the center to the shoulder seam. */
+function createNeckline(face: Sign): CubicBezierCurve {
+  const drop = face === 1 ? SHIRT_NECK_DROP_MM : BACK_NECK_DROP_MM;
+  return new CubicBezierCurve(
+    new Vector2(0, drop),
+    new Vector2(NECK_POINT.x * 0.6, drop),
+    new Vector2(NECK_POINT.x - 6, drop * 0.6),
+    NECK_POINT,
+  );
+}
+
 /** Returns a point of the neckline or shoulder, `offset` columns from the center. */
 function getTopEdgePoint(offset: number, face: Sign): Vector2 {
   if (offset >= NECK_COLUMN_COUNT) {
@@ -39,13 +50,7 @@ function getTopEdgePoint(offset: number, face: Sign): Vector2 {
       (offset - NECK_COLUMN_COUNT) / SHOULDER_COLUMN_COUNT,
     );
   }
-  const drop = face === 1 ? SHIRT_NECK_DROP_MM : BACK_NECK_DROP_MM;
-  const endAngle = face === 1 ? 1.35 : 1.1;
-  const angle = (offset / NECK_COLUMN_COUNT) * endAngle;
-  return new Vector2(
-    (NECK_POINT.x * Math.sin(angle)) / Math.sin(endAngle),
-    (drop * (Math.cos(angle) - Math.cos(endAngle))) / (1 - Math.cos(endAngle)),
-  );
+  return createNeckline(face).getPointAt(offset / NECK_COLUMN_COUNT);
 }
 
 function getSideEdgePoint(row: number): Vector2 {
@@ -131,7 +136,7 @@ function createSleevePanel(face: Sign, side: Sign): Panel {
 /** Returns half the collar. Its free edge is shorter than the neckline, as stretched ribbing is. */
 function createCollarPanel(body: Panel, face: Sign): Panel {
   const neckCenter = new Vector2(0, face === 1 ? -10 : -60);
-  const segmentLength = face === 1 ? 10.2 : 7;
+  const segmentLength = createNeckline(face).getLength() / NECK_COLUMN_COUNT;
   return createPanel(
     {
       material: 'rib',
@@ -147,7 +152,7 @@ function createCollarPanel(body: Panel, face: Sign): Panel {
       return {
         position: createFlatPosition(inward.setLength(height).add(neckline), face, isOnShoulder),
         pattern: new Vector2(
-          (column - NECK_COLUMN_COUNT) * segmentLength * (1 - height / 140),
+          (column - NECK_COLUMN_COUNT) * segmentLength * (1 - height / 120),
           height,
         ),
         seamDistance: height,

@@ -11,6 +11,8 @@ const STEPS_PER_CONTACT_UPDATE = 6;
 const GRAVITY = 0.004;
 const VELOCITY_RETENTION = 0.985;
 const CONTACT_VELOCITY_RETENTION = 0.9;
+/** Pulls the print area toward the body, which moves the deep folds to the sides and the hem. */
+const FRONT_ADHESION = 0.003;
 const GRADIENT_STEP_MM = 0.05;
 
 /** Sets `plane` to the linear approximation of the surface of `field` near `position`. */
@@ -38,6 +40,12 @@ export function drapeShirt(): Int16Array {
   const constraints = createClothConstraints(mesh);
   const particles = mesh.points.map(({ position }) => ({
     position,
+    adhesion:
+      position.z > 0
+        ? FRONT_ADHESION *
+          (1 - MathUtils.smoothstep(Math.abs(position.x), 70, 160)) *
+          (1 - MathUtils.smoothstep(-position.y, 440, 600))
+        : 0,
     previousPosition: position.clone(),
     contactPlane: new Plane(),
   }));
@@ -57,10 +65,11 @@ export function drapeShirt(): Int16Array {
       VELOCITY_RETENTION,
       MathUtils.smoothstep(progress, 0, 0.15),
     );
-    for (const { position, previousPosition } of particles) {
+    for (const { position, previousPosition, contactPlane, adhesion } of particles) {
       velocity.subVectors(position, previousPosition);
       previousPosition.copy(position);
       position.addScaledVector(velocity, retention);
+      position.addScaledVector(contactPlane.normal, -adhesion);
       position.y -= gravity;
     }
     solveClothConstraints(constraints);

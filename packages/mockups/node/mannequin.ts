@@ -6,11 +6,11 @@ const { clamp, lerp, smoothstep, degToRad } = MathUtils;
 export type DistanceField = (x: number, y: number, z: number) => number;
 
 const TORSO_EXPONENT = 2.3;
-const CHEST_HEIGHT_MM = 230;
+const CHEST_HEIGHT_MM = 240;
 const SHOULDER_SLOPE = 0.12;
-const NECK_RADIUS_MM = 62;
+const NECK_RADIUS_MM = 60;
 const NECK_LEAN = 0.3;
-const ARM_JOINT = { x: 178, y: -104 };
+const ARM_JOINT = { x: 181, y: -112 };
 
 function getSmoothMinimum(first: number, second: number, radius: number): number {
   const overlap = Math.max(0, 1 - Math.abs(first - second) / radius);
@@ -19,11 +19,11 @@ function getSmoothMinimum(first: number, second: number, radius: number): number
 
 function getTorsoDistance(x: number, y: number, z: number): number {
   const waistRatio = smoothstep(-y, 240, 500) - 0.55 * smoothstep(-y, 500, 720);
-  const shoulderY = 14 - SHOULDER_SLOPE * Math.abs(x);
+  const shoulderY = -6 - SHOULDER_SLOPE * Math.abs(x);
   const chestRatio = Math.max(0, 1 - (shoulderY - y) / CHEST_HEIGHT_MM);
   const norm =
-    Math.abs(x / lerp(196, 182, waistRatio)) ** (TORSO_EXPONENT + 0.8) +
-    Math.abs(z / (z > 0 ? lerp(106, 104, waistRatio) : lerp(104, 80, waistRatio))) **
+    Math.abs(x / lerp(200, 184, waistRatio)) ** (TORSO_EXPONENT + 0.9) +
+    Math.abs(z / (z > 0 ? lerp(96, 100, waistRatio) : lerp(108, 84, waistRatio))) **
       TORSO_EXPONENT +
     chestRatio ** 2;
   return (norm ** (1 / TORSO_EXPONENT) - 1) * 110;
@@ -52,11 +52,11 @@ export function createMannequin(progress: number): DistanceField {
   return (x, y, scaledZ) => {
     const z = scaledZ / depthScale;
     const neckDistance =
-      Math.sqrt(x * x + (z - 14 - NECK_LEAN * Math.max(y, -100)) ** 2) - NECK_RADIUS_MM;
+      Math.sqrt(x * x + (z - 5 - NECK_LEAN * Math.max(y, -100)) ** 2) - NECK_RADIUS_MM;
     return getSmoothMinimum(
       getSmoothMinimum(getTorsoDistance(x, y, z), neckDistance, 14),
       getArmDistance(x, y, z, x > 0 ? rightAngle : leftAngle),
-      lerp(4, 36, smoothstep(y, -190, -90)),
+      lerp(4, 44, smoothstep(y, -190, -90)),
     );
   };
 }

@@ -5,9 +5,9 @@ import type { BodyMm } from './types';
 export const REFERENCE_SHIRT_MM = { w: 520, h: 700 };
 
 /** Distance from the top of the reference shirt to the lower edge of its front collar. */
-export const SHIRT_NECK_DROP_MM = 104;
+export const SHIRT_NECK_DROP_MM = 110;
 
-const COLLAR_TO_PRINT_MM = 51;
+const COLLAR_TO_PRINT_MM = 48;
 
 /** Returns the distance from the top of a T-shirt to the top of its print area. */
 export function getShirtPrintTop(bodyMm: BodyMm): number {

@@ -26,7 +26,7 @@ const int PRINTED = 0;
 const int RIB = 2;
 const int WEBBING = 3;
 const float TAU = 6.2831853;
-const vec3 KEY_LIGHT = normalize(vec3(-0.62, 0.52, 0.6));
+const vec3 KEY_LIGHT = normalize(vec3(-0.66, 0.46, 0.6));
 const vec3 FILL_LIGHT = normalize(vec3(0.75, 0.05, 0.65));
 const vec3 RIM_LIGHT = normalize(vec3(0.7, 0.55, -0.45));
 
@@ -81,14 +81,14 @@ void main() {
   vec3 wrinkle = texture2D(wrinkleMap, vPattern / vec2(330.0, 520.0)).rgb * 2.0 - 1.0;
   vec3 pucker = texture2D(wrinkleMap, vPattern / 84.0).rgb * 2.0 - 1.0;
   vec2 puckerWeight = exp(-vec2(abs(hemDistance - hemStitches.y) / 13.0, seamDistance / 9.0));
-  vec2 slope = 0.3 * thread.xy + 0.07 * wrinkle.xy + 0.3 * puckerWeight * pucker.xy;
+  vec2 slope = 0.3 * thread.xy + 0.1 * wrinkle.xy + 0.3 * puckerWeight * pucker.xy;
   float shade = 1.0;
 
   if (material >= RIB) {
     float ribPitch = material == RIB ? 2.6 : 1.9;
     float ribContrast = 1.0 - smoothstep(0.3, 0.55, length(patternGradientX) / ribPitch);
     slope.x += 0.4 * ribContrast * sin(TAU * vPattern.x / ribPitch);
-    shade -= 0.04 + 0.05 * ribContrast * cos(TAU * vPattern.x / ribPitch);
+    shade -= 0.08 + 0.06 * ribContrast * cos(TAU * vPattern.x / ribPitch);
   }
 
   vec2 hemOffsets = hemDistance - hemStitches;
@@ -131,10 +131,10 @@ void main() {
   float rim = getIrradiance(normal, RIM_LIGHT, occlusion);
   // Light that the cloth blocks partly returns in the cloth's color.
   vec3 ambient = (0.27 + 0.06 * normal.y) * mix(vec3(1.0), 0.42 * fabricColor, min(occlusion.w, 1.0));
-  vec3 diffuse = albedo * (ambient + 0.86 * key + 0.24 * fill + 0.25 * rim);
+  vec3 diffuse = albedo * (ambient + 0.84 * key + 0.22 * fill + 0.25 * rim);
   // Fibers scatter light at grazing angles, which is what shows the form of black cloth.
   float grazing = 1.0 - clamp(dot(normal, normalize(-vPosition)), 0.0, 1.0);
-  float sheen = 0.036 * (1.0 - 0.6 * ink.a) * key * key * key + (0.1 * key + 0.04 * fill + 0.16 * rim) * grazing * grazing;
+  float sheen = 0.024 * (1.0 - 0.6 * ink.a) * key * key + (0.085 * key + 0.04 * fill + 0.16 * rim) * grazing * grazing;
   vec3 color = (diffuse + sheen * (0.8 + albedo)) * shade;
 
   // A soft shoulder keeps detail in white cloth and leaves the ink's hue alone.

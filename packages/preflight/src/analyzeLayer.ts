@@ -10,7 +10,16 @@ import {
   type Rect,
 } from '@surimono/document';
 import { layoutText, type TextLayout } from '@surimono/typography';
-import { createInkMap, MIN_INK_ALPHA, readSample, type InkMap, type InkSample } from './inkMap';
+import {
+  createInkMap,
+  getSampleRatio,
+  isSemiTransparent,
+  MAX_SEMI_TRANSPARENT_RATIO,
+  MIN_INK_ALPHA,
+  readSample,
+  type InkMap,
+  type InkSample,
+} from './inkMap';
 import type { PrintCheckerDependencies } from './types';
 
 /** Ink may pass the edge of the print area by this much before it counts as cut. */
@@ -18,6 +27,11 @@ export const CLIP_TOLERANCE_MM = 0.25;
 
 const RASTER_SIDE_PX = 160;
 const EDGE_RASTER_SIDE_PX = 400;
+/** A probe renders a small part of a layer at 8 times the resolution of its raster. */
+const PROBE_SIDE_PX = 64;
+const PROBE_SIDE_RATIO = PROBE_SIDE_PX / (8 * RASTER_SIDE_PX);
+const PROBE_COUNT = 3;
+const MIN_PROBE_TRANSLUCENT_RATIO = 0.25;
 const BORDER_SAMPLES_PER_SIDE = 16;
 /** Distance of the border samples from the frame's center, as a fraction of its size. */
 const BORDER_SAMPLE_OFFSET = 0.48;
@@ -33,10 +47,16 @@ export interface LayerAnalysis {
   borderSamples: InkSample[];
   hasInkInside: boolean;
   hasInkOutside: boolean;
+  /** False when the raster's partial alpha is only fine, opaque detail averaged together. */
+  hasTranslucentAreas: boolean;
 }
 
 export function getPrintArea({ width, height }: DesignDocument): Rect {
   return { x: 0, y: 0, w: width, h: height };
+}
+
+function isTranslucent({ isSmooth, alpha }: InkSample): boolean {
+  return isSmooth && isSemiTransparent(alpha);
 }
 
 function listBorderPoints(layer: Layer): Point[] {
@@ -95,6 +115,23 @@ export async function analyzeLayer(
     return false;
   }
 
+  async function confirmTranslucency({ samples, bounds }: InkMap) {
+    const candidates = samples.filter(isTranslucent);
+    if (candidates.length <= samples.length * MAX_SEMI_TRANSPARENT_RATIO) {
+      return false;
+    }
+    const stride = Math.ceil(candidates.length / PROBE_COUNT);
+    const radius = Math.max(PROBE_SIDE_PX, PROBE_SIDE_RATIO * Math.max(bounds.w, bounds.h)) / 2;
+    for (const { x, y } of candidates.filter((_, index) => index % stride === 0)) {
+      const probe = await renderRect(inflateRect({ x, y, w: 0, h: 0 }, radius), PROBE_SIDE_PX);
+      const probeSamples = createInkMap(probe.pixels, probe.region)?.samples ?? [];
+      if (getSampleRatio(probeSamples, isTranslucent) >= MIN_PROBE_TRANSLUCENT_RATIO) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   if (outlineLayer.type === 'text') {
     await fonts.prepare([outlineLayer]);
   }
@@ -119,5 +156,6 @@ export async function analyzeLayer(
     hasInkInside:
       insideBounds !== null && (overhangs.length === 0 || (await containsInk([insideBounds]))),
     hasInkOutside: await containsInk(overhangs),
+    hasTranslucentAreas: ink !== null && (await confirmTranslucency(ink)),
   };
 }

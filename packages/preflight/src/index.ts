@@ -1,3 +1,4 @@
+export { MIN_IMAGE_DPI } from './checks/resolution';
 export * from './printChecker';
 export * from './printConditions';
 export * from './types';

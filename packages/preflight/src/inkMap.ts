@@ -5,7 +5,11 @@ import type { Pixels } from './types';
 export const MIN_INK_ALPHA = 0.05;
 /** Ink at or above this alpha prints as a solid. */
 export const SOLID_INK_ALPHA = 0.9;
+/** The share of a layer's ink that may be semi-transparent, which allows for soft edges. */
+export const MAX_SEMI_TRANSPARENT_RATIO = 0.08;
 
+/** One 8-bit step, since `SOLID_INK_ALPHA` may round down in a raster. */
+const ALPHA_TOLERANCE = 1 / 255;
 const MAX_SAMPLE_COUNT = 256;
 /** The largest 8-bit alpha step to a neighbor within a smooth area. */
 const MAX_SMOOTH_ALPHA_STEP = 48;
@@ -26,6 +30,10 @@ export interface InkMap {
   /** Evenly spread over the ink. */
   samples: InkSample[];
   getAlphaAt(point: Point): number;
+}
+
+export function isSemiTransparent(alpha: number): boolean {
+  return alpha >= MIN_INK_ALPHA && alpha < SOLID_INK_ALPHA - ALPHA_TOLERANCE;
 }
 
 /** Returns the index of the pixel at a document position, or -1 outside `region`. */

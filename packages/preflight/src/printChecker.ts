@@ -54,6 +54,11 @@ function listDrawnLayers({ layers }: DesignDocument) {
     .map(layer => ({ layer, outlineLayer: layersById.get(getMaskSourceId(layer)) ?? layer }));
 }
 
+/** Returns a key that is unique within a result and stable across checks. */
+export function getWarningKey({ code, layerId }: PrintWarning): string {
+  return `${code}:${layerId ?? ''}`;
+}
+
 /** Creates a checker that renders only the layers that changed since an earlier check. */
 export function createPrintChecker(dependencies: PrintCheckerDependencies): PrintChecker {
   const cache = new WeakMap<Layer, { documentSize: string; analysis: LayerAnalysis }>();
@@ -86,7 +91,8 @@ export function createPrintChecker(dependencies: PrintCheckerDependencies): Prin
       const hasBackground = listFillColors(document.background).some(color => getAlpha(color) > 0);
       return {
         isBlank: !hasBackground && !analyses.some(analysis => analysis.hasInkInside),
-        warnings,
+        // A mask that clips several layers is checked once for each.
+        warnings: [...new Map(warnings.map(warning => [getWarningKey(warning), warning])).values()],
       };
     },
   };

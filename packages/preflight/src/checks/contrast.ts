@@ -47,8 +47,8 @@ function isLayerIndistinct({ layer, ink, textLayout }: LayerAnalysis, productCol
   if (layer.type === 'image') {
     return areSamplesIndistinct(ink?.samples ?? [], productColor);
   }
-  const hasEmoji = layer.type === 'text' && Boolean(textLayout?.colorLayers.length);
-  return !hasEmoji && areColorsIndistinct(listInkColors(layer), productColor);
+  const isOnlyEmoji = layer.type === 'text' && textLayout?.pathData === '';
+  return !isOnlyEmoji && areColorsIndistinct(listInkColors(layer), productColor);
 }
 
 /** Outlines an image; gives any other layer the same hues at the opposite lightness. */

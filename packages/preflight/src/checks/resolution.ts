@@ -9,7 +9,8 @@ import {
 import { getPrintArea } from '../analyzeLayer';
 import { THRESHOLD_EPSILON, type LayerCheck } from './checkContext';
 
-const MIN_IMAGE_DPI = 150;
+/** The lowest resolution at which an image prints sharply. */
+export const MIN_IMAGE_DPI = 150;
 
 /** Warns when the cropped image has too few pixels for its frame. The fix shrinks it. */
 export const checkResolution: LayerCheck = ({ layer, outlineLayer }, context) => {

@@ -7,7 +7,14 @@ import {
   mapLayerColors,
   removeAlpha,
 } from '../colors';
-import { getSampleRatio, MIN_INK_ALPHA, SOLID_INK_ALPHA, type InkSample } from '../inkMap';
+import {
+  getSampleRatio,
+  isSemiTransparent,
+  MAX_SEMI_TRANSPARENT_RATIO,
+  MIN_INK_ALPHA,
+  SOLID_INK_ALPHA,
+  type InkSample,
+} from '../inkMap';
 import type { PrintConditions, PrintWarning } from '../types';
 import {
   createCoverageReader,
@@ -18,17 +25,9 @@ import {
 
 /** Fabric below this CIELAB lightness is printed over a white underbase. */
 const DARK_FABRIC_LIGHTNESS = 50;
-/** The share of a layer's ink that may be semi-transparent, which allows for soft edges. */
-const MAX_SEMI_TRANSPARENT_RATIO = 0.08;
-/** One 8-bit step, since `SOLID_INK_ALPHA` may round down in a raster. */
-const ALPHA_TOLERANCE = 1 / 255;
 
 function isDarkFabric({ isFabric, productColor }: PrintConditions): boolean {
   return isFabric && productColor !== null && getLightness(productColor) < DARK_FABRIC_LIGHTNESS;
-}
-
-function isSemiTransparent(alpha: number): boolean {
-  return alpha >= MIN_INK_ALPHA && alpha < SOLID_INK_ALPHA - ALPHA_TOLERANCE;
 }
 
 /** Removes all transparency and blurred shadows. */
@@ -56,14 +55,15 @@ function makeLayerOpaque(translucentLayer: Layer): Layer {
 
 /** Warns about semi-transparent ink that has no solid ink under or over it. */
 export const checkTransparency: LayerCheck = (analysis, { document, conditions, analyses }) => {
-  const { layer, outlineLayer, ink, hasInkInside } = analysis;
+  const { layer, outlineLayer, ink, hasInkInside, hasTranslucentAreas } = analysis;
   if (!ink || !hasInkInside || !isDarkFabric(conditions)) {
     return null;
   }
   // Thin strokes have no smooth samples, so uniform transparency is read from the layer's fields.
   const colorAlphas = layer.type === 'image' ? [1] : listInkColors(layer).map(getAlpha);
   const peakAlpha = layer.opacity * Math.max(...colorAlphas);
-  const getInkAlpha = (sample: InkSample) => (sample.isSmooth ? sample.alpha : peakAlpha);
+  const getInkAlpha = (sample: InkSample) =>
+    hasTranslucentAreas && sample.isSmooth ? sample.alpha : peakAlpha;
   if (!ink.samples.some(sample => isSemiTransparent(getInkAlpha(sample)))) {
     return null;
   }
