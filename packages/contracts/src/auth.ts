@@ -17,6 +17,8 @@ export const authErrorStatuses = {
   email_taken: 409,
   incorrect_password: 400,
   invalid_code: 400,
+  /** Unlike `too_many_attempts`, it ends as soon as a new code is requested. */
+  too_many_code_attempts: 429,
   unknown_provider: 400,
 } as const;
 

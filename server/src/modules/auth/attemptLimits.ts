@@ -45,10 +45,11 @@ export async function countAttempt(database: Database, limitName: LimitName, sub
     .returning(['attemptCount', 'expiresAt'])
     .executeTakeFirstOrThrow();
   if (attemptCount > maxCount) {
+    const retryAfterSeconds = Math.max(1, Math.ceil((expiresAt.getTime() - Date.now()) / 1000));
     throw new ApiError(
-      'too_many_attempts',
+      limitName === 'code' ? 'too_many_code_attempts' : 'too_many_attempts',
       `Exceeded the limit of ${maxCount} ${description} in ${windowMinutes} minutes`,
-      { retryAfterSeconds: Math.max(1, Math.ceil((expiresAt.getTime() - Date.now()) / 1000)) },
+      { retryAfterSeconds, retryAfterMinutes: Math.ceil(retryAfterSeconds / 60) },
     );
   }
 }

@@ -69,7 +69,6 @@ async function allocateSentAt(transaction: Transaction, userId: string): Promise
 
 function requireOrder(database: Database, userId: string, id: string) {
   return database
-    .withTables<{ orders: { id: string; userId: string; orderNumber: string } }>()
     .selectFrom('orders')
     .select(['id as orderId', 'orderNumber'])
     .where(expression => expression.and({ id, userId }))
