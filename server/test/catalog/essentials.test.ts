@@ -1,3 +1,4 @@
+import { EFFECT_PRESETS } from '@surimono/content/effects/effectPresets';
 import { seedEssentials } from '@surimono/content/essentials/seedEssentials';
 import { FONT_FACES } from '@surimono/fonts';
 import { afterAll, expect, test } from 'vitest';
@@ -69,4 +70,15 @@ test('treats empty query parameters as absent', async () => {
   const emptyPage = { items: [], next: null };
   expect((await member.get('/assets?kind=&q=&page=&source=')).body).toEqual(emptyPage);
   expect((await member.get('/templates?formatId=&q=&page=')).body).toEqual(emptyPage);
+});
+
+test('serves the effect presets in seed order, without withdrawn ones', async () => {
+  const [withdrawnPreset, ...expected] = EFFECT_PRESETS.map(({ kind, key }) => ({ kind, key }));
+  await server.database
+    .updateTable('effectPresets')
+    .set({ withdrawnAt: new Date() })
+    .where(({ and }) => and(withdrawnPreset))
+    .execute();
+  await seedEssentials(catalog);
+  expect((await member.get('/effect-presets')).body).toMatchObject(expected);
 });

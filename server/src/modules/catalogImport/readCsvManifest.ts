@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse';
+import { pipeline } from 'node:stream';
 import {
   findMissingColumns,
   listMappedColumns,
@@ -22,7 +23,7 @@ const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_RECORD_LENGTH = 1_000_000;
 const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
 
-async function* readRecords(options: ManifestOptions, delimiter: string, lastLineNumber?: number) {
+async function* readRecords(options: ManifestOptions, delimiter: string, isProbe = false) {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -30,11 +31,11 @@ async function* readRecords(options: ManifestOptions, delimiter: string, lastLin
     relax_column_count: true,
     relax_quotes: true,
     max_record_size: MAX_RECORD_LENGTH,
-    to_line: lastLineNumber,
     // While the header is sought, the delimiter may be wrong and the quotes unbalanced.
-    skip_records_with_error: lastLineNumber !== undefined,
+    skip_records_with_error: isProbe,
   });
-  const records: AsyncIterable<string[]> = openManifest(options).compose(parser);
+  // The pipeline destroys the parser with any error, which the iteration then throws.
+  const records: AsyncIterable<string[]> = pipeline(openManifest(options), parser, () => {});
   let lineNumber = 1;
   for await (const cells of records) {
     if (cells.some(cell => cell.trim() !== '')) {
@@ -51,7 +52,10 @@ async function findHeader(options: ManifestOptions): Promise<Header> {
     new Set(cells.map(normalizeColumnName).filter(column => mappedColumns.has(column))).size;
   const candidates: Header[] = [];
   for (const delimiter of DELIMITERS) {
-    for await (const record of readRecords(options, delimiter, MAX_HEADER_LINE_NUMBER)) {
+    for await (const record of readRecords(options, delimiter, true)) {
+      if (record.lineNumber > MAX_HEADER_LINE_NUMBER) {
+        break;
+      }
       candidates.push({ ...record, delimiter });
     }
   }

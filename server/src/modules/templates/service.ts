@@ -5,6 +5,7 @@ import type { Selectable } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import type { CatalogTables, Publication } from '../../database/tables/catalog';
 import { ApiError } from '../../http/apiError';
+import { enqueueJob } from '../../jobs/queue';
 import { getCatalogId } from '../catalog/ids';
 import type { TemplateInput } from '../catalog/inputs';
 import { createPublication, getVisibleFrom } from '../catalog/publication';
@@ -21,6 +22,8 @@ export type TemplateChanges = Partial<
 >;
 
 const TEMPLATE_SCOPE = 'template';
+/** Previews run after other work, so that a seed does not delay payments or mail. */
+const PREVIEW_JOB_OPTIONS = { priority: 10 };
 
 async function getFormat(database: Database, id: string): Promise<Format> {
   const format = await findFormat(database, id);
@@ -101,6 +104,12 @@ export async function addTemplate(database: Database, template: TemplateInput): 
       .executeTakeFirst();
     if (row) {
       await indexTemplate(transaction, row, template.placement);
+      await enqueueJob(
+        transaction,
+        'renderTemplatePreview',
+        { templateId: row.id },
+        PREVIEW_JOB_OPTIONS,
+      );
     }
     return row !== undefined;
   });
