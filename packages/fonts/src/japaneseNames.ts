@@ -5,9 +5,9 @@ interface JapaneseName {
 }
 
 const ROUNDED = '丸ゴシック まるごしっく 丸文字 まるもじ rounded';
-const BRUSH = 'ゆうじ 毛筆 もうひつ 筆文字 ふでもじ 書道 しょどう 和風 わふう brush calligraphy';
 const HANDWRITTEN = '手書き てがき handwriting';
-const POP = 'ポップ かわいい pop cute';
+const BRUSH = `ゆうじ 毛筆 もうひつ 筆文字 ふでもじ 書道 しょどう 和風 わふう brush calligraphy ${HANDWRITTEN}`;
+const POP = 'ポップ かわいい pop cute display';
 
 /** The Japanese names of the Japanese families, by family id. The font packages do not have them. */
 export const JAPANESE_NAMES: Readonly<Record<string, JapaneseName>> = {

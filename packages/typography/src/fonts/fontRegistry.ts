@@ -2,7 +2,7 @@ import type { DesignDocument, TextLayer } from '@surimono/document';
 import { LRUCache } from 'lru-cache';
 import { FontLoadError, FontNotPreparedError } from './errors';
 import { createFallbackChain, listCandidateFiles, type FaceDescriptor } from './faceSelection';
-import { isInvisibleCharacter, isRightToLeft, splitIntoGraphemes } from './graphemes';
+import { isInvisibleCharacter, isRightToLeft, isWhitespace, splitIntoGraphemes } from './graphemes';
 import { parseFont, type LoadedFont } from './loadedFont';
 
 export type FontRequest = Pick<TextLayer, 'fontId' | 'text'>;
@@ -13,6 +13,13 @@ export interface ResolvedGrapheme {
   font: LoadedFont | null;
 }
 
+export interface ResolvedText {
+  graphemes: ResolvedGrapheme[];
+  /** The distinct visible graphemes that no font has. */
+  missingCharacters: string[];
+  isFontMissing: boolean;
+}
+
 export interface FontRegistry {
   /**
    * Loads the faces and fallbacks that `requests` need; rejects with `FontLoadError`.
@@ -21,7 +28,7 @@ export interface FontRegistry {
   prepare(requests: readonly FontRequest[]): Promise<void>;
   isPrepared(request: FontRequest): boolean;
   /** Assigns a font to each grapheme; throws `FontNotPreparedError`. */
-  resolveFonts(request: FontRequest): { graphemes: ResolvedGrapheme[]; isFontMissing: boolean };
+  resolveFonts(request: FontRequest): ResolvedText;
 }
 
 export interface FontRegistryOptions {
@@ -170,6 +177,10 @@ export function createFontRegistry({
           text,
           font: fontsByFileName.get(fileNamesByGrapheme.get(text) ?? '') ?? null,
         })),
+        missingCharacters: [...new Set(graphemes)].filter(
+          text =>
+            !fileNamesByGrapheme.has(text) && !isWhitespace(text) && !isInvisibleCharacter(text),
+        ),
         isFontMissing: chains.memo(request.fontId).isFontMissing,
       };
     },

@@ -1,7 +1,6 @@
 import type { TextLayer } from '@surimono/document';
 import { LineBreaker } from 'linebreak';
 import type { FontRegistry, ResolvedGrapheme } from '../fonts/fontRegistry';
-import { isInvisibleCharacter, isWhitespace } from '../fonts/graphemes';
 import { createRegistryCache } from '../registryCache';
 import { joinText, type Cluster } from './cluster';
 import { markPunctuationBlanks, violatesKinsoku } from './punctuation';
@@ -54,13 +53,6 @@ function markBreakOpportunities(clusters: readonly Cluster[]): void {
   }
 }
 
-function listMissingCharacters(graphemes: readonly ResolvedGrapheme[]): string[] {
-  const missingGraphemes = graphemes.filter(
-    ({ text, font }) => !font && !isWhitespace(text) && !isInvisibleCharacter(text),
-  );
-  return [...new Set(missingGraphemes.map(({ text }) => text))];
-}
-
 /** Shapes the text of `layer` into clusters in em units. The result is cached. */
 export function shapeText(layer: TextLayer, fonts: FontRegistry): ShapedText {
   const isVertical = layer.writingMode === 'vertical';
@@ -68,7 +60,7 @@ export function shapeText(layer: TextLayer, fonts: FontRegistry): ShapedText {
   const usesLigatures = layer.letterSpacing === 0 && (isVertical || layer.arc === 0);
   const key = [layer.fontId, isVertical, usesLigatures, layer.text].join('\n');
   return getCachedShaping(fonts, key, () => {
-    const { graphemes, isFontMissing } = fonts.resolveFonts(layer);
+    const { graphemes, missingCharacters, isFontMissing } = fonts.resolveFonts(layer);
     const shapeParagraph = isVertical ? shapeVertical : shapeHorizontal;
     const paragraphs = splitIntoParagraphs(graphemes).map(paragraph => {
       const clusters = shapeParagraph(paragraph, usesLigatures ? {} : NO_LIGATURES);
@@ -76,6 +68,6 @@ export function shapeText(layer: TextLayer, fonts: FontRegistry): ShapedText {
       markPunctuationBlanks(clusters, isVertical);
       return clusters;
     });
-    return { paragraphs, missingCharacters: listMissingCharacters(graphemes), isFontMissing };
+    return { paragraphs, missingCharacters, isFontMissing };
   });
 }
