@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { PrintWarningsPill } from '@/components/print/PrintWarningsPill';
 import { spacing } from '@/theme';
 
 /** The pills that float at the bottom of the canvas, above the toolbar. */
 export function EditorNotices() {
-  return <View style={styles.notices} />;
+  return (
+    <View style={styles.notices}>
+      <PrintWarningsPill />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
