@@ -5,6 +5,7 @@ export * from './geometry';
 export * from './limits';
 export * from './masks';
 export * from './operations/arrange';
+export * from './operations/crop';
 export * from './operations/images';
 export * from './operations/layers';
 export * from './operations/masking';

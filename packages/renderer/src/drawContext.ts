@@ -8,6 +8,7 @@ import type {
   RuntimeEffectFactory,
   ShaderFactory,
   SkCanvas,
+  SkHostRect,
   SkMatrix,
   SkPaint,
   SurfaceFactory,
@@ -26,6 +27,7 @@ export interface SkiaApi {
   RuntimeEffect: RuntimeEffectFactory;
   Shader: ShaderFactory;
   Surface: SurfaceFactory;
+  XYWHRect(x: number, y: number, width: number, height: number): SkHostRect;
 }
 
 interface Disposable {

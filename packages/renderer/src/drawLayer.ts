@@ -6,6 +6,7 @@ import {
   type Rect,
 } from '@surimono/document';
 import { layoutText, type FontRegistry } from '@surimono/typography';
+import { beginGroup } from './beginGroup';
 import { getDrawableBounds, type Drawable } from './drawables';
 import { withDrawContext, type DrawContext } from './drawContext';
 import { drawIllustration } from './layers/drawIllustration';
@@ -88,12 +89,12 @@ function beginMask(context: DrawContext, source: Layer, fonts: FontRegistry, bou
     revertFrameTransform(canvas, source);
     return;
   }
-  canvas.saveLayer(undefined, convertToSkRect(bounds));
+  beginGroup(context, bounds);
   const shape = source.type === 'text' ? { ...source, ...MASK_TEXT_STYLE } : source;
   drawContent(context, shape, { fonts, image: null });
   const paint = createPaint(context);
   paint.setBlendMode(BLEND_SOURCE_IN);
-  canvas.saveLayer(paint, convertToSkRect(bounds));
+  beginGroup(context, bounds, paint);
 }
 
 /** Draws one layer with its mask, effects and opacity, on a canvas in document coordinates. */
@@ -111,7 +112,7 @@ export function drawLayer(
   withDrawContext(target, context => {
     if (layer.opacity < 1) {
       const paint = createGroupPaint(context, { alpha: layer.opacity });
-      context.canvas.saveLayer(paint, convertToSkRect(bounds));
+      beginGroup(context, bounds, paint);
     }
     if (maskSource) {
       beginMask(context, maskSource, resources.fonts, bounds);

@@ -253,7 +253,7 @@ describe('mask', () => {
   });
 
   it('keeps 1 px stripes distinct inside 祭 at print size', async () => {
-    const frame = { x: 150, y: 400, w: 3000, h: 3000 };
+    const frame = { x: 150.4, y: 400, w: 3000, h: 3000 };
     const document = createTestDocument(
       [
         createImage('stripes', { ...frame, maskSourceLayerId: 'source' }),

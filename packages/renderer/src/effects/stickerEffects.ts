@@ -5,6 +5,7 @@ import {
   type ImageLayer,
   type Rect,
 } from '@surimono/document';
+import { beginGroup } from '../beginGroup';
 import { splitAlpha } from '../colors';
 import type { DrawContext } from '../drawContext';
 import { BLUR_EXTENT_SIGMAS, createGroupPaint } from '../paints';
@@ -171,17 +172,17 @@ export function drawStickerEffects(
       drawImageAlpha(target, layer, image, { color, alphaSlope: 1 });
     }
   };
-  const beginGroup = (color: string) =>
-    canvas.saveLayer(createGroupPaint(context, splitAlpha(color)), convertToSkRect(bounds));
+  const beginColorGroup = (color: string) =>
+    beginGroup(context, bounds, createGroupPaint(context, splitAlpha(color)));
 
   if (shadow) {
-    beginGroup(shadow.color);
+    beginColorGroup(shadow.color);
     const casterBounds = inflateRect(getLocalRect(layer), radius);
     drawShadow(context, shadow, { casterBounds, unitPx }, paintBody);
     canvas.restore();
   }
   if (outline && silhouette) {
-    beginGroup(outline.color);
+    beginColorGroup(outline.color);
     paintBody(context, outline.color);
     canvas.restore();
   }

@@ -6,10 +6,11 @@ import {
   type TextEffectParameters,
 } from '@surimono/document';
 import type { TextLayout } from '@surimono/typography';
+import { beginGroup } from '../beginGroup';
 import { splitAlpha } from '../colors';
 import type { DrawContext } from '../drawContext';
 import { createColorPaint, createGroupPaint, createPath, createStrokePaint } from '../paints';
-import { convertToSkRect, convertToSkRRect, getShorterSide } from '../rects';
+import { convertToSkRRect, getShorterSide } from '../rects';
 import type { SkPath } from '../skiaTypes';
 import { flattenContours } from './contours';
 import { createSweepPath } from './sweepPath';
@@ -36,7 +37,7 @@ function drawUniformGroup(
   const { canvas } = context;
   const { opaqueColor, alpha } = splitAlpha(color);
   if (alpha < 1 || blurSigma > 0) {
-    canvas.saveLayer(createGroupPaint(context, { alpha, blurSigma }), convertToSkRect(bounds));
+    beginGroup(context, bounds, createGroupPaint(context, { alpha, blurSigma }));
   } else {
     canvas.save();
   }

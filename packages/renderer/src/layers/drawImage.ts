@@ -1,4 +1,5 @@
 import { inflateRect, type Gradient, type ImageLayer, type Rect } from '@surimono/document';
+import { beginGroup } from '../beginGroup';
 import type { DrawContext } from '../drawContext';
 import { getImageColorMatrix } from '../effects/colorMatrices';
 import { createHalftoneShader } from '../effects/halftone';
@@ -8,6 +9,7 @@ import { BLUR_EXTENT_SIGMAS, createFillPaint, createGroupPaint } from '../paints
 import { convertToSkRect, getLocalRect, getShorterSide } from '../rects';
 import { BLEND_SOURCE_ATOP, CLIP_INTERSECT } from '../skiaEnums';
 import type { SkImage } from '../skiaTypes';
+import { drawAlignedImage } from './drawAlignedImage';
 
 /** The sigma of `blur: 1`, as a fraction of the frame's shorter side. */
 const MAX_BLUR_SIGMA = 0.05;
@@ -52,20 +54,22 @@ export function drawImage(
     getImageColorMatrix(layer.imageEffectParameters),
   );
 
+  const needsShader = filter?.type === 'halftone' || layer.removesWhite || layer.binarizesAlpha;
+
   drawStickerEffects(context, layer, image, bounds);
   if (vignette > 0) {
-    canvas.saveLayer(undefined, frame.rect);
+    beginGroup(context, getLocalRect(layer));
   }
   if (blur > 0) {
     // The image extends beyond the frame before it is blurred, so the frame's edge stays opaque.
     const blurSigma = blur * MAX_BLUR_SIGMA * unitPx;
-    const area = convertToSkRect(inflateRect(getLocalRect(layer), BLUR_EXTENT_SIGMAS * blurSigma));
+    const area = inflateRect(getLocalRect(layer), BLUR_EXTENT_SIGMAS * blurSigma);
     const saveCount = canvas.save();
     canvas.clipRRect(frame, CLIP_INTERSECT, true);
-    canvas.saveLayer(createGroupPaint(context, { blurSigma }), area);
-    canvas.drawRect(area, paint);
+    beginGroup(context, area, createGroupPaint(context, { blurSigma }));
+    canvas.drawRect(convertToSkRect(area), paint);
     canvas.restoreToCount(saveCount);
-  } else {
+  } else if (needsShader || !drawAlignedImage(context, layer, image, paint)) {
     canvas.drawRRect(frame, paint);
   }
   if (vignette > 0) {

@@ -1,9 +1,9 @@
 import type { Rect, TextLayer } from '@surimono/document';
 import type { TextLayout } from '@surimono/typography';
+import { beginGroup } from '../beginGroup';
 import type { DrawContext } from '../drawContext';
 import { drawTextLabel, drawTextUnderlays } from '../effects/textEffects';
 import { createColorPaint, createFillPaint, createPaint, createPath } from '../paints';
-import { convertToSkRect } from '../rects';
 import { BLEND_DESTINATION_OUT } from '../skiaEnums';
 
 /** Draws a text layer with its effects, all of which `bounds` contains. */
@@ -30,7 +30,7 @@ export function drawText(
     drawTextLabel(context, geometry, effect.label, isCurved);
   }
   if (effect.hollow) {
-    canvas.saveLayer(undefined, convertToSkRect(bounds));
+    beginGroup(context, bounds);
     drawTextUnderlays(context, geometry, effect);
     const eraser = createPaint(context);
     eraser.setBlendMode(BLEND_DESTINATION_OUT);

@@ -2,7 +2,7 @@ import { intersectRects, type Rect } from '@surimono/document';
 import { convertToSkColor } from '../colors';
 import { drawBackground, type DocumentBackground } from '../drawBackground';
 import { withDrawContext, type SkiaApi } from '../drawContext';
-import { createGroupPaint } from '../paints';
+import { createPaint } from '../paints';
 import { containsRect, convertToSkRect, translateRect } from '../rects';
 import { CLIP_INTERSECT } from '../skiaEnums';
 import type { SkImage, SkSurface } from '../skiaTypes';
@@ -90,12 +90,12 @@ export class PlaneCompositor {
       if (this.gradientImage) {
         canvas.drawImage(this.gradientImage, grid.pixelRect.x, grid.pixelRect.y);
       }
+      const paint = createPaint(context);
       for (const node of nodes) {
         if (!intersectRects(getNodePixelRect(node, grid.scale), region)) {
           continue;
         }
-        const { opacity } = node.layer;
-        const paint = opacity < 1 ? createGroupPaint(context, { alpha: opacity }) : undefined;
+        paint.setAlphaf(node.layer.opacity);
         const isDrawn = this.bitmaps.withBitmap(node, grid, ({ image, pixelRect }) =>
           canvas.drawImage(image, pixelRect.x, pixelRect.y, paint),
         );
