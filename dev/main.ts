@@ -1,3 +1,4 @@
+import { createProgressPrinter } from '@surimono/content/progressPrinter';
 import { ConfigurationError, parseEnvironment } from '@surimono/server/environment';
 import { runProgram, waitForShutdownSignal } from '@surimono/server/lifecycle';
 import getPort from 'get-port';
@@ -7,11 +8,9 @@ import accounts from './accounts.json' with { type: 'json' };
 import { startBrowserApp } from './browserApp';
 import cards from './cards.json' with { type: 'json' };
 import { getDatabaseName, getDatabaseUrl } from './database';
-import type { DevSeedOptions } from './seed';
 import { startDevStack } from './stack';
 
 const HOST = '127.0.0.1';
-const PROGRESS_INTERVAL_MS = 5000;
 
 const portSchema = z.object({ PORT: z.coerce.number().int().min(1024).max(65500).default(4000) });
 
@@ -28,17 +27,6 @@ async function allocatePorts() {
     inbox: await findPort(3),
     identityProvider: await findPort(4),
     paymentGateway: await findPort(5),
-  };
-}
-
-function createProgressPrinter(): DevSeedOptions['reportProgress'] {
-  let lastPrint = { stage: '', time: 0 };
-  return ({ stage, completedCount, totalCount }) => {
-    const isDue = stage !== lastPrint.stage || Date.now() - lastPrint.time > PROGRESS_INTERVAL_MS;
-    if (totalCount > 0 && (isDue || completedCount === totalCount)) {
-      lastPrint = { stage, time: Date.now() };
-      console.log(`Seeding ${stage}: ${completedCount} of ${totalCount}`);
-    }
   };
 }
 

@@ -21,10 +21,9 @@ const REQUEST_TIMEOUT_MS = 5 * 60_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 export async function createApp(dependencies: Dependencies): Promise<App> {
-  const { corsOrigins, trustedProxies } = dependencies.configuration;
+  const { corsOrigins } = dependencies.configuration;
   const app = Fastify({
     loggerInstance: dependencies.logger,
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
     return503OnClosing: false,

@@ -65,7 +65,6 @@ const serverEnvironmentSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     PUBLIC_URL: httpUrlSchema,
-    TRUSTED_PROXIES: listSchema,
     CORS_ORIGINS: listSchema,
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -79,7 +78,6 @@ const serverEnvironmentSchema = z
     port: variables.PORT,
     /** The API's address as clients see it, without a trailing slash. */
     publicUrl: variables.PUBLIC_URL,
-    trustedProxies: variables.TRUSTED_PROXIES,
     corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
     mail: { smtpUrl: variables.SMTP_URL, from: variables.MAIL_FROM },

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { Piscina } from 'piscina';
 import { ApiError } from './http/apiError';
 
@@ -23,17 +22,25 @@ interface ThreadPoolOptions {
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
+function locateModule(moduleName: string) {
+  const resolveUrl = (relativeUrl: string) => new URL(relativeUrl, import.meta.url).href;
+  if (!import.meta.url.endsWith('.ts')) {
+    return { filename: resolveUrl(`${moduleName}.js`) };
+  }
+  return {
+    filename: resolveUrl(`threads/${moduleName}.ts`),
+    // A worker thread does not inherit the TypeScript loader of its parent.
+    execArgv: ['--import', resolveUrl('../scripts/registerTypeScript.js')],
+  };
+}
+
 /** Creates a pool for `threads/<moduleName>`. Each file there is an entry point of the build. */
 export function createThreadPool<Tasks extends TaskModule<Tasks>>(
   moduleName: string,
   { threadCount, maxQueueLength }: ThreadPoolOptions,
 ): ThreadPool<Tasks> {
-  const extension = path.extname(import.meta.url);
-  const loaderUrl = new URL('../scripts/registerTypeScript.js', import.meta.url).href;
   const pool = new Piscina({
-    filename: new URL(`threads/${moduleName}${extension}`, import.meta.url).href,
-    // A worker thread does not inherit the TypeScript loader of its parent.
-    execArgv: extension === '.ts' ? ['--import', loaderUrl] : [],
+    ...locateModule(moduleName),
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -1,0 +1,51 @@
+import { build, type Plugin } from 'esbuild';
+import { readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { dependencies } from '../package.json';
+
+const PACKAGE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+/**
+ * Keeps each module's `import.meta.url` pointing at its source file, which fonts and pages are
+ * located from. `threadPool.ts` is exempt, because it locates the built thread modules.
+ */
+function createSourceUrlPlugin(outputDirectory: string): Plugin {
+  return {
+    name: 'source-url',
+    setup(builder) {
+      builder.onLoad({ filter: /\.ts$/ }, async ({ path: filePath }) => {
+        if (path.basename(filePath) === 'threadPool.ts') {
+          return undefined;
+        }
+        const relativeUrl = path.relative(outputDirectory, filePath).replaceAll(path.sep, '/');
+        const sourceUrl = `new URL(${JSON.stringify(relativeUrl)}, import.meta.url).href`;
+        const source = await readFile(filePath, 'utf8');
+        return { contents: source.replaceAll('import.meta.url', sourceUrl), loader: 'ts' };
+      });
+    },
+  };
+}
+
+/** Bundles the API, worker and thread modules with the workspace packages. Returns the input paths. */
+export async function buildServer(directoryName: string): Promise<string[]> {
+  const outputDirectory = path.join(PACKAGE_DIRECTORY, directoryName);
+  await rm(outputDirectory, { recursive: true, force: true });
+  const { metafile } = await build({
+    absWorkingDir: PACKAGE_DIRECTORY,
+    entryPoints: ['src/main.ts', 'src/worker.ts', 'src/threads/*.ts'],
+    // Every output is in one directory, so one relative URL is right for all of them.
+    entryNames: '[name]',
+    outdir: outputDirectory,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    metafile: true,
+    external: Object.keys(dependencies).filter(name => !name.startsWith('@surimono/')),
+    plugins: [createSourceUrlPlugin(outputDirectory)],
+  });
+  return Object.keys(metafile.inputs);
+}
