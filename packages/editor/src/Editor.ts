@@ -6,7 +6,7 @@ import {
   mapLayers,
   patchLayer,
   removeLayers,
-  reorderLayers,
+  replaceImage,
   transformLayers,
   updateLayer,
   type DesignDocument,
@@ -36,7 +36,7 @@ import {
   positionNewLayer,
   type ArtworkSource,
 } from './placement';
-import { getStackingIndex, listEditableIds, type StackingMove } from './selection';
+import { listEditableIds, restackSelection, type StackingMove } from './selection';
 import { assertValidEdit, listChangedLayers } from './validation';
 
 export interface EditorState extends History {
@@ -62,6 +62,8 @@ export class Editor {
   readonly store: StoreApi<EditorState>;
   readonly fonts: FontRegistry;
   readonly bleedPx: number;
+  /** True while a finger is on the canvas. Background work waits on it; the store never holds it. */
+  isTouched = false;
   private readonly onError: EditorOptions['onError'];
 
   constructor({ document, fonts, bleedPx = 0, onError }: EditorOptions) {
@@ -157,6 +159,17 @@ export class Editor {
     this.store.setState({ ...commitTransaction(this.getState()), activeToolId: null });
   }
 
+  /** Closes the active tool, or else clears the selection. Returns false when there was neither. */
+  dismissInnermost(): boolean {
+    const { activeToolId, selectedLayerIds, isMultiSelecting } = this.getState();
+    if (activeToolId !== null) {
+      this.closeTool();
+      return true;
+    }
+    this.clearSelection();
+    return isMultiSelecting || selectedLayerIds.length > 0;
+  }
+
   updateLayer(layerId: string, patch: LayerPatch): boolean {
     return this.edit(document => updateLayer(document, layerId, patch));
   }
@@ -177,6 +190,14 @@ export class Editor {
 
   addImage(image: ImageSource): boolean {
     return this.insertLayer(createImageLayer(this.getState().document, image));
+  }
+
+  /** Shows `image` in the layer `replaceLayerId`, or adds it when no layer is named. */
+  placeImage(image: ImageSource, replaceLayerId?: string): boolean {
+    this.commitTransaction();
+    return replaceLayerId === undefined
+      ? this.addImage(image)
+      : this.edit(document => replaceImage(document, replaceLayerId, image));
   }
 
   /** Adds an illustration at the center, or a pattern behind the other layers. */
@@ -210,7 +231,7 @@ export class Editor {
 
   reorderSelection(move: StackingMove): boolean {
     return this.editSelection((document, ids) =>
-      reorderLayers(document, ids, getStackingIndex({ document, selectedLayerIds: ids }, move)),
+      restackSelection({ document, selectedLayerIds: ids }, move),
     );
   }
 

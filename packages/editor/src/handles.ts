@@ -16,6 +16,8 @@ export const HANDLE_DIRECTIONS = {
 
 export type HandleId = keyof typeof HANDLE_DIRECTIONS;
 
+export const HANDLE_IDS = Object.keys(HANDLE_DIRECTIONS) as HandleId[];
+
 /** The distance from the frame's bottom edge to the center of the rotate handle. */
 export const ROTATE_HANDLE_OFFSET_DP = 40;
 const HANDLE_RADIUS_DP = 22;

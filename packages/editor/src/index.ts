@@ -1,4 +1,5 @@
 export * from './Editor';
+export * from './frameValues';
 export * from './gestures/feedback';
 export * from './gestures/GestureController';
 export * from './handles';

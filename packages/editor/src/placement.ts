@@ -9,6 +9,7 @@ import {
   resizeCrop,
   type Artwork,
   type DesignDocument,
+  type GradientLayer,
   type IllustrationLayer,
   type ImageLayer,
   type ImageSource,
@@ -27,6 +28,8 @@ const SHAPE_COVERAGE = 0.4;
 const CASCADE_STEP = 0.04;
 const PATTERN_TILE_WIDTH = 0.2;
 const MAX_CASCADE_COUNT = 6;
+/** A multiple of the document's longer side. */
+const MAX_LAYER_SCALE = 8;
 
 const SHAPE_DEFAULTS: Record<ShapeLayer['shape'], { aspectRatio: number; cornerRadius?: number }> =
   {
@@ -51,6 +54,11 @@ export interface ArtworkSource extends Partial<
 /** Returns the document's rectangle, extended by `bleedPx` on every side. */
 export function getCanvasRect({ width, height }: SizePx, bleedPx = 0): Rect {
   return inflateRect({ x: 0, y: 0, w: width, h: height }, bleedPx);
+}
+
+/** Returns the longest side that a layer may be given. */
+export function getMaxLayerSide({ width, height }: SizePx): number {
+  return Math.max(width, height) * MAX_LAYER_SCALE;
 }
 
 /** Returns the offset between a layer and its copy. */
@@ -119,6 +127,10 @@ export function createShapeLayer(
     ...getInitialFrame(size, aspectRatio, SHAPE_COVERAGE),
     cornerRadius,
   });
+}
+
+export function createGradientLayer(size: SizePx): GradientLayer {
+  return createLayer('gradient', getInitialFrame(size, size.width / size.height, IMAGE_COVERAGE));
 }
 
 /** Returns the index above the bottom run of layers that each cover the whole canvas. */

@@ -1,6 +1,7 @@
 import {
   getLayersBounds,
   listLayers,
+  reorderLayers,
   type DesignDocument,
   type Frame,
   type Layer,
@@ -38,10 +39,7 @@ export function getSelectionFrame(layers: readonly Layer[]): Frame | null {
 export type StackingMove = 'front' | 'forward' | 'backward' | 'back';
 
 /** Returns the `toIndex` of `reorderLayers` that performs `move` on the selection. */
-export function getStackingIndex(
-  { document, selectedLayerIds }: Selection,
-  move: StackingMove,
-): number {
+function getStackingIndex({ document, selectedLayerIds }: Selection, move: StackingMove): number {
   const indexes = document.layers.flatMap((layer, index) =>
     selectedLayerIds.includes(layer.id) ? [index] : [],
   );
@@ -56,4 +54,14 @@ export function getStackingIndex(
     case 'back':
       return 0;
   }
+}
+
+export function restackSelection(selection: Selection, move: StackingMove): DesignDocument {
+  const { document, selectedLayerIds } = selection;
+  return reorderLayers(document, selectedLayerIds, getStackingIndex(selection, move));
+}
+
+/** Tests whether `move` would change the order of the layers. */
+export function canRestack(selection: Selection, move: StackingMove): boolean {
+  return restackSelection(selection, move) !== selection.document;
 }

@@ -27,6 +27,7 @@ export function createTouchDriver(editor, { scale = 1, getLayerAlpha = () => 1 }
     getViewportLimits: () =>
       getViewportLimits(getCanvasRect(editor.getState().document), { width: 1040, height: 1040 }),
     getLayerAlpha,
+    isCropping: vi.fn(() => false),
     startGesture: vi.fn(),
     previewDocument: vi.fn(),
     endGesture: vi.fn(),

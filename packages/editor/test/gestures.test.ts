@@ -237,6 +237,26 @@ describe('two fingers', () => {
     expect(getCenter(getLayer('a'))).toEqual({ x: 200, y: 200 });
   });
 
+  it('zooms and slides an image inside its frame while cropping', () => {
+    const { touch, host, getLayer } = createCanvas([createPhoto()], ['photo']);
+    host.isCropping.mockReturnValue(true);
+    touch.pinch(
+      [
+        [150, 200],
+        [250, 200],
+      ],
+      [
+        [140, 200],
+        [340, 200],
+      ],
+    );
+    expect(getLayer('photo')).toMatchObject({
+      x: 100,
+      w: 200,
+      crop: { x: expect.closeTo(0.15), y: 0.25, w: 0.5 },
+    });
+  });
+
   it('continues a move as a pinch, in one undo step', () => {
     const { editor, touch, getLayer } = createCanvas([createShape('a')]);
     touch.down([150, 200]);

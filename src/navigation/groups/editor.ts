@@ -1,4 +1,6 @@
 import type { ImageSource } from '@surimono/document';
+import type { ArtworkSource } from '@surimono/editor';
+import { EditorScreen } from '@/screens/EditorScreen';
 import type { ScreenList } from '../routes';
 
 export type EditorRoutes = {
@@ -6,7 +8,11 @@ export type EditorRoutes = {
     designId: string;
     quickEdit?: boolean;
     pickedImage?: { image: ImageSource; replaceLayerId?: string };
+    pickedArtwork?: ArtworkSource;
   };
 };
 
-export const editorScreens: ScreenList<EditorRoutes> = {};
+export const editorScreens: ScreenList<EditorRoutes> = {
+  // The iOS back swipe would take drags that start near the left edge of the canvas.
+  Editor: { component: EditorScreen, options: { gestureEnabled: false } },
+};

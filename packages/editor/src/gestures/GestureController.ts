@@ -33,6 +33,8 @@ export interface GestureHost {
   getViewport(): Viewport;
   getViewportLimits(): ViewportLimits;
   getLayerAlpha: AlphaSampler;
+  /** While true, a drag or pinch on the selected image moves it inside its frame. */
+  isCropping(): boolean;
   /** Called when a gesture begins, and when a change in the number of fingers replaces it. */
   startGesture(gesture: CanvasGesture, pointers: Pointers): void;
   /** Shows the uncommitted result of a gesture whose `needsRedraw` is set. */
@@ -85,6 +87,7 @@ export class GestureController {
       this.cancel();
       this.start(this.createPinch(pointers), pointers);
     }
+    this.editor.isTouched = true;
   }
 
   handlePointerMove(pointers: Pointers): void {
@@ -104,6 +107,7 @@ export class GestureController {
   handlePointerUp(pointers: Pointers, remainingPointers: Pointers | null, timeMs: number): void {
     const { state } = this;
     this.state = { name: remainingPointers ? 'finished' : 'idle' };
+    this.editor.isTouched = remainingPointers !== null;
     if (state.name === 'pressed') {
       this.handleTap(state.pointers.first, timeMs);
     } else if (state.name === 'active') {
@@ -123,6 +127,7 @@ export class GestureController {
   cancel(): void {
     const { state } = this;
     this.state = { name: 'idle' };
+    this.editor.isTouched = false;
     if (state.name === 'active') {
       this.host.endGesture(state.gesture);
     }
@@ -149,10 +154,15 @@ export class GestureController {
     handleId?: HandleId,
   ): CanvasGesture {
     const start = { startPointers, viewport: this.host.getViewport() };
-    return (
-      createLayerGesture(this.editor, layers, start, handleId) ??
-      this.createViewportGesture(startPointers)
-    );
+    const gesture = createLayerGesture(this.editor, layers, start, handleId);
+    if (!gesture) {
+      return this.createViewportGesture(startPointers);
+    }
+    const movesCrop =
+      !handleId && this.host.isCropping() && layers.every(({ type }) => type === 'image');
+    return movesCrop
+      ? { ...gesture, movesCrop, needsRedraw: true, snapLines: { x: [], y: [] } }
+      : gesture;
   }
 
   /** In order of priority: a handle, the selection, the layer under the finger, the view. */

@@ -1,9 +1,12 @@
 import {
+  getCropZoom,
   getMaskSourceId,
   includeMaskTargets,
   mapLayers,
+  panCrop,
   rotateLayer,
   scaleLayer,
+  setCropZoom,
   transformLayers,
   translateLayer,
   type DesignDocument,
@@ -11,15 +14,13 @@ import {
 } from '@surimono/document';
 import type { Editor } from '../Editor';
 import { HANDLE_DIRECTIONS, isCornerHandle, type HandleId } from '../handles';
+import { getMaxLayerSide } from '../placement';
 import { resizeLayer } from '../resizing';
 import { getSelectionFrame } from '../selection';
 import { collectSnapLines } from '../snapping';
 import type { Viewport } from '../viewport';
 import { getGestureFeedback } from './feedback';
 import type { LayerGesture, Pointers } from './types';
-
-/** The largest size of a layer, in multiples of the document's longer side. */
-const MAX_LAYER_SCALE = 8;
 
 function getGestureKind(pointers: Pointers, handleId?: HandleId): LayerGesture['kind'] {
   if (handleId === undefined) {
@@ -56,8 +57,9 @@ export function createLayerGesture(
     direction: handleId ? HANDLE_DIRECTIONS[handleId] : { x: 0, y: 0 },
     initialOffset: { x: 0, y: 0 },
     snapLines: collectSnapLines(document, includeMaskTargets(document, layerIds), editor.bleedPx),
-    maxSidePx: Math.max(document.width, document.height) * MAX_LAYER_SCALE,
+    maxSidePx: getMaxLayerSide(document),
     needsRedraw: kind === 'resize' || movesInsideMask,
+    movesCrop: false,
   };
 }
 
@@ -75,6 +77,13 @@ export function applyLayerGesture(
     );
   }
   const { origin, factor, degrees, offset } = transform;
+  if (gesture.movesCrop) {
+    return mapLayers(document, gesture.layerIds, layer =>
+      layer.type === 'image'
+        ? panCrop(setCropZoom(layer, getCropZoom(layer) * factor), offset)
+        : layer,
+    );
+  }
   return transformLayers(document, gesture.layerIds, layer =>
     translateLayer(rotateLayer(scaleLayer(layer, factor, origin), degrees, origin), offset),
   );

@@ -35,6 +35,8 @@ export interface LayerGesture extends GestureStart {
   maxSidePx: number;
   /** True when a cached bitmap cannot show the result, so each update redraws the layers. */
   needsRedraw: boolean;
+  /** True when the gesture moves and zooms an image inside its frame. */
+  movesCrop: boolean;
 }
 
 export type CanvasGesture = ViewportGesture | LayerGesture;

@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/common/IconButton';
+import { useEditor, useEditorState } from '@/contexts/EditorContext';
+import { createThemedStyles, spacing } from '@/theme';
+import { ToolButton } from './ToolButton';
+import type { EditorTool, ToolSelection } from './tools/editorTool';
+import { groupToolbarTools, isToolApplicable } from './tools/toolRegistry';
+
+interface ToolbarProps {
+  selection: ToolSelection;
+  /** The toolbar scrolls back to its start when this changes. */
+  selectionKey: string;
+  /** A collapsed toolbar stays mounted, to keep its scroll position while a panel is open. */
+  isCollapsed: boolean;
+}
+
+/** The scrolling row of tools: first those for the selection, then the rest. */
+export function Toolbar({ selection, selectionKey, isCollapsed }: ToolbarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const editor = useEditor();
+  const insets = useSafeAreaInsets();
+  const isMultiSelecting = useEditorState(state => state.isMultiSelecting);
+  const { selectionTools, otherTools } = groupToolbarTools(selection);
+  const renderTool = (tool: EditorTool) => (
+    <ToolButton key={tool.id} tool={tool} isApplicable={isToolApplicable(tool, selection)} />
+  );
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('editor.tools.label')}
+      style={[styles.bar, { paddingBottom: insets.bottom }, isCollapsed && styles.collapsed]}
+    >
+      <ScrollView
+        key={selectionKey}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tools}
+      >
+        {selectionTools.map(renderTool)}
+        {selectionTools.length > 0 && <View style={styles.separator} />}
+        {otherTools.map(renderTool)}
+      </ScrollView>
+      {(selection.layers.length > 0 || isMultiSelecting) && (
+        <IconButton
+          icon={Check}
+          variant="tonal"
+          label={t('editor.selection.deselect')}
+          onPress={() => editor.clearSelection()}
+          style={styles.deselect}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surfaceCard },
+  collapsed: { display: 'none' },
+  tools: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  separator: {
+    width: 1,
+    height: 36,
+    marginHorizontal: spacing.xs,
+    backgroundColor: `${colors.textMuted}55`,
+  },
+  deselect: { marginHorizontal: spacing.sm },
+}));
