@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -95,6 +96,12 @@ export function AccountScreen({ navigation }: TabProps<'Account'>) {
           tone="success"
           label={t('account.menu.sellerNotice')}
           onPress={() => navigation.navigate('SellerNotice')}
+        />
+        <ListRow
+          icon={Scale}
+          tone="success"
+          label={t('account.licenses.title')}
+          onPress={() => navigation.navigate('Licenses')}
         />
       </ListGroup>
 

@@ -1,1 +1,29 @@
-export const chat = {};
+export const chat = {
+  support: 'Surimono support',
+  emptyTitle: 'How can we help?',
+  emptyMessage:
+    'Ask about a design, print quality or an order. You can attach a photo or screenshot.',
+  offline: 'You can send messages once you are back online.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  showEarlier: 'Show earlier messages',
+  message: 'Message',
+  send: 'Send',
+  sending: 'Sending…',
+  notSent: 'Not sent',
+  tooLong: 'A message can have up to {{maximum}} characters.',
+  attach: 'Attach an image',
+  library: 'Photo library',
+  camera: 'Take a photo',
+  attachment: 'Attached image',
+  removeAttachment: 'Remove the image',
+  order: 'Order {{orderNumber}}',
+  aboutOrder: 'About order {{orderNumber}}',
+  removeOrder: 'Remove the order link',
+  threads: {
+    emptyTitle: 'No conversations yet',
+    emptyMessage: "Members' messages appear here.",
+    reply: 'Staff: {{preview}}',
+    unread: '{{unreadCount}} new',
+  },
+};

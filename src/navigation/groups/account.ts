@@ -1,7 +1,11 @@
+import { useUnreadChatCount } from '@/queries/chat';
 import { AccountScreen } from '@/screens/AccountScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePasswordScreen';
+import { ChatScreen } from '@/screens/ChatScreen';
+import { ChatThreadScreen } from '@/screens/ChatThreadScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { LegalScreen } from '@/screens/LegalScreen';
+import { LicensesScreen } from '@/screens/LicensesScreen';
 import { VerifyEmailScreen } from '@/screens/VerifyEmailScreen';
 import type { ScreenList, TabList } from '../routes';
 import type { AuthRoutes } from './auth';
@@ -11,6 +15,8 @@ export type AccountRoutes = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Legal: AuthRoutes['Legal'];
+  Licenses: undefined;
+  ChatThread: { userId: string; displayName: string };
 };
 
 export const accountScreens: ScreenList<AccountRoutes> = {
@@ -18,8 +24,11 @@ export const accountScreens: ScreenList<AccountRoutes> = {
   ChangePassword: { component: ChangePasswordScreen },
   DeleteAccount: { component: DeleteAccountScreen },
   Legal: { component: LegalScreen },
+  Licenses: { component: LicensesScreen },
+  ChatThread: { component: ChatThreadScreen },
 };
 
 export const accountTabs: TabList = {
+  Chat: { component: ChatScreen, useBadgeCount: useUnreadChatCount },
   Account: { component: AccountScreen },
 };
