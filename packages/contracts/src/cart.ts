@@ -52,3 +52,12 @@ export type CartItem = z.infer<typeof cartItemSchema>;
 export type Cart = z.infer<typeof cartSchema>;
 export type AddCartItemRequest = z.infer<typeof addCartItemRequestSchema>;
 export type UpdateCartItemRequest = z.infer<typeof updateCartItemRequestSchema>;
+
+/** Returns whether the server would accept an order for `cart`. */
+export function isCartOrderable({ items, pendingOrderId }: Cart): boolean {
+  return (
+    pendingOrderId === null &&
+    items.length > 0 &&
+    items.every(item => item.isAvailable && !item.isRenderOutdated)
+  );
+}

@@ -1,0 +1,46 @@
+import { formatJpy } from '@surimono/contracts/pricing';
+import type { ProductVariant } from '@surimono/contracts/products';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { QuantityError } from '@/components/cart/QuantityError';
+import { QuantityStepper } from '@/components/cart/QuantityStepper';
+import { ThemedText } from '@/components/common/ThemedText';
+import { useLocale } from '@/i18n/useLocale';
+import { spacing } from '@/theme';
+
+interface SizeQuantityRowProps {
+  variant: ProductVariant;
+  /** Null while the typed text is invalid. */
+  quantity: number | null;
+  minimum: number;
+  onChange(quantity: number | null): void;
+}
+
+export function SizeQuantityRow({ variant, quantity, minimum, onChange }: SizeQuantityRowProps) {
+  const { t } = useTranslation();
+  const sizeName = useLocale().selectText(variant.sizeLabel, variant.sizeLabelJa);
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <ThemedText bold>{sizeName}</ThemedText>
+          <ThemedText variant="footnote" tone="muted" tabular>
+            {t('commerce.unitPrice', { price: formatJpy(variant.unitPriceJpy) })}
+          </ThemedText>
+        </View>
+        <QuantityStepper
+          goodsLabel={sizeName}
+          value={quantity}
+          minimum={minimum}
+          onChange={onChange}
+        />
+      </View>
+      {quantity === null && <QuantityError minimum={minimum} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { ThemedText } from '@/components/common/ThemedText';
+
+export interface Term {
+  label: string;
+  text: string;
+}
+
+/** Labelled paragraphs, as the children of a Card. */
+export function TermList({ terms }: { terms: Term[] }) {
+  return terms.map(({ label, text }) => (
+    <View key={label}>
+      <ThemedText variant="footnote" bold tone="muted">
+        {label}
+      </ThemedText>
+      <ThemedText selectable>{text}</ThemedText>
+    </View>
+  ));
+}

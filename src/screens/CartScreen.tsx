@@ -1,0 +1,147 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { isCartOrderable, type CartItem } from '@surimono/contracts/cart';
+import { formatJpy } from '@surimono/contracts/pricing';
+import { useQueryClient } from '@tanstack/react-query';
+import Package from 'lucide-react-native/icons/package';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArrivalEstimate } from '@/components/cart/ArrivalEstimate';
+import { CartItemCard } from '@/components/cart/CartItemCard';
+import { FreeShippingMeter } from '@/components/cart/FreeShippingMeter';
+import { GoodsListSkeleton } from '@/components/cart/GoodsListSkeleton';
+import { PurchaseBar } from '@/components/cart/PurchaseBar';
+import { QueuedLineCard } from '@/components/cart/QueuedLineCard';
+import { TotalsTable } from '@/components/cart/TotalsTable';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyView } from '@/components/common/EmptyView';
+import { Notice } from '@/components/common/Notice';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useQueuedLines } from '@/hooks/useQueuedLines';
+import type { TabProps } from '@/navigation/routes';
+import { refreshCart, useCartQuery, useEditCartMutation } from '@/queries/cart';
+
+export function CartScreen({ navigation }: TabProps<'Cart'>) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const cartQuery = useCartQuery();
+  const { mutate: editCart } = useEditCartMutation();
+  const queuedLines = useQueuedLines();
+  const [invalidQuantities, setInvalidQuantities] = useState<Record<string, boolean>>({});
+  useFocusEffect(useCallback(() => refreshCart(queryClient), [queryClient]));
+
+  const cart = cartQuery.data;
+  const pendingOrderId = cart?.pendingOrderId;
+  const newLines = queuedLines.filter(line => !line.payload.cartItemId);
+  const hasItems = cart !== undefined && cart.items.length > 0;
+
+  function changeQuantity({ id: itemId, ...item }: CartItem, quantity: number | null) {
+    setInvalidQuantities(previous => ({ ...previous, [itemId]: quantity === null }));
+    if (quantity !== null && quantity !== item.quantity) {
+      editCart({ type: 'setQuantity', itemId, quantity });
+    }
+  }
+
+  function removeItem({ id: itemId }: CartItem) {
+    setInvalidQuantities(previous => ({ ...previous, [itemId]: false }));
+    editCart({ type: 'remove', itemId });
+    showToast({
+      message: t('commerce.cart.removed'),
+      action: { label: t('common.undo'), onPress: () => editCart({ type: 'restore', itemId }) },
+    });
+  }
+
+  return (
+    <Screen
+      scroll
+      title={t('common.tabs.Cart')}
+      actions={
+        <Button
+          compact
+          variant="plain"
+          icon={Package}
+          label={t('commerce.orders.title')}
+          onPress={() => navigation.navigate('Orders')}
+        />
+      }
+      footer={
+        hasItems && (
+          <PurchaseBar
+            caption={t('commerce.totals.total')}
+            amount={formatJpy(cart.totalJpy)}
+            label={t('commerce.cart.checkout')}
+            disabled={
+              !isOnline ||
+              !isCartOrderable(cart) ||
+              cart.items.some(item => invalidQuantities[item.id]) ||
+              queuedLines.some(line => !line.refusal)
+            }
+            onPress={() => navigation.navigate('Checkout')}
+          />
+        )
+      }
+    >
+      {!isOnline && hasItems && (
+        <Notice
+          icon={WifiOff}
+          title={t('common.offlineTitle')}
+          message={t('commerce.cart.offline')}
+        />
+      )}
+      {pendingOrderId ? (
+        <Notice
+          title={t('commerce.confirmation.pending')}
+          message={t('commerce.cart.paymentPending')}
+          action={{
+            label: t('commerce.viewOrder'),
+            onPress: () => navigation.navigate('OrderConfirmation', { orderId: pendingOrderId }),
+          }}
+        />
+      ) : null}
+      {cart?.items.map(item => (
+        <CartItemCard
+          key={item.id}
+          item={item}
+          queuedProof={queuedLines.find(line => line.payload.cartItemId === item.id)}
+          isQuantityInvalid={invalidQuantities[item.id] ?? false}
+          onQuantityChange={quantity => changeQuantity(item, quantity)}
+          onRemove={() => removeItem(item)}
+        />
+      ))}
+      {newLines.map(line => (
+        <QueuedLineCard key={line.id} line={line} />
+      ))}
+      {cart?.arrivalDate ? (
+        <>
+          <Card>
+            <FreeShippingMeter subtotalJpy={cart.subtotalJpy} />
+            <TotalsTable totals={cart} />
+          </Card>
+          <ArrivalEstimate arrivalDate={cart.arrivalDate} />
+        </>
+      ) : null}
+      {!hasItems && newLines.length === 0 && (
+        <QueryView query={cartQuery} skeleton={<GoodsListSkeleton />}>
+          {() => (
+            <EmptyView
+              icon={ShoppingCart}
+              title={t('commerce.cart.emptyTitle')}
+              message={t('commerce.cart.emptyMessage')}
+              action={{
+                label: t('commerce.makeGoods'),
+                onPress: () => navigation.navigate('FormatPicker'),
+              }}
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
