@@ -1,0 +1,21 @@
+/** The default colors of our own materials: one palette, so that any two of them go together. */
+export const INK = '#1F1D22';
+export const WHITE = '#FFFFFF';
+export const CREAM = '#F7EEDB';
+export const INDIGO = '#234571';
+export const BLUE = '#3F86C4';
+export const SKY = '#A5D2EA';
+export const TEAL = '#26968F';
+export const GREEN = '#35704F';
+export const SAGE = '#8DB07C';
+export const GOLD = '#C79A3C';
+export const YELLOW = '#F8C53A';
+export const ORANGE = '#EE8438';
+export const RED = '#D23B32';
+export const CRIMSON = '#9B2430';
+export const ROSE = '#E4578A';
+export const PINK = '#F7B3C6';
+export const PURPLE = '#6F4C9B';
+export const LILAC = '#B9A3DD';
+export const BROWN = '#5F4034';
+export const TAN = '#D5B184';
