@@ -1,0 +1,52 @@
+import { pMapIterable } from 'p-map';
+import { STARTER_CREDIT } from '../materials/material';
+import type { SeedContext } from '../seedContext';
+import { BUILT_IN_IMAGES } from './builtInImages';
+
+const SMALL_SCOPE_IMAGE_COUNT = 3;
+/** Leaves threads of libuv's pool of four free for the API, which shares it in development. */
+const RENDER_CONCURRENCY = 2;
+
+/** Generates and stores the missing built-in images, in display order. */
+export async function seedImages({ catalog, scope, reportProgress }: SeedContext): Promise<void> {
+  await catalog.addCategories([
+    {
+      kind: 'stockImage',
+      key: 'textures',
+      name: 'Textures',
+      nameJa: 'テクスチャ',
+      keywords: ['texture'],
+    },
+    {
+      kind: 'stockImage',
+      key: 'abstract',
+      name: 'Abstract',
+      nameJa: '抽象・グラデ',
+      keywords: ['abstract'],
+    },
+  ]);
+  const images =
+    scope === 'small' ? BUILT_IN_IMAGES.slice(0, SMALL_SCOPE_IMAGE_COUNT) : BUILT_IN_IMAGES;
+  const missingKeys = await catalog.findMissingAssetKeys(images.map(({ key }) => key));
+  const photos = pMapIterable(
+    images.filter(({ key }) => missingKeys.has(key)),
+    async ({ key, name, nameJa, tags, renderJpeg }) => ({
+      ...STARTER_CREDIT,
+      key,
+      name,
+      nameJa,
+      tags,
+      bytes: await renderJpeg(),
+    }),
+    { concurrency: RENDER_CONCURRENCY },
+  );
+  let completedCount = 0;
+  for await (const photo of photos) {
+    await catalog.addPhoto(photo);
+    reportProgress({
+      stage: 'images',
+      completedCount: ++completedCount,
+      totalCount: missingKeys.size,
+    });
+  }
+}
