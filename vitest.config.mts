@@ -1,8 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('src/', import.meta.url)) } },
   test: {
-    include: ['{packages,server,console,content,dev}/**/*.test.ts'],
+    include: ['{packages,server,console,content,dev,e2e}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -27,6 +27,7 @@ export class DesignLibrary {
   createDesign({ document, ...fields }: DesignContent & Pick<Draft, 'formatId'>): string {
     const draft = draftSchema.parse({
       id: createUuid(),
+      favourite: false,
       ...fields,
       ...describeDocument(document),
       ...this.describeEdit(0),

@@ -108,6 +108,7 @@ export async function openWorkspace({ userId, renderThumbnail, ...services }: Wo
     statusStore,
     /** Writes, sends and fetches designs now. Rejects if anything has to be retried. */
     syncDesigns,
+    requestSync: () => designLoop.scheduleRun(),
     flushWrites: () => storage.flushWrites(),
     /** Enabling, even when already enabled, starts all background work at once. */
     setBackgroundSync: (isEnabled: boolean) => loops.forEach(loop => loop.setEnabled(isEnabled)),
