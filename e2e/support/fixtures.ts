@@ -1,10 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import type { TestStackAddresses } from '@surimono/dev/testStack';
 import type { TFunction } from 'i18next';
-import { createI18n, selectLanguage } from '../../src/i18n/createI18n';
+import { createRequire } from 'node:module';
 import { createMember, signInStaff, type Member } from './apiClient';
 import { captureVariants } from './screenCapture';
 import { openAppAs } from './session';
+
+// The app's package is CommonJS, so Node finds no named exports to import.
+const { createI18n, selectLanguage } = createRequire(import.meta.url)('../../src/i18n/createI18n');
 
 interface Fixtures {
   stack: TestStackAddresses;

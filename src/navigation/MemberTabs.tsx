@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { useSyncToasts } from '@/hooks/useSyncToasts';
+import { useAccountSync } from '@/queries/account';
+import { useFavouritesSync } from '@/queries/favourites';
 import { createThemedStyles } from '@/theme';
 import { accountTabs } from './groups/account';
 import { browseTabs } from './groups/browse';
@@ -15,6 +17,8 @@ const tabNames = Object.keys(tabs) as (keyof TabRoutes)[];
 
 export function MemberTabs() {
   const styles = useStyles();
+  useAccountSync();
+  useFavouritesSync();
   useSyncToasts();
   return (
     <Tabs.Navigator

@@ -20,7 +20,7 @@ import type { OutputRoutes } from './groups/output';
 import type { PrintRoutes } from './groups/print';
 
 export type TabRoutes = {
-  Home: undefined;
+  Home: { searchText: string } | undefined;
   MyDesigns: undefined;
   Cart: undefined;
   Chat: { orderId?: string; orderNumber?: string } | undefined;

@@ -1,31 +1,50 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useFocusEffect } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { EmptyView } from '@/components/common/EmptyView';
-import { ListRow } from '@/components/common/ListRow';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { DesignCollection } from '@/components/designs/DesignCollection';
+import { FavouriteCollection } from '@/components/designs/FavouriteCollection';
+import { useDesignMenu } from '@/components/designs/useDesignMenu';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { TabProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
-export function MyDesignsScreen({ navigation }: TabProps<'MyDesigns'>) {
+const SEGMENTS = ['designs', 'favourites'] as const;
+
+export function MyDesignsScreen() {
   const { t } = useTranslation();
-  const { drafts } = useStore(useWorkspace().designs.store);
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('designs');
+  const [searchText, setSearchText] = useState('');
+  const { openMenu, sheets } = useDesignMenu();
+  const Collection = segment === 'designs' ? DesignCollection : FavouriteCollection;
+  useFocusEffect(useWorkspace().requestSync);
   return (
-    <Screen scroll title={t('common.tabs.MyDesigns')}>
-      {drafts.size === 0 && (
-        <EmptyView
-          icon={LayoutGrid}
-          title={t('browse.designs.emptyTitle')}
-          message={t('browse.designs.emptyMessage')}
+    <Screen title={t('common.tabs.MyDesigns')}>
+      <View style={styles.controls}>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('browse.designs.search')}
         />
-      )}
-      {[...drafts.values()].map(draft => (
-        <ListRow
-          key={draft.id}
-          label={draft.title}
-          onPress={() => navigation.navigate('Editor', { designId: draft.id })}
+        <SegmentedControl
+          options={SEGMENTS.map(value => ({ value, label: t(`browse.designs.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
         />
-      ))}
+      </View>
+      <Collection searchText={useDeferredValue(searchText)} onOpenMenu={openMenu} />
+      {sheets}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -8,7 +8,7 @@ export function listColorVariants({ variants }: VariantList, variant: ProductVar
 }
 
 /** Returns one active variant per size, in the color of `variant` where that size has it. */
-export function listSizeVariants({ variants }: VariantList, variant: ProductVariant) {
+export function listSizeVariants({ variants }: VariantList, variant: { colour?: string }) {
   const variantsBySize = new Map<string, ProductVariant>();
   for (const candidate of variants) {
     if (

@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   style?: StyleProp<ViewStyle>;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

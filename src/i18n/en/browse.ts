@@ -9,6 +9,7 @@ export const browse = {
     noResultsTitle: 'No templates found',
     noResultsMessage: 'Try another word, or start from a blank design.',
     startBlank: 'Start blank',
+    queryTooLong: 'A search can have up to {{maximum}} characters.',
   },
   groups: {
     squarePost: 'Square post',

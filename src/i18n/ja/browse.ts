@@ -12,6 +12,7 @@ export const browse: Translation<typeof english> = {
     noResultsTitle: '見つかりませんでした',
     noResultsMessage: '別のキーワードを試すか、白紙から作成できます。',
     startBlank: '白紙からつくる',
+    queryTooLong: '検索キーワードは{{maximum}}文字までです。',
   },
   groups: {
     squarePost: '正方形の投稿',

@@ -1,4 +1,7 @@
+import { FormatPickerScreen } from '@/screens/FormatPickerScreen';
+import { HomeScreen } from '@/screens/HomeScreen';
 import { MyDesignsScreen } from '@/screens/MyDesignsScreen';
+import { TemplateDetailScreen } from '@/screens/TemplateDetailScreen';
 import type { ScreenList, TabList } from '../routes';
 
 export type BrowseRoutes = {
@@ -6,6 +9,12 @@ export type BrowseRoutes = {
   TemplateDetail: { templateId: string };
 };
 
-export const browseScreens: ScreenList<BrowseRoutes> = {};
+export const browseScreens: ScreenList<BrowseRoutes> = {
+  FormatPicker: { component: FormatPickerScreen },
+  TemplateDetail: { component: TemplateDetailScreen },
+};
 
-export const browseTabs: TabList = { MyDesigns: { component: MyDesignsScreen } };
+export const browseTabs: TabList = {
+  Home: { component: HomeScreen },
+  MyDesigns: { component: MyDesignsScreen },
+};
