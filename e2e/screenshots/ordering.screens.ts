@@ -192,9 +192,9 @@ test('empty, loading, error and offline states, addresses and seller notice', as
     line2: 'サンプルビル 502',
   });
   await page.getByRole('tab', { name: t('common.tabs.Account') }).tap();
-  await tapButton(page, t('account.addresses'));
+  await tapButton(page, t('account.menu.addresses'));
   await captureScreen('addresses');
   await tapButton(page, t('common.back'));
-  await tapButton(page, t('account.sellerNotice'));
+  await tapButton(page, t('account.menu.sellerNotice'));
   await captureScreen('seller-notice');
 });

@@ -7,11 +7,12 @@ import {
 } from '@surimono/dev/paymentGateway/testCards';
 import type { TestStackAddresses } from '@surimono/dev/testStack';
 import { createLayer, getPrintAreaSize, getPrintRenderSize } from '@surimono/document';
+import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { createI18n } from '../../src/i18n/createI18n';
 import type { Member } from './apiClient';
 import { createDesign, openDesign } from './designs';
 
+const { createI18n } = createRequire(import.meta.url)('../../src/i18n/createI18n');
 const { t: translateToEnglish } = createI18n('en');
 
 export const TEST_ADDRESS = {

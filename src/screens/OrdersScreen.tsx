@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GoodsListSkeleton } from '@/components/cart/GoodsListSkeleton';
 import { EmptyView } from '@/components/common/EmptyView';
+import { PagedListFooter } from '@/components/common/PagedListFooter';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { OrderCard } from '@/components/orders/OrderCard';
@@ -55,6 +56,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
                 }}
               />
             }
+            ListFooterComponent={<PagedListFooter query={query} />}
             refreshing={isRefreshing && !query.isPaused}
             onRefresh={refreshOrders}
             onEndReached={query.loadNextPage}
