@@ -2,6 +2,7 @@ import type { AssetScope, SuggestionQuery } from '@surimono/contracts/assets';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchAssetCategories, fetchPhotos, fetchSuggestions, type PhotoQuery } from '@/api/assets';
 import { useHttpClient } from '@/contexts/SessionContext';
+import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
 export function usePhotosQuery(query: PhotoQuery) {
@@ -18,6 +19,7 @@ export function useAssetCategoriesQuery(scope: AssetScope) {
   return useQuery({
     queryKey: ['assets', 'categories', scope],
     queryFn: () => fetchAssetCategories(http, scope),
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

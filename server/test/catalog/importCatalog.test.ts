@@ -116,6 +116,21 @@ test('reports each refused row with its cause and imports the rest', async () =>
   expect(addedCount).toBe(1);
 });
 
+test('imports nothing from a manifest whose last row is in another encoding', async () => {
+  const text = `file,name\n1.jpg,Premature\n${' '.repeat(70_000)}\n2.jpg,Caf\xe9\n`;
+  const directory = await writeFiles({
+    '1.jpg': await createPhoto(),
+    'manifest.csv': Buffer.from(text, 'latin1'),
+  });
+  await expect(importDirectory(directory)).rejects.toThrow('is not utf-8 text');
+  expect(await listAll('/assets', { q: 'premature' })).toEqual([]);
+});
+
+test('fails on a manifest without rows', async () => {
+  const directory = await writeFiles({ 'manifest.csv': 'file,name\n' });
+  await expect(importDirectory(directory)).rejects.toThrow('has no rows');
+});
+
 test('stops when the storage fails, and resumes at the row that failed', async () => {
   const directory = await writeFiles({
     '1.jpg': await createPhoto(),

@@ -125,3 +125,9 @@ test('fails on JSON Lines in another encoding', async () => {
   const bytes = iconv.encode('{"name":"桜"}', 'shift_jis');
   await expect(readRows(bytes, {}, 'manifest.jsonl')).rejects.toThrow('is not utf-8 text');
 });
+
+test('fails on a JSON array', async () => {
+  await expect(readRows('[\n{"file":"a.jpg"}\n]', {}, 'manifest.json')).rejects.toThrow(
+    'is a JSON array',
+  );
+});

@@ -1,4 +1,65 @@
 import type { catalog as english } from '../en/catalog';
 import type { Translation } from '../Translation';
 
-export const catalog: Translation<typeof english> = {};
+export const catalog: Translation<typeof english> = {
+  all: 'すべて',
+  loadMoreFailed: '続きを読み込めませんでした',
+  search: {
+    clearHistory: '履歴を消去',
+    noResultsTitle: '見つかりませんでした',
+    noResultsMessage: '別のキーワードでお試しください。',
+  },
+  photos: {
+    title: '画像素材',
+    replaceTitle: '画像を差し替え',
+    search: '画像を検索',
+    sources: { builtin: '標準素材', provider: '提供写真' },
+    switchTo: { builtin: '標準素材から探す', provider: '提供写真から探す' },
+    previewHint: '長押しすると拡大して確認できます。',
+    emptyTitle: '画像はまだありません',
+    emptyMessage: '新しい画像は順次追加されます。',
+    add: 'デザインに追加',
+    replace: 'この画像に差し替え',
+    viewSource: '提供元のページを開く',
+    creditRequired: 'クレジット表記が必要',
+    sharpPrintSize: '{{w}}×{{h}}mmまできれいに印刷できます',
+  },
+  filters: {
+    title: '絞り込み',
+    clear: '絞り込みを解除',
+    orientation: '向き',
+    color: '色',
+    orientations: { landscape: '横長', portrait: '縦長', square: '正方形' },
+    colors: {
+      red: 'レッド',
+      orange: 'オレンジ',
+      yellow: 'イエロー',
+      green: 'グリーン',
+      blue: 'ブルー',
+      purple: 'パープル',
+      pink: 'ピンク',
+      brown: 'ブラウン',
+      white: 'ホワイト',
+      gray: 'グレー',
+      black: 'ブラック',
+    },
+  },
+  materials: {
+    title: 'イラスト',
+    recent: '最近使用',
+    kinds: { illustration: 'イラスト', pattern: 'パターン', calligraphy: '筆文字' },
+    search: {
+      illustration: 'イラストを検索',
+      pattern: 'パターンを検索',
+      calligraphy: '筆文字を検索',
+    },
+    showAll: 'すべて表示',
+    emptyTitle: '素材はまだありません',
+    emptyMessage: '新しい素材は順次追加されます。',
+    offlineMessage: '使ったことのある素材と、一覧に表示済みの素材は追加できます。',
+  },
+  errors: {
+    license_not_allowed: 'このライセンスでは、加工や販売用の印刷ができません。',
+    attribution_incomplete: '作者、ライセンス、提供元を入力してください。',
+  },
+};

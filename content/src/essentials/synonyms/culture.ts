@@ -19,7 +19,7 @@ school, 学校, がっこう
 shop, store, 店, お店, みせ, ショップ
 park, 公園, こうえん
 garden, 庭, 庭園, にわ, ていえん
-castle, 城, お城, 天守閣, おしろ
+castle, 城, お城, 天守閣, しろ, おしろ
 shrine, jinja, 神社, 神宮, じんじゃ
 temple, 寺, お寺, 寺院, てら, おてら
 torii, 鳥居, とりい
@@ -66,7 +66,7 @@ smile, 笑顔, えがお, スマイル
 hand, 手
 heart, ハート
 love, 愛, 恋, 恋愛, れんあい
-food, meal, 食べ物, 料理, たべもの, りょうり, グルメ
+food, meal, 食べ物, 料理, たべもの, りょうり, グルメ > sushi, 寿司, ramen, ラーメン, cake, ケーキ, bread, fruit, 果物
 drink, beverage, 飲み物, のみもの, ドリンク
 coffee, 珈琲, コーヒー
 cafe, 喫茶店, 喫茶, きっさてん, カフェ

@@ -34,7 +34,7 @@ shadow, silhouette, 影, かげ, シルエット
 fire, flame, 火, 炎, ほのお
 water, 水, みず
 reflection, 反射, 水鏡, 映り込み, リフレクション
-sea, ocean, 海, うみ
+sea, ocean, 海, うみ > beach, ビーチ, coast
 wave, 波, なみ
 beach, 砂浜, 浜辺, 浜, すなはま, はまべ, ビーチ
 coast, shore, seaside, 海岸, 海辺, かいがん, うみべ
@@ -75,7 +75,7 @@ field, 畑, はたけ
 rice field, paddy, 田んぼ, 水田, たんぼ
 rice terrace, 棚田, 千枚田, たなだ
 plant, botanical, 植物, しょくぶつ, ボタニカル
-flower, floral, 花, はな, フラワー
+flower, floral, 花, はな, フラワー > blossom, 桜, sunflower, ひまわり, hydrangea, 紫陽花, rose, 薔薇, tulip, nemophila
 bouquet, 花束, はなたば, ブーケ
 cherry blossom, sakura, 桜, 櫻, さくら
 plum, 梅, うめ
@@ -98,7 +98,7 @@ spring, 春, はる
 summer, 夏, なつ
 autumn, fall, 秋, あき
 winter, 冬, ふゆ
-animal, wildlife, 動物, どうぶつ, アニマル
+animal, wildlife, 動物, どうぶつ, アニマル > cat, 猫, dog, 犬, bird, 野鳥, deer, 鹿, rabbit, うさぎ, horse, monkey, fox
 cat, kitten, kitty, neko, 猫, 子猫, ねこ, こねこ, にゃんこ
 dog, puppy, inu, 犬, 子犬, いぬ, こいぬ, わんこ
 rabbit, bunny, 兎, うさぎ

@@ -24,12 +24,12 @@ const PREFECTURE_READINGS: Record<string, string[]> = {
   Oita: ['おおいた'],
 };
 
-/** Each line of a subject list is one group: English, then Japanese, then readings. */
+/** Each line is one group: English, Japanese and readings, then any narrower terms after `>`. */
 function listSubjectGroups(): SynonymGroupInput[] {
   return [NATURE_SYNONYMS, CULTURE_SYNONYMS, DESIGN_SYNONYMS]
     .flatMap(lines => lines.trim().split('\n'))
-    .map(line => line.split(', '))
-    .map(terms => ({ key: `subject/${terms[0]}`, terms }));
+    .map(line => line.split(' > ').map(list => list.split(', ')))
+    .map(([terms = [], narrowerTerms]) => ({ key: `subject/${terms[0]}`, terms, narrowerTerms }));
 }
 
 function listPrefectureGroups(): SynonymGroupInput[] {

@@ -146,7 +146,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table search_synonyms (
       key text primary key,
       terms text[] not null,
-      term_keys text[] not null
+      term_keys text[] not null,
+      narrower_terms text[] not null default '{}'
     );
     create index on search_synonyms using gin (term_keys) with (fastupdate = off);
 

@@ -66,7 +66,12 @@ export interface CatalogTables {
   };
   favourites: { userId: string; templateId: string; createdAt: Generated<Date> };
   effectPresets: Pick<EffectPreset, keyof EffectPreset> & Positioned & Publication;
-  searchSynonyms: { key: string; terms: string[]; termKeys: string[] };
+  searchSynonyms: {
+    key: string;
+    terms: string[];
+    termKeys: string[];
+    narrowerTerms: Generated<string[]>;
+  };
   searchVocabulary: { scope: string; word: string; spelling: string; frequency: number };
   /** One row per asset or template, with its id. A lower rank is listed first. */
   searchEntries: { id: string; rank: number; visibleFrom: Date | null; lexemes: string };

@@ -36,7 +36,7 @@ function classifyColor({ r, g, b }: RgbColor): ColorFamily {
     return 'black';
   }
   if (saturation < (value > 80 ? 13 : 20)) {
-    return value > 80 ? 'white' : 'gray';
+    return value > 74 ? 'white' : 'gray';
   }
   const family = HUE_BOUNDS.find(([, bound]) => hue < bound)?.[0] ?? 'red';
   if (family === 'red' && saturation < 50) {

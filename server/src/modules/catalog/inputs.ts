@@ -19,6 +19,8 @@ export interface SynonymGroupInput {
   key: string;
   /** Words and phrases that find each other. */
   terms: string[];
+  /** Also found by `terms`, but not the reverse: flower finds rose. */
+  narrowerTerms?: string[];
 }
 
 interface ListingInput {

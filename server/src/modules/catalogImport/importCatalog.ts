@@ -12,6 +12,7 @@ import { prepareMaterial, preparePhoto } from '../assets/service';
 import { findMissingKeys } from '../catalog/missingKeys';
 import type { ManifestFields } from './columnMapping';
 import { parseManifestEntry } from './manifestEntry';
+import { ManifestError } from './manifestError';
 import type { ManifestOptions, ManifestRow } from './manifestSource';
 import { readManifest } from './readManifest';
 
@@ -104,6 +105,9 @@ async function countRows(options: ManifestOptions): Promise<number> {
   let rowCount = 0;
   while (!(await rows.next()).done) {
     rowCount += 1;
+  }
+  if (rowCount === 0) {
+    throw new ManifestError(`${options.manifestPath} has no rows.`);
   }
   return rowCount;
 }

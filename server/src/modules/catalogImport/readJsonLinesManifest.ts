@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { listMappedColumns, mapColumns, normalizeColumnName } from './columnMapping';
+import { ManifestError } from './manifestError';
 import { openManifest, type ManifestOptions, type ManifestRow } from './manifestSource';
 
 const objectSchema = z.record(z.string(), z.unknown());
@@ -35,6 +36,9 @@ export async function* readJsonLinesManifest(
   let lineNumber = 0;
   for await (const line of createInterface({ input: openManifest(options), crlfDelay: Infinity })) {
     lineNumber += 1;
+    if (lineNumber === 1 && line.trimStart().startsWith('[')) {
+      throw new ManifestError('The manifest is a JSON array. JSON Lines has one object per line.');
+    }
     if (line.trim() !== '') {
       yield parseLine(line.trim(), lineNumber, options);
     }

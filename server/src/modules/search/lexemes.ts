@@ -14,11 +14,28 @@ export interface SearchableText {
   keywords: readonly string[];
 }
 
-/** Their kanji say nothing about the subject: a photo of 青森 is not thereby one of a 森. */
-const PREFECTURE_PATTERN = new RegExp(
-  PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, '')).join('|'),
+const PREFECTURE_NAMES = PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, ''));
+const IDIOMATIC_COMPOUNDS = [
+  '花火',
+  '雲海',
+  '鳥居',
+  '天の川',
+  '海老',
+  '海苔',
+  '海外',
+  '山羊',
+  '熊手',
+];
+
+/** Words whose kanji say nothing about the subject: 青森 is no 森, and 花火 no 花. */
+const OPAQUE_WORD_PATTERN = new RegExp(
+  [...PREFECTURE_NAMES, ...IDIOMATIC_COMPOUNDS].join('|'),
   'g',
 );
+
+export function isPrefectureName({ text }: Token): boolean {
+  return PREFECTURE_NAMES.includes(text);
+}
 
 /** Returns the lexeme of a whole word in any field. */
 export function getWordLexeme(token: Token): string {
@@ -62,7 +79,7 @@ function extractWords(token: Token): Token[] {
 }
 
 function extractNgrams({ text }: Token): string[] {
-  const kanji = text.replace(PREFECTURE_PATTERN, '').match(/\p{sc=Han}/gu) ?? [];
+  const kanji = text.replace(OPAQUE_WORD_PATTERN, '').match(/\p{sc=Han}/gu) ?? [];
   return [...getBigrams(text), ...kanji];
 }
 

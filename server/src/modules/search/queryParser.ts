@@ -1,5 +1,5 @@
 import { toHiragana, toRomaji } from 'wanakana';
-import { getSubstringLexemes, getTitleLexeme, getWordLexeme } from './lexemes';
+import { getSubstringLexemes, getTitleLexeme, getWordLexeme, isPrefectureName } from './lexemes';
 import { matchAll, matchAny, quoteLexeme } from './textSearchSyntax';
 import {
   getTermKey,
@@ -121,11 +121,15 @@ export function parseQuery(tokens: readonly Token[], synonymMap: SynonymMap): Qu
 
 /** Returns the `tsquery` of rows that match every one of `terms`, which must not be empty. */
 export function formatTsquery(terms: readonly QueryTerm[], level: MatchLevel): string {
+  // "Kyoto" must not find 東京都 through its synonym 京都.
+  const getSynonymLexemes = (token: Token) =>
+    isPrefectureName(token) ? level.getWholeWordLexeme(token) : level.getLexemes(token);
   return matchAll(
     terms.map(({ tokens, synonyms, transliteration, parts }) => {
       const lexemeSets = level.includesSynonyms
         ? [
-            ...[tokens, ...synonyms].map(phrase => phrase.flatMap(level.getLexemes)),
+            tokens.flatMap(level.getLexemes),
+            ...synonyms.map(phrase => phrase.flatMap(getSynonymLexemes)),
             transliteration.map(level.getWholeWordLexeme),
           ]
         : [tokens.flatMap(level.getLexemes)];

@@ -26,6 +26,7 @@ export function insertSynonymGroups(
           ? conflict.column('key').doUpdateSet(({ ref }) => ({
               terms: ref('excluded.terms'),
               termKeys: ref('excluded.termKeys'),
+              narrowerTerms: ref('excluded.narrowerTerms'),
             }))
           : conflict.doNothing(),
       )
@@ -45,12 +46,12 @@ export async function parseQueries(
 ): Promise<QueryTerm[][]> {
   const groups = await database
     .selectFrom('searchSynonyms')
-    .select(['terms', 'termKeys'])
+    .select(['terms', 'termKeys', 'narrowerTerms'])
     .where('termKeys', '&&', sql.val([...new Set(queries.flatMap(listTermKeys))]))
     .execute();
   const synonymMap = new Map<string, Token[][]>();
-  for (const { terms, termKeys } of groups) {
-    const synonyms = tokenizeTerms(terms);
+  for (const { terms, termKeys, narrowerTerms } of groups) {
+    const synonyms = tokenizeTerms([...terms, ...narrowerTerms]);
     for (const termKey of new Set(termKeys)) {
       synonymMap.set(termKey, [...(synonymMap.get(termKey) ?? []), ...synonyms]);
     }

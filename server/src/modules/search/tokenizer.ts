@@ -1,3 +1,4 @@
+import { foldKatakana } from '@surimono/contracts/kana';
 import { stemmer } from 'stemmer';
 
 export interface Token {
@@ -23,10 +24,6 @@ const TOKEN_PATTERN = new RegExp(
 const UNSTEMMED_WORDS = new Set(['anime', 'evening', 'news', 'organic', 'skies', 'universe']);
 
 const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
-
-function foldKatakana(text: string): string {
-  return text.replace(/[ァ-ヶ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - 0x60));
-}
 
 function createToken(spelling: string, isJapanese: boolean): Token {
   return { text: foldKatakana(spelling), spelling, isJapanese };
