@@ -2,6 +2,7 @@ import { createProgressPrinter } from '@surimono/content/progressPrinter';
 import { ConfigurationError, parseEnvironment } from '@surimono/server/environment';
 import { runProgram, waitForShutdownSignal } from '@surimono/server/lifecycle';
 import getPort from 'get-port';
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import accounts from './accounts.json' with { type: 'json' };
@@ -45,11 +46,13 @@ runProgram(async () => {
   const databaseUrl = getDatabaseUrl();
   const databaseName = getDatabaseName(databaseUrl);
   const ports = await allocatePorts();
+  const storageDirectory = fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url));
+  const isNewStorage = !existsSync(storageDirectory);
 
   console.log(`Preparing the database ${databaseName}`);
   const stack = await startDevStack({
     databaseUrl,
-    storageDirectory: fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url)),
+    storageDirectory,
     seedScope: 'full',
     onSeedProgress: createProgressPrinter(),
     corsOrigins: [HOST, 'localhost'].map(host => `http://${host}:${ports.app}`),
@@ -71,6 +74,13 @@ runProgram(async () => {
     'Test cards',
     cards.map(({ outcome, cardNumber }) => [outcome, cardNumber]),
   );
+
+  if (isNewStorage && !stack.isNewDatabase) {
+    console.warn(
+      `The database ${databaseName} was seeded earlier, but its files are not in ${storageDirectory}, ` +
+        'so images will be missing. Drop the database, or name a new one in DATABASE_URL.\n',
+    );
+  }
 
   const shutdown = waitForShutdownSignal();
   await Promise.race([shutdown, stack.seeding.then(() => console.log('The catalogue is seeded.'))]);

@@ -30,12 +30,16 @@ export interface DevStackOptions {
 
 const HOST = '127.0.0.1';
 
-async function seedAccounts(database: Database): Promise<void> {
-  for (const account of accounts) {
-    const role = roleSchema.parse(account.role);
-    const displayName = role === 'staff' ? 'Test Staff' : 'Test Member';
-    await createVerifiedUser(database, { ...account, role, displayName });
-  }
+/** Returns whether every account had to be created, as it does in a new database. */
+async function seedAccounts(database: Database): Promise<boolean> {
+  const createdUsers = await Promise.all(
+    accounts.map(account => {
+      const role = roleSchema.parse(account.role);
+      const displayName = role === 'staff' ? 'Test Staff' : 'Test Member';
+      return createVerifiedUser(database, { ...account, role, displayName });
+    }),
+  );
+  return createdUsers.every(Boolean);
 }
 
 /**
@@ -69,7 +73,10 @@ export async function startDevStack(options: DevStackOptions) {
   const apiUrl = await app.listen({ host: HOST, port });
 
   await migrateDatabase(databaseUrl, dependencies.logger);
-  await Promise.all([seedAccounts(dependencies.database), seedDevEssentials(dependencies)]);
+  const [isNewDatabase] = await Promise.all([
+    seedAccounts(dependencies.database),
+    seedDevEssentials(dependencies),
+  ]);
   const jobRunner = await startJobRunner(dependencies);
 
   const seedController = new AbortController();
@@ -88,6 +95,7 @@ export async function startDevStack(options: DevStackOptions) {
     identityProvider,
     commerce,
     dependencies,
+    isNewDatabase,
     seeding,
     async stop() {
       seedController.abort();

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { startCommerceServer } from './commerce/commerceServer';
 import { createPng } from './support/images';
-import { startTestServer } from './support/testServer';
 
-const server = await startTestServer();
-afterAll(server.stop);
-const staff = await server.createUser({ role: 'staff' });
+const { server, staff, createCustomerWithCart } = await startCommerceServer();
 
 let member;
 let threadUrl;
@@ -149,4 +147,14 @@ test("keeps the text of a deleted staff member's replies without their files", a
   expect((await member.get('/chat/messages')).body.items).toMatchObject([
     { body: 'proof', attachmentPath: null },
   ]);
+});
+
+test("a chat message can link the member's own order and no other", async () => {
+  const owner = await createCustomerWithCart();
+  const { id: orderId, orderNumber } = await owner.completeOrder();
+  expect((await owner.post('/chat/messages', { body: 'When?', orderId })).body).toMatchObject({
+    orderId,
+    orderNumber,
+  });
+  expect((await member.post('/chat/messages', { body: 'When?', orderId })).status).toBe(404);
 });

@@ -143,6 +143,7 @@ describe('refusals', () => {
   test.each([
     ['an empty file', () => Buffer.alloc(0), 400, 'file_empty'],
     ['20 MB plus one byte', () => createPaddedPng(MAX_UPLOAD_BYTES + 1), 413, 'file_too_large'],
+    ['30 MB', () => createPaddedPng(30 * 2 ** 20), 413, 'file_too_large'],
     ['121 megapixels', () => createPngWithDeclaredSize(11_000), 413, 'too_many_pixels'],
     ['half a JPEG', () => createTruncatedFile('jpeg'), 422, 'file_corrupt'],
     ['half a PNG', () => createTruncatedFile('png'), 422, 'file_corrupt'],

@@ -21,6 +21,11 @@ const BACKGROUND_POLL_INTERVAL_MS = 30_000;
 const INITIAL_CURSOR = new Date(0).toISOString();
 const UNREAD_KEY = ['chat', 'unread'];
 
+/** Polling starts after the first load; before it, each attempt would hide the error state. */
+function getPollInterval({ state }: { state: { data: unknown } }) {
+  return state.data !== undefined && VISIBLE_POLL_INTERVAL_MS;
+}
+
 function getHistoryKey(userId: string) {
   return ['chat', 'history', userId];
 }
@@ -65,7 +70,7 @@ export function useChatHistoryQuery(conversation: Conversation, isVisible: boole
     queryFn: fetchHistory,
     enabled: isVisible,
     staleTime: 0,
-    refetchInterval: VISIBLE_POLL_INTERVAL_MS,
+    refetchInterval: getPollInterval,
   });
 }
 
@@ -143,6 +148,6 @@ export function useChatThreadsQuery(isVisible: boolean) {
     },
     enabled: isVisible,
     staleTime: 0,
-    refetchInterval: VISIBLE_POLL_INTERVAL_MS,
+    refetchInterval: getPollInterval,
   });
 }

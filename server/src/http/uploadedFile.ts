@@ -2,23 +2,32 @@ import { MAX_UPLOAD_BYTES } from '@surimono/contracts/uploads';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './apiError';
 
+/** Room for the multipart boundaries and any other fields. */
+const ENVELOPE_BYTES = 1024 * 1024;
+
+function rejectMalformedBody(): never {
+  throw new ApiError('invalid_request', 'Expected a complete multipart body with the field "file"');
+}
+
+function rejectOversizedFile(): never {
+  throw new ApiError(
+    'file_too_large',
+    `file exceeds the limit of ${MAX_UPLOAD_BYTES / 2 ** 20} MB`,
+  );
+}
+
 /** Reads the multipart field `file`, refusing one that is missing, empty or over the limit. */
 export async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  function rejectMalformedBody(): never {
-    throw new ApiError(
-      'invalid_request',
-      'Expected a complete multipart body with the field "file"',
-    );
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + ENVELOPE_BYTES) {
+    rejectOversizedFile();
   }
-
   const part = await request.file({ throwFileSizeLimit: false }).catch(rejectMalformedBody);
   if (part?.fieldname !== 'file') {
     rejectMalformedBody();
   }
   const bytes = await part.toBuffer().catch(rejectMalformedBody);
   if (part.file.truncated) {
-    const limit = `${MAX_UPLOAD_BYTES / 2 ** 20} MB`;
-    throw new ApiError('file_too_large', `file exceeds the limit of ${limit}`);
+    rejectOversizedFile();
   }
   if (bytes.length === 0) {
     throw new ApiError('file_empty', 'file is empty');

@@ -41,7 +41,7 @@ export const account = {
     title: 'Verify your e-mail',
     prompt: 'Enter the code we sent you before you order.',
     enterCode: 'Enter code',
-    message: "Your e-mail isn't verified yet. Enter the code that we sent to",
+    message: "Your e-mail isn't verified yet.\nEnter the code that we sent to",
     submit: 'Verify',
     done: 'Your e-mail is verified.',
   },

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const chat: Translation<typeof english> = {
   support: 'Surimonoサポート',
   emptyTitle: 'お気軽にご相談ください',
-  emptyMessage: 'デザインや印刷、ご注文についてスタッフがお答えします。画像も添付できます。',
+  emptyMessage: 'デザインやご注文について承ります。\n画像も添付できます。',
   offline: 'インターネットに接続すると送信できます。',
   today: '今日',
   yesterday: '昨日',

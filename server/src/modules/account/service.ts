@@ -25,6 +25,16 @@ export function deleteAccount({ database, areas }: Dependencies, userId: string)
       await area.onAccountDeletion?.(transaction, userId);
     }
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
+    // Staff requests about the user have its id in their path.
+    await transaction
+      .deleteFrom('idempotencyKeys')
+      .where(
+        'userId',
+        'in',
+        transaction.selectFrom('users').select('id').where('role', '=', 'staff'),
+      )
+      .where('scope', 'like', `%${userId}%`)
+      .execute();
     await enqueueJob(transaction, 'deleteFiles', { directories: [getUploadDirectory(userId)] });
   });
 }

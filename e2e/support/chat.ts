@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { getButton, getField } from './authForms';
+
+export function openChatTab(page: Page, t: TFunction) {
+  return page.getByRole('tab', { name: t('common.tabs.Chat') }).click();
+}
+
+export async function attachImage(page: Page, t: TFunction, buffer: Buffer) {
+  await getButton(page, t('chat.attach')).click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, t('chat.library')).click(),
+  ]);
+  await chooser.setFiles({ name: 'proof.png', mimeType: 'image/png', buffer });
+  await getButton(page, t('chat.removeAttachment')).waitFor();
+}
+
+export async function sendMessage(page: Page, t: TFunction, text: string) {
+  await getField(page, t('chat.message')).fill(text);
+  await getButton(page, t('chat.send')).click();
+}
