@@ -16,6 +16,11 @@ const ANTIALIASING_TOLERANCE = 72;
 const MAX_DIFFERENT_PIXEL_COUNT = 3;
 const MAX_MEAN_DIFFERENCE = 4;
 
+const illustrations = (await listSvgIllustrations()).map(({ key, createSvg }) => ({
+  key,
+  svg: createSvg(),
+}));
+
 const renderer = await createNodeRenderer({
   fonts: createNodeFontRegistry(),
   readImage: imageRef => Promise.reject(new Error(`Unexpected image ${imageRef}`)),
@@ -85,11 +90,6 @@ async function findMismatchedKeys(items) {
 }
 
 describe('converted illustrations', () => {
-  const illustrations = listSvgIllustrations().map(({ key, createSvg }) => ({
-    key,
-    svg: createSvg(),
-  }));
-
   it('match their source SVG files by pixel comparison', async () => {
     const mismatchedKeys = [];
     for (let offset = 0; offset < illustrations.length; offset += BATCH_SIZE) {

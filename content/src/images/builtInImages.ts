@@ -46,7 +46,8 @@ export interface BuiltInImage {
   tags: string[];
   widthPx: number;
   heightPx: number;
-  renderJpeg(): Promise<Buffer>;
+  /** `scale` multiplies `widthPx` and `heightPx`. */
+  renderJpeg(scale?: number): Promise<Buffer>;
 }
 
 function listFamilyImages({
@@ -66,12 +67,11 @@ function listFamilyImages({
       tags: [...tags.split(' '), 'background', '背景'],
       widthPx,
       heightPx,
-      renderJpeg: () =>
-        renderScene(
-          createScene({ width, height, colors, random: createRandom(key) }),
-          widthPx,
-          heightPx,
-        ),
+      renderJpeg(scale = 1) {
+        const scene = createScene({ width, height, colors, random: createRandom(key) });
+        const sampleCount = scene.sampleCount * scale;
+        return renderScene({ ...scene, sampleCount }, widthPx * scale, heightPx * scale);
+      },
     };
   });
 }

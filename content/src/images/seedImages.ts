@@ -4,6 +4,7 @@ import type { SeedContext } from '../seedContext';
 import { BUILT_IN_IMAGES } from './builtInImages';
 
 const SMALL_SCOPE_IMAGE_COUNT = 3;
+const SMALL_SCOPE_SCALE = 0.5;
 /** Leaves threads of libuv's pool of four free for the API, which shares it in development. */
 const RENDER_CONCURRENCY = 2;
 
@@ -36,7 +37,7 @@ export async function seedImages({ catalog, scope, reportProgress }: SeedContext
       name,
       nameJa,
       tags,
-      bytes: await renderJpeg(),
+      bytes: await renderJpeg(scope === 'small' ? SMALL_SCOPE_SCALE : 1),
     }),
     { concurrency: RENDER_CONCURRENCY },
   );

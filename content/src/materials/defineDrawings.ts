@@ -45,6 +45,7 @@ function wrapIntoTile(shape: Shape, [width, height, layout]: NonNullable<Drawing
     1 + 2 * Math.floor((Math.max(-start, start + extent) + TILE_OVERLAP) / period + 0.5);
   return cell
     .repeatLinearly(getCopyCount(bounds.x, bounds.width, width), width)
+    .intersect(drawRect(width + 2 * TILE_OVERLAP, 2 * (Math.abs(bounds.y) + bounds.height)))
     .repeatLinearly(getCopyCount(bounds.y, bounds.height, height), 0, height)
     .intersect(drawRect(width + 2 * TILE_OVERLAP, height + 2 * TILE_OVERLAP));
 }

@@ -16,7 +16,7 @@ export async function loadMaterialLibrary(): Promise<MaterialLibrary> {
   const definitions = [
     ...ORIGINAL_MATERIALS,
     ...(await loadCalligraphy()),
-    ...listSvgIllustrations().map(({ createSvg, ...metadata }): MaterialDefinition => ({
+    ...(await listSvgIllustrations()).map(({ createSvg, ...metadata }): MaterialDefinition => ({
       ...metadata,
       kind: 'illustration',
       createArtwork: () => convertSvgToArtwork(createSvg()),

@@ -33,14 +33,16 @@ const EXCLUDED_KEYS = new Set([
 ]);
 
 /** Lists each set in turn: its featured subjects, then the rest with the categories interleaved. */
-export function listEmojiIllustrations(annotations: Map<string, Annotation>): SvgIllustration[] {
+export async function listEmojiIllustrations(
+  annotations: Map<string, Annotation>,
+): Promise<SvgIllustration[]> {
   const emojiByCategory = MATERIAL_CATEGORIES.map(({ key }) =>
     [...annotations].filter(([, { category }]) => category === key).map(([emoji]) => emoji),
   );
   const orderedEmoji = [...new Set([...FEATURED_EMOJI, ...interleaveLists(emojiByCategory)])];
 
-  return EMOJI_SETS.flatMap(({ keyPrefix, setName, tags }) => {
-    const { credit, iconNamesByEmoji, findSvg } = loadIconSet(setName);
+  const illustrationLists = EMOJI_SETS.map(async ({ keyPrefix, setName, tags }) => {
+    const { credit, iconNamesByEmoji, findSvg } = await loadIconSet(setName);
     const seenGeometries = new Set<string>();
     return orderedEmoji.flatMap(emoji => {
       const annotation = annotations.get(emoji);
@@ -65,4 +67,5 @@ export function listEmojiIllustrations(annotations: Map<string, Annotation>): Sv
       };
     });
   });
+  return (await Promise.all(illustrationLists)).flat();
 }

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { INK } from '../colors';
 import type { Credit } from '../material';
@@ -22,21 +22,23 @@ export interface IconSet {
 }
 
 /** Loads the package `@iconify-json/<setName>`. */
-export function loadIconSet(setName: string): IconSet {
+export async function loadIconSet(setName: string): Promise<IconSet> {
   // Read instead of required, so the module cache does not keep tens of megabytes after seeding.
-  const readJson = <Name extends keyof IconifyFiles>(fileName: Name): IconifyFiles[Name] =>
+  const readJson = async <Name extends keyof IconifyFiles>(
+    fileName: Name,
+  ): Promise<IconifyFiles[Name]> =>
     JSON.parse(
-      readFileSync(
+      await readFile(
         createRequire(import.meta.url).resolve(`@iconify-json/${setName}/${fileName}.json`),
         'utf8',
       ),
     );
-  const { icons, width, height } = readJson('icons');
-  const { name, author, license } = readJson('info');
+  const { icons, width, height } = await readJson('icons');
+  const { name, author, license } = await readJson('info');
   return {
     credit: { creator: author.name, license: license.spdx, provider: name, sourceUrl: author.url },
     iconNamesByEmoji: new Map(
-      Object.entries(readJson('chars')).map(([hexcode, iconName]) => [
+      Object.entries(await readJson('chars')).map(([hexcode, iconName]) => [
         decodeHexcode(hexcode),
         iconName,
       ]),

@@ -9,9 +9,12 @@ import type { SvgIllustration } from './svgIllustration';
 const LOW_PRIORITY_CATEGORIES: CategoryKey[] = ['people', 'symbols'];
 
 /** Lists every third-party illustration, best first. */
-export function listSvgIllustrations(): SvgIllustration[] {
+export async function listSvgIllustrations(): Promise<SvgIllustration[]> {
   const annotations = loadEmojiAnnotations();
-  const icons = [...listEmojiIllustrations(annotations), ...listSilhouettes(annotations)];
+  const icons = [
+    ...(await listEmojiIllustrations(annotations)),
+    ...(await listSilhouettes(annotations)),
+  ];
   const isLowPriority = ({ category }: SvgIllustration) =>
     LOW_PRIORITY_CATEGORIES.includes(category);
   return [

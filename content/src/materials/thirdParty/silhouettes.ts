@@ -120,8 +120,10 @@ const EMOJI_BY_ICON_NAME = {
   'thumbs-up': '👍',
 };
 
-export function listSilhouettes(annotations: Map<string, Annotation>): SvgIllustration[] {
-  const { credit, findSvg } = loadIconSet('ph');
+export async function listSilhouettes(
+  annotations: Map<string, Annotation>,
+): Promise<SvgIllustration[]> {
+  const { credit, findSvg } = await loadIconSet('ph');
   return Object.entries(EMOJI_BY_ICON_NAME).map(([iconName, emoji]) => {
     const annotation = annotations.get(emoji);
     const svg = findSvg(`${iconName}-fill`);
