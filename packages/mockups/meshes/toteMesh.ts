@@ -42,12 +42,12 @@ const noise = new ImprovedNoise();
 /** Returns the front half of a horizontal section as (x, z). Its length is the cloth's width. */
 function createSection({ w, h, depth }: Tote, y: number): SplineCurve {
   const heightRatio = y / h;
-  const boxRatio = depth > 0 ? smoothstep(heightRatio, -0.1, 1.1) : 0;
+  const boxRatio = depth > 0 ? heightRatio : 0;
   // The lowest 10 mm of a boxed bag turn under.
   const baseInset = depth > 0 ? 6 * Math.max(0, 1 - (h - y) / 12) ** 2 : 0;
   const halfDepth =
     depth > 0
-      ? depth * (lerp(0.37, 0.5, boxRatio) + 0.05 * Math.sin(Math.PI * heightRatio)) - baseInset
+      ? depth * (lerp(0.37, 0.5, boxRatio) + 0.02 * Math.sin(Math.PI * heightRatio)) - baseInset
       : w * 0.07 * (0.72 + 0.6 * heightRatio) * (1 - heightRatio ** 4) ** 0.8;
   const exponent = lerp(2.5, 9, boxRatio ** 2);
   const edgeExponent = depth > 0 ? lerp(0.62, 0.13, boxRatio) : 0.85;
@@ -87,7 +87,7 @@ function createFoldField({ w, h, depth, handleSpan, hemHeight }: Tote, face: Fac
       createFold(corner, h * 1.02, corner * (0.42 + variation), h * 0.68, 0.026, -0.008),
       createFold(corner * 1.02, h, corner * 0.8, h * (0.42 - variation), 0.022, 0.005),
       // The gusset folds inward along the side seam.
-      createFold(w / 2, h * 0.2, w / 2, h, 0.06, (-0.13 * depth) / w),
+      createFold(w / 2, h * 0.2, w / 2, h, 0.06, (-0.05 * depth) / w),
     ];
   });
   const point = new Vector3();
@@ -100,7 +100,7 @@ function createFoldField({ w, h, depth, handleSpan, hemHeight }: Tote, face: Fac
       return sum + height * Math.sin(Math.PI * ratio) ** 2 * Math.exp(-((distance / width) ** 2));
     }, 0);
     const wave =
-      0.012 * noise.noise(x / (w * 0.3), y / (w * 0.62), face * 3.3) +
+      0.016 * noise.noise(x / (w * 0.3), y / (w * 0.62), face * 3.3) +
       0.0035 *
         noise.noise((x + y * 0.4) / 46, y / 84, face * 7.6) *
         smoothstep(y, 0, hemHeight * 2);

@@ -59,7 +59,9 @@ export function drapeShirt(): Int16Array {
         updateContactPlane(contactPlane, mannequin, position),
       );
     }
-    const gravity = GRAVITY * MathUtils.smoothstep(progress, 0.05, 0.3);
+    // The load eases once the folds have formed, so that the cloth returns to its pattern size.
+    const load =
+      MathUtils.smoothstep(progress, 0.05, 0.3) - 0.6 * MathUtils.smoothstep(progress, 0.8, 0.92);
     const retention = MathUtils.lerp(
       0.6,
       VELOCITY_RETENTION,
@@ -69,8 +71,8 @@ export function drapeShirt(): Int16Array {
       velocity.subVectors(position, previousPosition);
       previousPosition.copy(position);
       position.addScaledVector(velocity, retention);
-      position.addScaledVector(contactPlane.normal, -adhesion);
-      position.y -= gravity;
+      position.addScaledVector(contactPlane.normal, -adhesion * load);
+      position.y -= GRAVITY * load;
     }
     solveClothConstraints(constraints);
     for (const { position, previousPosition, contactPlane } of particles) {

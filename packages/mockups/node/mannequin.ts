@@ -8,9 +8,10 @@ export type DistanceField = (x: number, y: number, z: number) => number;
 const TORSO_EXPONENT = 2.3;
 const CHEST_HEIGHT_MM = 240;
 const SHOULDER_SLOPE = 0.12;
-const NECK_RADIUS_MM = 60;
+const NECK_RADIUS_MM = 54;
+const NECK_ASPECT_RATIO = 1.22;
 const NECK_LEAN = 0.3;
-const ARM_JOINT = { x: 181, y: -112 };
+const ARM_JOINT = { x: 181, y: -121 };
 
 function getSmoothMinimum(first: number, second: number, radius: number): number {
   const overlap = Math.max(0, 1 - Math.abs(first - second) / radius);
@@ -19,7 +20,7 @@ function getSmoothMinimum(first: number, second: number, radius: number): number
 
 function getTorsoDistance(x: number, y: number, z: number): number {
   const waistRatio = smoothstep(-y, 240, 500) - 0.55 * smoothstep(-y, 500, 720);
-  const shoulderY = -6 - SHOULDER_SLOPE * Math.abs(x);
+  const shoulderY = -3 - SHOULDER_SLOPE * Math.abs(x);
   const chestRatio = Math.max(0, 1 - (shoulderY - y) / CHEST_HEIGHT_MM);
   const norm =
     Math.abs(x / lerp(200, 184, waistRatio)) ** (TORSO_EXPONENT + 0.9) +
@@ -52,7 +53,8 @@ export function createMannequin(progress: number): DistanceField {
   return (x, y, scaledZ) => {
     const z = scaledZ / depthScale;
     const neckDistance =
-      Math.sqrt(x * x + (z - 5 - NECK_LEAN * Math.max(y, -100)) ** 2) - NECK_RADIUS_MM;
+      Math.sqrt((x / NECK_ASPECT_RATIO) ** 2 + (z - 5 - NECK_LEAN * Math.max(y, -100)) ** 2) -
+      NECK_RADIUS_MM;
     return getSmoothMinimum(
       getSmoothMinimum(getTorsoDistance(x, y, z), neckDistance, 14),
       getArmDistance(x, y, z, x > 0 ? rightAngle : leftAngle),

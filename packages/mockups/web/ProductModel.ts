@@ -106,7 +106,7 @@ export class ProductModel {
     const { fabricColor, threadContrast } = this.uniforms;
     fabricColor.value.set(color ?? '#FFFFFF');
     const knitContrast = isHeather(fabricColor.value) ? 0.6 : 0.13;
-    threadContrast.value = shape.type === 'tshirt' ? knitContrast : 0.24;
+    threadContrast.value = shape.type === 'tshirt' ? knitContrast : 0.3;
 
     const shapeKey = JSON.stringify(shape);
     if (shapeKey !== this.shapeKey) {

@@ -4,7 +4,7 @@ const TEXTURE_SIZE_PX = 512;
 
 /** From the center outward. Mid-tones in both themes, so that white and black both stand out. */
 const BACKDROP_COLORS = {
-  light: ['#E6E4E1', '#DEDBD8', '#D2CFCB', '#C8C5C1'],
+  light: ['#DDDAD7', '#D5D2CF', '#CAC7C3', '#C1BEBA'],
   dark: ['#6E6E75', '#5E5E65', '#45454B', '#323237'],
 };
 

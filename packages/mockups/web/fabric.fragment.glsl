@@ -131,7 +131,7 @@ void main() {
   float rim = getIrradiance(normal, RIM_LIGHT, occlusion);
   // Light that the cloth blocks partly returns in the cloth's color.
   vec3 ambient = (0.27 + 0.06 * normal.y) * mix(vec3(1.0), 0.42 * fabricColor, min(occlusion.w, 1.0));
-  vec3 diffuse = albedo * (ambient + 0.84 * key + 0.22 * fill + 0.25 * rim);
+  vec3 diffuse = albedo * (ambient + 0.88 * key + 0.25 * fill + 0.25 * rim);
   // Fibers scatter light at grazing angles, which is what shows the form of black cloth.
   float grazing = 1.0 - clamp(dot(normal, normalize(-vPosition)), 0.0, 1.0);
   float sheen = 0.024 * (1.0 - 0.6 * ink.a) * key * key + (0.085 * key + 0.04 * fill + 0.16 * rim) * grazing * grazing;

@@ -48,7 +48,8 @@ export function readSample({ data, width, height }: Pixels, region: Rect, point:
   const offset = getPixelIndex(width, height, region, point) * 4;
   const alpha = data[offset + 3] ?? 0;
   return {
-    ...point,
+    x: point.x,
+    y: point.y,
     color: { r: data[offset] ?? 0, g: data[offset + 1] ?? 0, b: data[offset + 2] ?? 0 },
     alpha: alpha / 255,
     isSmooth: [-1, 1, -width, width].every(step => {

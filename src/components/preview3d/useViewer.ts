@@ -28,8 +28,8 @@ export function useViewer() {
   }
 
   const onMessage: WebViewProps['onMessage'] = ({ nativeEvent }) => {
-    const event = viewerEventSchema.parse(JSON.parse(nativeEvent.data));
-    switch (event.type) {
+    const event = viewerEventSchema.safeParse(JSON.parse(nativeEvent.data)).data;
+    switch (event?.type) {
       case 'ready':
         captureRef.current?.reject(new Error('the viewer page reloaded during captureView'));
         return setLoadCount(count => count + 1);

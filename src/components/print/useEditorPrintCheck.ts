@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { usePrintCheck } from '@/hooks/usePrintCheck';
 
-/** Checks the open design once no edit or touch has happened for `debounceMs`. */
+/** Checks the open design `debounceMs` after its last edit, and never while the canvas is touched. */
 export function useEditorPrintCheck(debounceMs: number) {
   const editor = useEditor();
   const { product, variant } = useEditorDesign();
@@ -17,6 +17,9 @@ export function useEditorPrintCheck(debounceMs: number) {
       }),
     [editor],
   );
-  const isPaused = useCallback(() => Date.now() - lastEditMsRef.current < debounceMs, [debounceMs]);
+  const isPaused = useCallback(
+    () => editor.isTouched || Date.now() - lastEditMsRef.current < debounceMs,
+    [editor, debounceMs],
+  );
   return usePrintCheck({ document, product, variant, isPaused });
 }

@@ -1,4 +1,3 @@
-import { formatGoodsLabel } from '@surimono/contracts/lineItems';
 import { formatJpy } from '@surimono/contracts/pricing';
 import type { Product, ProductVariant } from '@surimono/contracts/products';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +15,16 @@ export function VariantSummary({
   variant: ProductVariant;
 }) {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { getName, selectText } = useLocale();
   return (
     <View style={styles.row}>
       <View style={styles.description}>
-        <ThemedText bold>{formatGoodsLabel({ product, variant }, language)}</ThemedText>
+        <ThemedText bold>
+          {t('print.product.name', {
+            product: getName(product),
+            color: selectText(variant.colour, variant.colourJa),
+          })}
+        </ThemedText>
         <ThemedText variant="caption" tone="muted">
           {t('print.product.printArea', variant.printAreaMm)}
         </ThemedText>

@@ -1,6 +1,7 @@
 export const print = {
   product: {
     tool: 'Product',
+    name: '{{product}} · {{color}}',
     color: 'Colour',
     size: 'Size',
     taxIncluded: 'Tax included',
@@ -91,7 +92,7 @@ export const print = {
     addToCart: 'Add to Cart',
     refitted: 'Refitted for this size. Your original stays as it is.',
     failedTitle: 'Couldn’t show 3D',
-    failedMessage: 'Here is a flat preview instead. You can still order.',
+    failedMessage: 'You can still order from this flat preview.',
     unavailableTitle: 'No 3D preview',
     unavailableMessage: '3D previews are for T-shirts and tote bags.',
   },

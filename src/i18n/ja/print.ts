@@ -4,12 +4,13 @@ import type { Translation } from '../Translation';
 export const print: Translation<typeof english> = {
   product: {
     tool: 'アイテム',
+    name: '{{product}} / {{color}}',
     color: 'カラー',
     size: 'サイズ',
     taxIncluded: '税込',
     skinTone: '肌の色',
     skinToneOption: '肌の色 {{number}}',
-    skinToneNote: '肌の色はプレビュー用です。シール自体は透明です。',
+    skinToneNote: '肌の色はプレビュー用です。シールは透明です。',
     printArea: '印刷範囲 {{w}} × {{h}} mm',
   },
   check: {
@@ -93,7 +94,7 @@ export const print: Translation<typeof english> = {
     addToCart: 'カートに入れる',
     refitted: 'このサイズに合わせて調整しました。元のデザインは変わりません。',
     failedTitle: '3Dを表示できません',
-    failedMessage: '平面のプレビューを表示しています。このまま注文できます。',
+    failedMessage: '平面のプレビューで確認して、このまま注文できます。',
     unavailableTitle: '3Dプレビューはありません',
     unavailableMessage: '3Dプレビューは、Tシャツとトートバッグで使えます。',
   },

@@ -56,18 +56,16 @@ const BACK_SIDE_SHADOWS = [
   createBand([200, 57, 240, 110, 238, 260, 244, 384], [24, 0], 0.6),
   createBand([168, 160, 164, 250, 162, 330, 162, 400], [36, 0], 0.9),
   createBand([168, 160, 164, 250, 162, 330, 162, 400], [0, 18], 0.45),
-  createBand([62, 90, 48, 150, 60, 200, 106, 226], [18, 8], 0.3),
   createBand([48, -60, 46, -26, 54, -4, 90, 13], [16, 0], 0.6),
 ];
 const BACK_SHADOWS = [
   ...BACK_SIDE_SHADOWS,
   ...BACK_SIDE_SHADOWS.map(band => mirrorBand(band, 0.8)),
-  createBand(createLine(0, 30, 0, 400), [14, 14], 0.32),
   createBand([-49, -40, -20, -36, 20, -36, 49, -40], [22, 0], 1),
 ];
 const BACK_HIGHLIGHTS = [
   createBand([70, 22, 120, 44, 180, 44, 208, 110], [24, 8], 0.9),
-  createBand(createLine(104, 70, 104, 220), [36, 40], 0.6),
+  createBand(createLine(0, 10, 0, 370), [130, 130], 0.5),
 ].flatMap(band => [band, mirrorBand(band)]);
 
 function drawHand(printAreaMm: SizeMm, color: string): Mockup {

@@ -35,10 +35,14 @@ export function createCoverageReader(
   const inkMaps = analyses.flatMap(({ ink }) =>
     ink && intersectRects(ink.bounds, bounds) ? [ink] : [],
   );
-  return point =>
-    1 -
-    inkMaps.reduce(
-      (transparency, ink) => transparency * (1 - ink.getAlphaAt(point)),
-      1 - baseAlpha,
-    );
+  return point => {
+    let transparency = 1 - baseAlpha;
+    for (const ink of inkMaps) {
+      if (transparency === 0) {
+        break;
+      }
+      transparency *= 1 - ink.getAlphaAt(point);
+    }
+    return 1 - transparency;
+  };
 }
