@@ -39,7 +39,7 @@ export function createApiClient(apiUrl: string, token?: string) {
   };
 }
 
-export function createCredentials() {
+export function createCredentials(): { email: string; password: string } {
   return { email: `member-${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
 }
 

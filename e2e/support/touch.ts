@@ -30,6 +30,8 @@ export async function moveTouches(
       })),
     });
   }
+  // The fingers rest before lifting: after a fling, Chromium ignores the next tap.
+  await page.waitForTimeout(100);
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();

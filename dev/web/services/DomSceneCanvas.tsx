@@ -11,6 +11,8 @@ const ORIGIN_STYLE: CSSProperties = {
   transformOrigin: '0 0',
 };
 
+const SELECTION_STYLE: CSSProperties = { ...ORIGIN_STYLE, willChange: 'transform' };
+
 function showPlane(canvas: HTMLCanvasElement, plane: ScenePlane | null) {
   const { x = 0, y = 0, w = 0, h = 0 } = plane?.pixelRect ?? {};
   if (canvas.width !== w || canvas.height !== h) {
@@ -27,8 +29,9 @@ function showPlane(canvas: HTMLCanvasElement, plane: ScenePlane | null) {
   }
 }
 
-function getClipPath({ pixelRect: { x, y, w, h }, scale }: ScenePlane) {
-  return `xywh(${[x, y, w, h].map(length => `${length / scale}px`).join(' ')})`;
+/** Returns the outline of a plane as path data in document coordinates. */
+function getPlaneOutline({ pixelRect: { x, y, w, h }, scale }: ScenePlane) {
+  return `M${x / scale} ${y / scale}h${w / scale}v${h / scale}h${-w / scale}z`;
 }
 
 /** Shows a scene's planes as 2D canvases, which need no WebGL context. */
@@ -39,9 +42,13 @@ export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvas
   useEffect(() => {
     const page = pageRef.current!;
     const canvases = page.querySelectorAll('canvas');
-    return scene.attach(({ base, active, above }) => {
-      [base, active, above].forEach((plane, index) => showPlane(canvases[index]!, plane));
-      page.style.clipPath = base && active ? getClipPath(base) : '';
+    return scene.attach(({ overview, base, active, above }) => {
+      [overview, base, active, above].forEach((plane, index) => showPlane(canvases[index]!, plane));
+      page.style.clipPath = base && active ? `path("${getPlaneOutline(base)}")` : '';
+      canvases[0]!.parentElement!.style.clipPath =
+        base && overview
+          ? `path(evenodd, "${getPlaneOutline(overview)}${getPlaneOutline(base)}")`
+          : '';
     });
   }, [scene]);
 
@@ -66,8 +73,11 @@ export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvas
 
   return (
     <div ref={pageRef} style={ORIGIN_STYLE}>
+      <div style={ORIGIN_STYLE}>
+        <canvas width={0} height={0} style={ORIGIN_STYLE} />
+      </div>
       <canvas width={0} height={0} style={ORIGIN_STYLE} />
-      <div ref={selectionRef} style={{ ...ORIGIN_STYLE, willChange: 'transform' }}>
+      <div ref={selectionRef} style={SELECTION_STYLE}>
         <canvas width={0} height={0} style={ORIGIN_STYLE} />
       </div>
       <canvas width={0} height={0} style={ORIGIN_STYLE} />

@@ -12,6 +12,7 @@ import { findTextLayer, getDrawableBounds, listDrawables, type Drawable } from '
 import { drawBackground, getDocumentRect } from './drawBackground';
 import { withDrawContext, type DrawContext } from './drawContext';
 import { drawLayer } from './drawLayer';
+import { ImageQueue } from './ImageQueue';
 import { getImageRect, readPixels, type RgbaPixels } from './pixels';
 import { convertToSkRect } from './rects';
 import { MissingResourceError, type ImageLease, type RenderResources } from './resources';
@@ -82,15 +83,20 @@ async function prepareFonts(
   }
 }
 
-async function acquireLayerImage(
-  resources: RenderResources,
-  document: DesignDocument,
+interface DrawJob {
+  target: Omit<DrawContext, 'trackResource'>;
+  document: DesignDocument;
+  fonts: FontRegistry;
+  images: ImageQueue;
+  bands: Rect[];
+}
+
+async function takeLayerImage(
+  { images, document }: DrawJob,
   layer: ImageLayer,
-  scale: number,
 ): Promise<ImageLease> {
-  const maxSidePx = Math.ceil(Math.max(layer.w / layer.crop.w, layer.h / layer.crop.h) * scale);
   try {
-    return await resources.acquireImage(layer.imageRef, maxSidePx);
+    return await images.takeImage();
   } catch (error) {
     throw new MissingResourceError(
       { kind: 'image', resourceId: layer.imageRef, layerId: layer.id },
@@ -100,23 +106,9 @@ async function acquireLayerImage(
   }
 }
 
-async function loadAndDrawLayer(
-  target: Omit<DrawContext, 'trackResource'>,
-  resources: RenderResources,
-  document: DesignDocument,
-  drawable: Drawable,
-  bands: Rect[],
-): Promise<void> {
-  const { layer } = drawable;
-  const { fonts } = resources;
-  let lease: ImageLease | null = null;
-  if (layer.type === 'image') {
-    const imageBounds = getVisualBounds(layer, fonts);
-    if (!bands.some(band => intersectRects(band, imageBounds))) {
-      return;
-    }
-    lease = await acquireLayerImage(resources, document, layer, target.scale);
-  }
+async function loadAndDrawLayer(job: DrawJob, drawable: Drawable): Promise<void> {
+  const { target, document, fonts, bands } = job;
+  const lease = drawable.layer.type === 'image' ? await takeLayerImage(job, drawable.layer) : null;
   try {
     const textLayer = findTextLayer(drawable);
     // A concurrent render can evict the font between `prepare` and the continuation of this one.
@@ -137,7 +129,7 @@ async function loadAndDrawLayer(
 
 /**
  * Draws `document` on a CPU surface and returns the image, which the caller disposes.
- * It holds one decoded image at a time, and never draws a placeholder.
+ * Images are decoded as their turn nears and released once drawn. It never draws a placeholder.
  *
  * @throws MissingResourceError if a font or image cannot be loaded.
  */
@@ -149,14 +141,21 @@ export async function drawDocument(
   const { region = getDocumentRect(document), matteColor, layerIds, onProgress, signal } = options;
   const size = getOutputSize(region, options);
   const bands = splitIntoBands(region, size);
+  const scale = size.width / region.w;
+  const { fonts } = resources;
   const drawables = listDrawables(document).filter(
-    ({ layer }) => layer.opacity > 0 && (!layerIds || layerIds.includes(layer.id)),
+    ({ layer }) =>
+      layer.opacity > 0 &&
+      (!layerIds || layerIds.includes(layer.id)) &&
+      (layer.type !== 'image' || intersectRects(region, getVisualBounds(layer, fonts))),
   );
+  const imageLayers = drawables.map(({ layer }) => layer).filter(layer => layer.type === 'image');
+  const images = new ImageQueue(resources, imageLayers, scale);
   const surface = createSurface(resources.skia, size);
   try {
     const canvas = surface.getCanvas();
-    const target = { skia: resources.skia, canvas, scale: size.width / region.w };
-    canvas.scale(size.width / region.w, size.height / region.h);
+    const target = { skia: resources.skia, canvas, scale };
+    canvas.scale(scale, size.height / region.h);
     canvas.translate(-region.x, -region.y);
     if (matteColor) {
       canvas.clear(convertToSkColor(matteColor));
@@ -175,11 +174,12 @@ export async function drawDocument(
       if (signal?.aborted) {
         throw new RenderAbortedError();
       }
-      await loadAndDrawLayer(target, resources, document, drawable, bands);
+      await loadAndDrawLayer({ target, document, fonts, images, bands }, drawable);
     }
     onProgress?.(1);
     return surface.makeImageSnapshot();
   } finally {
+    images.dispose();
     surface.dispose();
   }
 }

@@ -65,8 +65,13 @@ function openScene(
       acquireImage: (...parameters) => trackLoad(acquireCountedImage(...parameters)),
     },
   });
-  const detach = scene.attach(({ base, active, above }) => {
-    state.frame = { base: copyPlane(base), active: copyPlane(active), above: copyPlane(above) };
+  const detach = scene.attach(({ overview, base, active, above }) => {
+    state.frame = {
+      overview: copyPlane(overview),
+      base: copyPlane(base),
+      active: copyPlane(active),
+      above: copyPlane(above),
+    };
   });
   onTestFinished(detach);
   scene.setViewport(viewport);
@@ -219,12 +224,10 @@ describe('Scene', () => {
             document =>
               updateLayer(document, id, fields),
         ),
-        fc
-          .shuffledSubarray([0, 1, 2], { minLength: 3 })
-          .map(order => document => ({
-            ...document,
-            layers: order.map(index => document.layers[index]),
-          })),
+        fc.shuffledSubarray([0, 1, 2], { minLength: 3 }).map(order => document => ({
+          ...document,
+          layers: order.map(index => document.layers[index]),
+        })),
         fc
           .constantFrom(createSolidFill('#FFFF00'), { type: 'radial', stops: RED_TO_BLUE })
           .map(background => document => ({ ...document, background })),
@@ -276,9 +279,10 @@ describe('Scene', () => {
     const { scene, drawFrame } = openScene(document, {
       viewport: { scale: 24, x: -90_000, y: -90_000, width: 390, height: 600 },
     });
-    const { base } = drawFrame();
+    const { overview, base } = drawFrame();
+    expect([overview.width, getPixel(overview, 0, 0)]).toEqual([512, RED]);
     expect([base.width, base.height, getPixel(base, 389, 599)]).toEqual([390, 600, RED]);
-    expect(scene.bitmapByteCount).toBe(390 * 600 * 4);
+    expect(scene.bitmapByteCount).toBe((390 * 600 + 514 * 514) * 4);
     scene.beginTransform(['page']);
     expect(drawFrame().active.width).toBeLessThan(2100);
   });
@@ -307,6 +311,42 @@ describe('Scene', () => {
       null,
       null,
     ]);
+  });
+
+  it('approximates a moving color slider from keyframes, and draws it exactly once it stops', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    const photo = createImage('tan');
+    const { scene, drawFrame, drawLoadedFrame } = openScene(createTestDocument([photo]));
+    await drawLoadedFrame();
+    const getRedAt = brightness => {
+      const layer = {
+        ...photo,
+        imageEffectParameters: { ...photo.imageEffectParameters, brightness },
+      };
+      scene.setDocument({ ...createTestDocument([]), layers: [layer] });
+      return getPixel(drawFrame().base, 200, 200)[0];
+    };
+    const values = [0, 0.05, 0.1, -0.3, -0.9, 0.25];
+    expect(
+      getMaxDifference(
+        values.map(getRedAt),
+        values.map(value => 160 * 2 ** value),
+      ),
+    ).toBeLessThan(4);
+    expect(getPixel(drawFrame().base, 200, 200)[0]).toBeGreaterThan(191);
+    vi.runOnlyPendingTimers();
+    expect(getPixel(drawFrame().base, 200, 200)[0]).toBe(190);
+  });
+
+  it('keeps showing a layer’s image while its replacement loads', async () => {
+    const document = createTestDocument([createImage('quadrants', { id: 'photo' })]);
+    const { scene, state, drawFrame, drawLoadedFrame } = openScene(document);
+    await drawLoadedFrame();
+    scene.setDocument(updateLayer(document, 'photo', { imageRef: 'gray' }));
+    expect(getPixel(drawFrame().base, 120, 120)).toEqual(RED);
+    expect(getPixel((await drawLoadedFrame()).base, 120, 120)).toEqual([128, 128, 128, 255]);
+    expect(state.leaseCount).toBe(1);
   });
 
   it('shows a placeholder while an image fails to load, then retries', async () => {

@@ -14,23 +14,27 @@ export function SceneView({ scene, viewport, activeTransform }: SceneCanvasProps
   const { SceneCanvas } = usePlatform();
   const layoutRef = useRef<LayoutRectangle>(undefined);
   const settleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasDrawnRef = useRef(false);
 
   const scheduleRedraw = useCallback(
     ({ scale, x, y }: Viewport) => {
       clearTimeout(settleTimerRef.current);
-      settleTimerRef.current = setTimeout(() => {
-        const ratio = PixelRatio.get();
-        const { width = 0, height = 0 } = layoutRef.current ?? {};
-        if (width > 0 && height > 0 && scale > 0) {
-          scene.setViewport({
-            scale: scale * ratio,
-            x: x * ratio,
-            y: y * ratio,
-            width: width * ratio,
-            height: height * ratio,
-          });
-        }
-      }, SETTLE_DELAY_MS);
+      const { width = 0, height = 0 } = layoutRef.current ?? {};
+      if (width === 0 || height === 0 || scale === 0) {
+        return;
+      }
+      const ratio = PixelRatio.get();
+      const redrawScene = () => {
+        hasDrawnRef.current = true;
+        scene.setViewport({
+          scale: scale * ratio,
+          x: x * ratio,
+          y: y * ratio,
+          width: width * ratio,
+          height: height * ratio,
+        });
+      };
+      settleTimerRef.current = setTimeout(redrawScene, hasDrawnRef.current ? SETTLE_DELAY_MS : 0);
     },
     [scene],
   );

@@ -27,13 +27,14 @@ function takeSnapshot(plane: ScenePlane | null): PlaneSnapshot | null {
 
 /** Shows a scene's planes as GPU textures, which the UI thread transforms without JavaScript. */
 export function SkiaSceneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
+  const overview = usePlaneImage();
   const base = usePlaneImage();
   const active = usePlaneImage();
   const above = usePlaneImage();
   const pixelRatio = PixelRatio.get();
 
   useEffect(() => {
-    const planes = [base, active, above];
+    const planes = [overview, base, active, above];
     const showSnapshots = (snapshots: (PlaneSnapshot | null)[]) => {
       'worklet';
       planes.forEach((plane, index) => {
@@ -48,12 +49,14 @@ export function SkiaSceneCanvas({ scene, viewport, activeTransform }: SceneCanva
     };
     const showPlanes = (scenePlanes: (ScenePlane | null)[]) =>
       scheduleOnUI(showSnapshots, scenePlanes.map(takeSnapshot));
-    const detach = scene.attach(frame => showPlanes([frame.base, frame.active, frame.above]));
+    const detach = scene.attach(frame =>
+      showPlanes([frame.overview, frame.base, frame.active, frame.above]),
+    );
     return () => {
       detach();
-      showPlanes([null, null, null]);
+      showPlanes(planes.map(() => null));
     };
-  }, [scene, base, active, above]);
+  }, [scene, overview, base, active, above]);
 
   const viewTransform = useDerivedValue(() => {
     const { scale, x, y } = viewport.get();
@@ -80,6 +83,9 @@ export function SkiaSceneCanvas({ scene, viewport, activeTransform }: SceneCanva
   return (
     <Canvas style={StyleSheet.absoluteFill}>
       <Group transform={viewTransform}>
+        <Group clip={base.rect} invertClip>
+          <Image {...overview} fit="fill" />
+        </Group>
         <Group clip={base.rect}>
           <Image {...base} fit="fill" />
           <Group transform={layerTransform}>

@@ -4,11 +4,13 @@ import { containsRect, translateRect } from '../rects';
 import type { RenderResources } from '../resources';
 import type { SkImage } from '../skiaTypes';
 import { BYTES_PER_PIXEL, rasterizeRegion } from '../surfaces';
+import { listChangedFields } from './colorScrubbing';
 import type { PixelGrid } from './sceneFrame';
-import { getNodePixelRect, hasPreparedFonts, type SceneNode } from './sceneNodes';
+import type { SceneNode } from './SceneNode';
+import { getNodePixelRect, hasPreparedFonts } from './sceneNodes';
 
-/** Enough for undo, and for the two zoom levels that opening and closing a panel alternates. */
-const MAX_VERSIONS_PER_LAYER = 3;
+/** Enough for undo, a slider's keyframes, and the zoom levels with and without an open panel. */
+const MAX_VERSIONS_PER_LAYER = 4;
 /** A layer with more pixels than this is rasterized only where it is in view. */
 const MAX_COMPLETE_PIXEL_COUNT = 512 * 512;
 const POSITION_TOLERANCE_PX = 1e-6;
@@ -33,10 +35,15 @@ function getByteCount({ w, h }: Rect): number {
 
 /** Documents share structure, so the unchanged fields of an edited layer keep their identity. */
 function hasSameAppearance(first: Layer, second: Layer): boolean {
+  const hasEqualEffects =
+    first.type === 'image' &&
+    second.type === 'image' &&
+    listChangedFields(first.imageEffectParameters, second.imageEffectParameters).length === 0;
   return (
     first === second ||
-    (Object.keys(first) as (keyof Layer)[]).every(
-      field => first[field] === second[field] || PLACEMENT_FIELDS.has(field),
+    listChangedFields(first, second).every(
+      (field: string) =>
+        PLACEMENT_FIELDS.has(field) || (field === 'imageEffectParameters' && hasEqualEffects),
     )
   );
 }

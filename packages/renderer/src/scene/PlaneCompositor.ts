@@ -9,7 +9,8 @@ import type { SkImage, SkSurface } from '../skiaTypes';
 import { createSurface, rasterizeRegion } from '../surfaces';
 import type { LayerBitmapCache } from './LayerBitmapCache';
 import type { PixelGrid, ScenePlane } from './sceneFrame';
-import { getNodePixelRect, listChangedRects, type SceneNode } from './sceneNodes';
+import type { SceneNode } from './SceneNode';
+import { getNodePixelRect, listChangedRects } from './sceneNodes';
 
 const TRANSPARENT = '#00000000';
 
@@ -95,12 +96,14 @@ export class PlaneCompositor {
         if (!intersectRects(getNodePixelRect(node, grid.scale), region)) {
           continue;
         }
-        paint.setAlphaf(node.layer.opacity);
-        const isDrawn = this.bitmaps.withBitmap(node, grid, ({ image, pixelRect }) =>
-          canvas.drawImage(image, pixelRect.x, pixelRect.y, paint),
-        );
-        if (!isDrawn) {
-          this.skippedNodes.add(node);
+        for (const pass of node.scrub?.keyframes ?? [{ node, alpha: node.layer.opacity }]) {
+          paint.setAlphaf(pass.alpha);
+          const isDrawn = this.bitmaps.withBitmap(pass.node, grid, ({ image, pixelRect }) =>
+            canvas.drawImage(image, pixelRect.x, pixelRect.y, paint),
+          );
+          if (!isDrawn) {
+            this.skippedNodes.add(node);
+          }
         }
       }
     });

@@ -4,13 +4,16 @@ import { translateRect } from '../rects';
 import type { RenderResources } from '../resources';
 import { BYTES_PER_PIXEL } from '../surfaces';
 import { LayerBitmapCache } from './LayerBitmapCache';
-import { getActiveGrid, getPageGrid } from './pixelGrids';
+import { getActiveGrid, getOverviewGrid, getPageGrid } from './pixelGrids';
 import { PlaneCompositor } from './PlaneCompositor';
 import type { PixelGrid, PixelViewport, SceneFrame, ScenePlane } from './sceneFrame';
 import { SceneImages } from './SceneImages';
-import { buildSceneNodes, type SceneNode } from './sceneNodes';
+import type { SceneNode } from './SceneNode';
+import { buildSceneNodes } from './sceneNodes';
 
 export const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
+/** A slider has stopped when its value has been constant for this long. */
+const SCRUB_SETTLE_MS = 200;
 
 export interface SceneOptions {
   resources: RenderResources;
@@ -36,6 +39,7 @@ export class Scene {
   private areNodesStale = false;
   private isFrameRequested = false;
   private isLoadingFonts = false;
+  private scrubTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: SceneOptions) {
     const { resources, maxBitmapBytes = LAYER_BITMAP_BUDGET_BYTES } = options;
@@ -55,6 +59,7 @@ export class Scene {
     this.listener = listener;
     this.invalidate();
     return () => {
+      clearTimeout(this.scrubTimer);
       this.listener = null;
       this.nodes = [];
       this.compositors.forEach(compositor => compositor.dispose());
@@ -162,8 +167,20 @@ export class Scene {
         this.images.findImage(layerId),
       );
       this.bitmaps.retainLayers(this.nodes);
+      this.scheduleExactRedraw();
     }
     return this.nodes;
+  }
+
+  /** Replaces the cross-fade of a color slider with the exact drawing once the slider stops. */
+  private scheduleExactRedraw(): void {
+    clearTimeout(this.scrubTimer);
+    if (this.nodes.some(node => node.scrub)) {
+      this.scrubTimer = setTimeout(() => {
+        this.nodes = this.nodes.map(node => (node.scrub ? { ...node, scrub: undefined } : node));
+        this.invalidate();
+      }, SCRUB_SETTLE_MS);
+    }
   }
 
   private async loadFonts({ layers }: DesignDocument): Promise<void> {
@@ -198,7 +215,12 @@ export class Scene {
     const belowNodes = nodes.slice(0, splitIndex).filter(node => !isActive(node));
     const aboveNodes = nodes.slice(splitIndex + 1);
     const activeGrid = pageGrid && getActiveGrid(activeNodes, pageGrid.scale);
+    const overviewGrid =
+      this.document &&
+      pageGrid &&
+      getOverviewGrid(this.document, this.options.bleedPx ?? 0, pageGrid);
     return {
+      overview: this.drawPlane('overview', overviewGrid, nodes),
       base: this.drawPlane('base', pageGrid, belowNodes),
       active: this.drawPlane('active', activeGrid, activeNodes),
       above: this.drawPlane('above', aboveNodes.length > 0 ? pageGrid : null, aboveNodes),
@@ -220,6 +242,6 @@ export class Scene {
       compositor = new PlaneCompositor(this.options.resources.skia, this.bitmaps, grid);
       this.compositors.set(name, compositor);
     }
-    return compositor.update(nodes, name === 'base' ? this.document : null);
+    return compositor.update(nodes, name === 'base' || name === 'overview' ? this.document : null);
   }
 }

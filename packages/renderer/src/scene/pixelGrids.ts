@@ -1,11 +1,24 @@
-import { inflateRect, intersectRects, uniteRects, type DesignDocument } from '@surimono/document';
+import {
+  inflateRect,
+  intersectRects,
+  uniteRects,
+  type DesignDocument,
+  type Rect,
+} from '@surimono/document';
 import { getDocumentRect } from '../drawBackground';
-import { scaleRect } from '../rects';
+import { containsRect, roundRectOut, scaleRect } from '../rects';
 import type { PixelGrid, PixelViewport } from './sceneFrame';
-import { getNodePixelRect, type SceneNode } from './sceneNodes';
+import type { SceneNode } from './SceneNode';
+import { getNodePixelRect } from './sceneNodes';
 
 /** Within the texture size limit of every supported phone; 16 MB at most. */
 const MAX_ACTIVE_SIDE_PX = 2048;
+const OVERVIEW_SIDE_PX = 512;
+
+function getPagePixelRect(document: DesignDocument, bleedPx: number, scale: number): Rect {
+  const { x, y, w, h } = scaleRect(inflateRect(getDocumentRect(document), bleedPx), scale);
+  return { x: Math.round(x), y: Math.round(y), w: Math.round(w), h: Math.round(h) };
+}
 
 /** Returns the part of the page that is in view, which is never larger than the view. */
 export function getPageGrid(
@@ -13,12 +26,29 @@ export function getPageGrid(
   bleedPx: number,
   { scale, x, y, width, height }: PixelViewport,
 ): PixelGrid | null {
-  const page = scaleRect(inflateRect(getDocumentRect(document), bleedPx), scale);
-  const pixelRect = intersectRects(
-    { x: Math.round(page.x), y: Math.round(page.y), w: Math.round(page.w), h: Math.round(page.h) },
-    { x: -Math.round(x), y: -Math.round(y), w: Math.round(width), h: Math.round(height) },
-  );
+  const pixelRect = intersectRects(getPagePixelRect(document, bleedPx, scale), {
+    x: -Math.round(x),
+    y: -Math.round(y),
+    w: Math.round(width),
+    h: Math.round(height),
+  });
   return pixelRect && { pixelRect, scale };
+}
+
+/** Returns a coarse grid over the whole page, or null if `pageGrid` already covers it. */
+export function getOverviewGrid(
+  document: DesignDocument,
+  bleedPx: number,
+  pageGrid: PixelGrid,
+): PixelGrid | null {
+  if (containsRect(pageGrid.pixelRect, getPagePixelRect(document, bleedPx, pageGrid.scale))) {
+    return null;
+  }
+  const scale = OVERVIEW_SIDE_PX / Math.max(document.width, document.height);
+  return {
+    pixelRect: roundRectOut(scaleRect(inflateRect(getDocumentRect(document), bleedPx), scale)),
+    scale,
+  };
 }
 
 /** Returns a grid over all of `nodes`, since a gesture can bring any part of them into view. */

@@ -47,6 +47,8 @@ export interface ScenePlane extends PixelGrid {
 
 /** What the view shows, bottom first. Outside a transform gesture, `base` has every layer. */
 export interface SceneFrame {
+  /** The whole page at low resolution while zoomed in. A pan or pinch reveals it around `base`. */
+  overview: ScenePlane | null;
   base: ScenePlane | null;
   active: ScenePlane | null;
   above: ScenePlane | null;

@@ -12,18 +12,14 @@ import type { FontRegistry } from '@surimono/typography';
 import { findTextLayer, getDrawableBounds, listDrawables, type Drawable } from '../drawables';
 import { roundRectOut, scaleRect } from '../rects';
 import type { SkImage } from '../skiaTypes';
+import { trackColorScrub } from './colorScrubbing';
+import type { SceneNode } from './SceneNode';
 
 /** More separate areas than this are redrawn as their union. */
 const MAX_CHANGED_RECT_COUNT = 16;
 /** Covers antialiasing, and the rounding of a reused bitmap's position. */
 const PIXEL_MARGIN = 1;
 const PLACEHOLDER_FILL = { type: 'solid', color: '#8E8E9652' } as const;
-
-/** A drawable whose resources are loaded. It keeps its identity until its pixels change. */
-export interface SceneNode extends Drawable {
-  image: SkImage | null;
-  bounds: Rect;
-}
 
 const placeholders = new WeakMap<ImageLayer, Layer>();
 
@@ -61,7 +57,7 @@ export function buildSceneNodes(
       return previous && previous.image === image ? previous : [];
     }
     const bounds = getDrawableBounds(drawable, fonts);
-    return bounds ? { ...drawable, image, bounds } : [];
+    return bounds ? trackColorScrub(previous, { ...drawable, image, bounds }) : [];
   });
 }
 

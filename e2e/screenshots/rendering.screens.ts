@@ -1,0 +1,74 @@
+import { getCoverCrop } from '@surimono/document';
+import { expect, test, type createEditorDriver } from '../support/editor';
+
+const PHOTO_FRAME = { x: 90, y: 90, w: 900, h: 620 };
+
+let editor: ReturnType<typeof createEditorDriver>;
+
+test.beforeEach(async ({ member, openEditor }) => {
+  const {
+    items: [photo],
+  } = await member.get('/assets?kind=stockImage&source=provider');
+  const sourceSize = { width: photo.widthPx, height: photo.heightPx };
+  editor = await openEditor({
+    background: { type: 'solid', color: '#FFF4DC' },
+    layers: [
+      {
+        ...PHOTO_FRAME,
+        id: 'photo',
+        type: 'image',
+        imageRef: photo.storagePath,
+        sourceSize,
+        crop: getCoverCrop(sourceSize, PHOTO_FRAME),
+        cornerRadius: 0.05,
+        credit: `“${photo.name}” by ${photo.creator}`,
+      },
+      {
+        id: 'title',
+        type: 'text',
+        x: 165,
+        y: 790,
+        w: 750,
+        h: 195,
+        text: '夏の写真展',
+        fontSize: 150,
+      },
+    ],
+  });
+});
+
+test('text effects', async ({ page, t, captureScreen }) => {
+  await editor.tapButtons(t('effects.title'));
+  await page.getByRole('radio').nth(2).tap();
+  await expect(page.getByRole('radio').last().locator('img')).toBeAttached();
+  await captureScreen('editor-text-effects');
+});
+
+test('image tools', async ({ page, t, captureScreen }) => {
+  await editor.tapCanvas({ x: 540, y: 540 });
+  await editor.tapButtons(t('effects.title'));
+  await page.getByRole('radio').nth(3).tap();
+  await expect(page.getByRole('radio').last().locator('img')).toBeAttached();
+  await captureScreen('editor-image-filters');
+
+  await page.getByRole('tab', { name: t('effects.sections.shadow') }).tap();
+  await page.getByRole('switch').tap();
+  await captureScreen('editor-image-shadow');
+
+  await editor.tapButtons(t('common.done'));
+  await editor.tapButtons(t('effects.adjust.title'));
+  await captureScreen('editor-image-adjust');
+
+  await editor.tapButtons(t('common.done'));
+  await editor.tapButtons(t('effects.crop.title'));
+  await page.getByRole('checkbox', { name: '16:9' }).tap();
+  await captureScreen('editor-image-crop');
+});
+
+test('export', async ({ page, t, captureScreen }) => {
+  await editor.tapButtons(t('editor.export'));
+  await expect(page.getByRole('img', { name: t('output.preview') })).toBeVisible();
+  await captureScreen('export');
+  await page.getByRole('switch').tap();
+  await captureScreen('export-transparent');
+});
