@@ -8,6 +8,6 @@ export {
   type FontRegistryOptions,
   type FontRequest,
 } from './fonts/fontRegistry';
-export type { TextLine } from './layout/textBlock';
+export { isArcText, type TextLine } from './layout/textBlock';
 export type { ColorLayer } from './layout/traceOutlines';
 export { layoutText, type TextLayout } from './layoutText';

@@ -17,6 +17,16 @@ describe.each(['horizontal', 'vertical'])('%s line breaking', writingMode => {
     expect(await wrapText(text)).toEqual(expectedLines);
   });
 
+  it.each([
+    ['夏の新刊をご用意しました', ['夏の新刊を', 'ご用意しました']],
+    ['本日のおすすめケーキ', ['本日の', 'おすすめケーキ']],
+    ['新刊、ございます', ['新刊、', 'ございます']],
+    ['春夏秋冬花鳥風月', ['春夏秋冬花鳥風', '月']],
+  ])('breaks centered %s by phrase into %j', async (text, expectedLines) => {
+    const fields = { text, writingMode, align: 'center', sizing: 'wrap', w: 700, h: 700 };
+    expect(await listLineTexts(fields)).toEqual(expectedLines);
+  });
+
   it('breaks Latin text between words and drops the space', async () => {
     expect(await wrapText('summer night', 450)).toEqual(['summer', 'night']);
   });

@@ -127,6 +127,12 @@ describe('arc text', () => {
     expect(middleY - startY).toBeCloseTo((direction * lineLength) / Math.PI, 1);
   });
 
+  it('keeps its size and single line when its fitted frame becomes fixed', async () => {
+    const layer = await createFittedLayer({ text, arc: 270 });
+    const layout = await createLayout({ ...layer, sizing: 'shrink' });
+    expect(layout).toMatchObject({ fontSize: FONT_SIZE, lines: [{ text }] });
+  });
+
   it('does not apply to vertical text', async () => {
     const curved = await createLayout({ text, arc: 90, writingMode: 'vertical' });
     expect(curved.pathData).toBe((await createLayout({ text, writingMode: 'vertical' })).pathData);

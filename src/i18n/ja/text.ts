@@ -64,8 +64,8 @@ export const text: Translation<typeof english> = {
     },
     italicWeight: '{{weight}}・斜体',
     empty: {
-      recent: '使ったフォントがここに表示されます。',
-      starred: '星をタップしたフォントがここに表示されます。',
+      recent: '使ったフォントがここに並びます。',
+      starred: '星を付けたフォントが並びます。',
       noMatch: '条件に合うフォントがありません。',
       showAll: 'すべてのフォントを表示',
     },

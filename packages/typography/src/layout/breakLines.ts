@@ -1,4 +1,5 @@
 import type { Cluster } from '../shaping/cluster';
+import { isPhraseBoundary } from '../shaping/phraseBoundaries';
 import { getPunctuationOverlap, violatesKinsoku } from '../shaping/punctuation';
 
 export interface LineItem {
@@ -14,6 +15,17 @@ export interface Line {
   /** Whether the line ends inside a word that is longer than the maximum length. */
   endsInsideWord: boolean;
 }
+
+/** Lengths are in em units. */
+export interface BreakOptions {
+  maxLength: number;
+  letterSpacing: number;
+  /** Whether a line ends early rather than inside a Japanese phrase. */
+  keepsPhrases: boolean;
+}
+
+/** The fraction of `maxLength` that a line keeps when it ends early for a phrase. */
+const MIN_PHRASE_LINE_FILL = 0.4;
 
 /** Absorbs rounding, so that text never wraps in a frame that was fitted to it. */
 export const LENGTH_TOLERANCE_EM = 1e-3;
@@ -31,20 +43,33 @@ function getNextOffset(previous: LineItem | undefined, next: Cluster, letterSpac
   return offset + Math.max(0, cluster.advance + spacing - getPunctuationOverlap(cluster, next));
 }
 
-/** Returns how many of `items` stay on the line, given that the last one does not fit. */
-function findBreakIndex(items: readonly LineItem[]): number {
+/**
+ * Returns how many of `items` stay on the line, given that the last one does not fit. In order of
+ * preference, the break is at a phrase boundary, at a break opportunity, or inside a word.
+ */
+function findBreakIndex(
+  items: readonly LineItem[],
+  { maxLength, keepsPhrases }: BreakOptions,
+): number {
+  const minPhraseOffset = keepsPhrases ? maxLength * MIN_PHRASE_LINE_FILL : Infinity;
+  let opportunityIndex: number | undefined;
   let forcedBreakIndex: number | undefined;
   for (let index = items.length - 1; index > 0; index--) {
     const previous = items[index - 1]?.cluster;
-    const next = items[index]?.cluster;
-    if (next?.canBreakBefore) {
-      return index;
+    const next = items[index];
+    if (!previous || !next || (opportunityIndex !== undefined && next.offset < minPhraseOffset)) {
+      break;
     }
-    if (previous && next && !violatesKinsoku(previous, next)) {
+    if (next.cluster.canBreakBefore) {
+      if (isPhraseBoundary(previous.text, next.cluster.text)) {
+        return index;
+      }
+      opportunityIndex ??= index;
+    } else if (!violatesKinsoku(previous, next.cluster)) {
       forcedBreakIndex ??= index;
     }
   }
-  return forcedBreakIndex ?? items.length - 1;
+  return opportunityIndex ?? forcedBreakIndex ?? items.length - 1;
 }
 
 /** Trailing spaces are dropped, so that they affect neither alignment nor overflow. */
@@ -59,11 +84,8 @@ function createLine(items: LineItem[], nextCluster: Cluster | undefined): Line {
   };
 }
 
-function breakParagraph(
-  clusters: readonly Cluster[],
-  maxLength: number,
-  letterSpacing: number,
-): Line[] {
+function breakParagraph(clusters: readonly Cluster[], options: BreakOptions): Line[] {
+  const { maxLength, letterSpacing } = options;
   const lines: Line[] = [];
   let items: LineItem[] = [];
   let startIndex = 0;
@@ -75,7 +97,7 @@ function breakParagraph(
     items.push(item);
     const isTooLong = getEndOffset(item) > maxLength + LENGTH_TOLERANCE_EM;
     if (isTooLong && !cluster.isWhitespace && items.length > 1) {
-      const breakIndex = findBreakIndex(items);
+      const breakIndex = findBreakIndex(items, options);
       startIndex += breakIndex;
       lines.push(createLine(items.slice(0, breakIndex), clusters[startIndex]));
       items = [];
@@ -85,11 +107,7 @@ function breakParagraph(
   return lines;
 }
 
-/** Breaks paragraphs into lines of at most `maxLength`. Lengths are in em units. */
-export function breakLines(
-  paragraphs: readonly Cluster[][],
-  maxLength: number,
-  letterSpacing: number,
-): Line[] {
-  return paragraphs.flatMap(clusters => breakParagraph(clusters, maxLength, letterSpacing));
+/** Breaks paragraphs into lines of at most `options.maxLength`. */
+export function breakLines(paragraphs: readonly Cluster[][], options: BreakOptions): Line[] {
+  return paragraphs.flatMap(clusters => breakParagraph(clusters, options));
 }

@@ -20,8 +20,13 @@ const SHRINK_ITERATION_COUNT = 12;
 
 function composeAtSize(layer: TextLayer, shapedText: ShapedText, fontSize: number): Composition {
   const frameLength = layer.writingMode === 'vertical' ? layer.h : layer.w;
-  const maxLength = layer.sizing === 'auto' ? Infinity : frameLength / fontSize;
-  const lines = breakLines(shapedText.paragraphs, maxLength, layer.letterSpacing);
+  // An arc is longer than its frame is wide, so it shrinks without wrapping.
+  const isWrapped = layer.sizing === 'wrap' || (layer.sizing === 'shrink' && !isArcText(layer));
+  const lines = breakLines(shapedText.paragraphs, {
+    maxLength: isWrapped ? frameLength / fontSize : Infinity,
+    letterSpacing: layer.letterSpacing,
+    keepsPhrases: layer.align !== 'start',
+  });
   const isCurved = isArcText(layer) && lines.some(line => line.length > 0);
   const block = isCurved ? arrangeArcLines(lines, layer) : arrangeStraightLines(lines, layer);
   return {

@@ -1,3 +1,4 @@
+import { clampNumber } from '@surimono/document';
 import { PREVIEW_UNITS_PER_EM, type FontPreview } from '@surimono/fonts';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,8 @@ import Svg, { Path } from 'react-native-svg';
 import { getToneColor, useTheme, type Tone } from '@/theme';
 
 const FONT_SIZE = 21;
+/** Enlarges script faces, whose letters are small for their em. */
+const MIN_HEIGHT = 19;
 const MAX_HEIGHT = 36;
 
 interface FontNamePreviewProps {
@@ -16,7 +19,11 @@ interface FontNamePreviewProps {
 export const FontNamePreview = memo(function NamePreview({ preview, tone }: FontNamePreviewProps) {
   const { colors } = useTheme();
   const [left, top, right, bottom] = preview.bounds;
-  const height = Math.min(MAX_HEIGHT, ((bottom - top) * FONT_SIZE) / PREVIEW_UNITS_PER_EM);
+  const height = clampNumber(
+    ((bottom - top) * FONT_SIZE) / PREVIEW_UNITS_PER_EM,
+    MIN_HEIGHT,
+    MAX_HEIGHT,
+  );
   return (
     <View aria-hidden>
       <Svg

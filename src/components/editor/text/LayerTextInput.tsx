@@ -1,10 +1,4 @@
-import {
-  findLayer,
-  MAX_TEXT_LENGTH,
-  removeLayers,
-  type DesignDocument,
-  type TextLayer,
-} from '@surimono/document';
+import { findLayer, removeLayers, type DesignDocument, type TextLayer } from '@surimono/document';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +6,9 @@ import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
 import { useEditor } from '@/contexts/EditorContext';
-import { useLocale } from '@/i18n/useLocale';
 import { applyTypedText } from './textEdits';
 import { TEXT_PRESET_IDS } from './textPresets';
-
-function countExcessCharacters(text: string): number {
-  return Math.max(0, Array.from(text).length - MAX_TEXT_LENGTH);
-}
+import { useLimitedText } from './useLimitedText';
 
 function removeIfBlank(document: DesignDocument, layerId: string): DesignDocument {
   const layer = findLayer(document, layerId);
@@ -32,10 +22,8 @@ function removeIfBlank(document: DesignDocument, layerId: string): DesignDocumen
  */
 export function LayerTextInput({ layer }: { layer: TextLayer }) {
   const { t } = useTranslation();
-  const { formatNumber } = useLocale();
   const editor = useEditor();
   const inputRef = useRef<TextInput>(null);
-  const [overlongText, setOverlongText] = useState<string | null>(null);
   // A preset's sample is selected, so that typing replaces it.
   const [initialSelection, setInitialSelection] = useState<TextInputProps['selection']>(() => {
     const isSample = TEXT_PRESET_IDS.some(id => t(`text.presets.${id}.sample`) === layer.text);
@@ -48,17 +36,13 @@ export function LayerTextInput({ layer }: { layer: TextLayer }) {
     [editor, layer.id],
   );
 
-  function changeText(text: string) {
-    const isOverlong = countExcessCharacters(text) > 0;
+  const fieldProps = useLimitedText(layer.text, text => {
     setInitialSelection(undefined);
-    setOverlongText(isOverlong ? text : null);
-    if (!isOverlong) {
-      applyTypedText(editor, layer.id, text);
-    }
-  }
+    applyTypedText(editor, layer.id, text);
+  });
 
   function clearText() {
-    changeText('');
+    fieldProps.onChangeText('');
     inputRef.current?.focus();
   }
 
@@ -69,16 +53,8 @@ export function LayerTextInput({ layer }: { layer: TextLayer }) {
       multiline
       textAlignVertical="top"
       label={t('text.input.label')}
-      value={overlongText ?? layer.text}
+      {...fieldProps}
       selection={initialSelection}
-      error={
-        overlongText === null
-          ? undefined
-          : t('text.input.tooLong', {
-              maximum: formatNumber(MAX_TEXT_LENGTH),
-              excess: formatNumber(countExcessCharacters(overlongText)),
-            })
-      }
       trailing={
         <IconButton
           icon={CircleX}
@@ -89,7 +65,6 @@ export function LayerTextInput({ layer }: { layer: TextLayer }) {
         />
       }
       onSelectionChange={() => setInitialSelection(undefined)}
-      onChangeText={changeText}
       onBlur={() => editor.commitTransaction()}
       style={styles.input}
     />

@@ -7,7 +7,7 @@ import {
   type TextLayer,
 } from '@surimono/document';
 import type { Editor } from '@surimono/editor';
-import { fitTextFrame } from '@surimono/typography';
+import { fitTextFrame, isArcText } from '@surimono/typography';
 
 /** The share of the canvas that an unwrapped line may grow to. */
 const MAX_LINE_COVERAGE = 0.9;
@@ -33,7 +33,7 @@ function fitWithinCanvas(editor: Editor, layer: TextLayer, allowedLength = 0): T
     return fittedLayer;
   }
   const shrunkLayer = fitTextFrame({ ...layer, fontSize: layer.fontSize * scale }, editor.fonts);
-  if (scale >= MIN_FONT_SCALE) {
+  if (scale >= MIN_FONT_SCALE || isArcText(layer)) {
     return shrunkLayer;
   }
   const fontSize = layer.fontSize * MIN_FONT_SCALE;
