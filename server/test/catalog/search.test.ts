@@ -138,12 +138,21 @@ describe('order', () => {
     expect((await searchNames('cat')).slice(0, 2)).toEqual(['Sleeping cats', 'Paw prints']);
   });
 
+  test('pages through prefix matches without repeating the whole-word ones', async () => {
+    const names = Array.from({ length: 70 }, (_, index) => `Inkstone ${index}`);
+    await addMaterials([...names, 'Ink and inkstone'], { kind: 'calligraphy' });
+    expect(await searchNames('ink', { kind: 'calligraphy' })).toEqual([
+      'Ink and inkstone',
+      ...names,
+    ]);
+  });
+
   test('pages through every rank tier in the order of a plain sort', async () => {
     const names = [];
     for (const rank of [1990, 7990, 31_990, 127_990, 511_990]) {
       await sql`select setval('search_rank', ${rank})`.execute(server.database);
       const batch = Array.from(
-        { length: 24 },
+        { length: 36 },
         (_, index) => `${['wave', '波', '波紋'][index % 3]} ${rank + index}`,
       );
       await addMaterials(batch, { kind: 'pattern' });

@@ -74,6 +74,15 @@ test('indexes every Japanese substring of 3 or more characters', () => {
   );
 });
 
+test('a row that has a word also has the substring lexemes of that word', () => {
+  fc.assert(
+    fc.property(fc.oneof(anyText, createText('天の川花火青森〆ゝヽー々ネ')), title => {
+      const { lexemes, words } = analyzeText({ titles: [title], keywords: [] });
+      expect(lexemes).toEqual(expect.arrayContaining(words.flatMap(getSubstringLexemes)));
+    }),
+  );
+});
+
 test("keeps the lexemes of a 5,000-character word within PostgreSQL's 2,046 bytes", () => {
   const { lexemes } = analyzeText({ titles: ['𠮷'.repeat(5000), 'a'.repeat(5000)], keywords: [] });
   expect(Math.max(...lexemes.map(lexeme => Buffer.byteLength(lexeme)))).toBeLessThan(2046);

@@ -80,7 +80,7 @@ export async function saveEntries(
 
 /**
  * Lists the entries that match the first of `tsqueries` by rank, then those that match the next,
- * and so on. Without `tsqueries`, it lists every entry that passes the filter.
+ * and so on; each must include the one before it. Without `tsqueries`, it lists every entry that passes the filter.
  */
 export async function findEntries(
   database: Database,

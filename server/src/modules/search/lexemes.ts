@@ -1,19 +1,12 @@
 import { PREFECTURES } from '@surimono/contracts/prefectures';
-import {
-  getStem,
-  isKana,
-  isSingleKana,
-  segmentToken,
-  splitTokenByScript,
-  tokenizeText,
-  type Token,
-} from './tokenizer';
+import { getStem, segmentToken, splitTokenByScript, tokenizeText, type Token } from './tokenizer';
 
 export interface SearchableText {
   titles: readonly string[];
   keywords: readonly string[];
 }
 
+const KANJI_PATTERN = /\p{sc=Han}/gu;
 const PREFECTURE_NAMES = PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, ''));
 const IDIOMATIC_COMPOUNDS = [
   '花火',
@@ -63,24 +56,28 @@ function getBigrams(text: string): string[] {
  */
 export function getSubstringLexemes(token: Token): string[] {
   const { text, isJapanese } = token;
-  if (!isJapanese || (isKana(text) && text.length <= 2)) {
+  if (!isJapanese || (text.length <= 2 && !text.match(KANJI_PATTERN))) {
     return [getWordLexeme(token)];
   }
   const bigrams = getBigrams(text);
   return bigrams.length > 0 ? bigrams : [text];
 }
 
+function extractKanji({ text }: Token): string[] {
+  return text.replace(OPAQUE_WORD_PATTERN, '').match(KANJI_PATTERN) ?? [];
+}
+
 function extractWords(token: Token): Token[] {
   if (!token.isJapanese) {
     return [token];
   }
+  const kanji = extractKanji(token);
   const parts = [...segmentToken(token), ...splitTokenByScript(token)];
-  return [token, ...parts.filter(part => !isSingleKana(part))];
+  return [token, ...parts.filter(({ text }) => text.length > 1 || kanji.includes(text))];
 }
 
-function extractNgrams({ text }: Token): string[] {
-  const kanji = text.replace(OPAQUE_WORD_PATTERN, '').match(/\p{sc=Han}/gu) ?? [];
-  return [...getBigrams(text), ...kanji];
+function extractNgrams(token: Token): string[] {
+  return [...getBigrams(token.text), ...extractKanji(token)];
 }
 
 /** Returns the distinct lexemes under which a row is indexed, and the words that it contains. */

@@ -119,26 +119,32 @@ export function parseQuery(tokens: readonly Token[], synonymMap: SynonymMap): Qu
   return groupTerms(removeStopWords(tokens), synonymMap, tokens.length);
 }
 
-/** Returns the `tsquery` of rows that match every one of `terms`, which must not be empty. */
-export function formatTsquery(terms: readonly QueryTerm[], level: MatchLevel): string {
+function matchLexemes(lexemes: readonly string[]): string {
+  return matchAll(lexemes.map(quoteLexeme));
+}
+
+function formatAlternatives({ synonyms, transliteration, parts }: QueryTerm, level: MatchLevel) {
   // "Kyoto" must not find 東京都 through its synonym 京都.
   const getSynonymLexemes = (token: Token) =>
     isPrefectureName(token) ? level.getWholeWordLexeme(token) : level.getLexemes(token);
+  const alternatives = synonyms.map(phrase => matchLexemes(phrase.flatMap(getSynonymLexemes)));
+  if (transliteration.length > 0) {
+    alternatives.push(matchLexemes(transliteration.map(level.getWholeWordLexeme)));
+  }
+  if (parts.length > 0) {
+    alternatives.push(formatTsquery(parts, level));
+  }
+  return alternatives;
+}
+
+/** Returns the `tsquery` of rows that match every one of `terms`, which must not be empty. */
+export function formatTsquery(terms: readonly QueryTerm[], level: MatchLevel): string {
   return matchAll(
-    terms.map(({ tokens, synonyms, transliteration, parts }) => {
-      const lexemeSets = level.includesSynonyms
-        ? [
-            tokens.flatMap(level.getLexemes),
-            ...synonyms.map(phrase => phrase.flatMap(getSynonymLexemes)),
-            transliteration.map(level.getWholeWordLexeme),
-          ]
-        : [tokens.flatMap(level.getLexemes)];
-      return matchAny([
-        ...lexemeSets
-          .filter(lexemes => lexemes.length > 0)
-          .map(lexemes => matchAll(lexemes.map(quoteLexeme))),
-        ...(parts.length > 0 ? [formatTsquery(parts, level)] : []),
-      ]);
-    }),
+    terms.map(term =>
+      matchAny([
+        matchLexemes(term.tokens.flatMap(level.getLexemes)),
+        ...(level.includesSynonyms ? formatAlternatives(term, level) : []),
+      ]),
+    ),
   );
 }

@@ -63,10 +63,17 @@ async function findTokens(
   if (completions.length === 0) {
     return matches;
   }
-  return findEntries(database, filter, range, [
-    ...(matches.matchCount > 0 ? tsqueries : []),
-    ...(await buildTsqueries(database, completions, COMPLETION_LEVELS)),
-  ]);
+  const fullRange = { offset: 0, limit: range.offset + range.limit };
+  const wordMatches =
+    range.offset === 0 ? matches : await findEntries(database, filter, fullRange, tsqueries);
+  const prefixMatches = await findEntries(
+    database,
+    filter,
+    fullRange,
+    await buildTsqueries(database, completions, COMPLETION_LEVELS),
+  );
+  const ids = [...new Set([...wordMatches.ids, ...prefixMatches.ids])].slice(0, fullRange.limit);
+  return { ids: ids.slice(range.offset), matchCount: ids.length };
 }
 
 async function findText(database: Database, filter: EntryFilter, range: EntryRange, text: string) {

@@ -73,9 +73,14 @@ export async function correctSpelling(
   }
   const typedForms = includeSingular(text);
   const candidates = [...typedForms, ...listSpellingVariants(text).flatMap(includeSingular)];
+  // `offset 0` keeps the subquery an index lookup; with `= any`, the planner scans the table.
   const { rows } = await sql<{ word: string }>`
-    select word from search_vocabulary
-    where scope = any(${[...scopes, SYNONYM_SCOPE]}) and word = any(${candidates})
+    select word
+    from unnest(${[...new Set(candidates)]}::text[]) as candidate,
+    lateral (
+      select * from search_vocabulary where word = candidate offset 0
+    ) as entry
+    where scope = any(${[...scopes, SYNONYM_SCOPE]})
     order by word <> all(${typedForms}), scope = ${SYNONYM_SCOPE}, frequency desc, word
     limit 1
   `.execute(database);
