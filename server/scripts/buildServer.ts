@@ -2,9 +2,42 @@ import { build, type Plugin } from 'esbuild';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { dependencies } from '../package.json';
 
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+function getRelativeUrl(directory: string, filePath: string): string {
+  return path.relative(directory, filePath).replaceAll(path.sep, '/');
+}
+
+/**
+ * Leaves third-party packages unbundled, because many read files beside their own source. One that
+ * npm installed inside another workspace is imported by its path, since its name would not find it.
+ */
+function createExternalPackagePlugin(outputDirectory: string): Plugin {
+  return {
+    name: 'external-packages',
+    setup(builder) {
+      builder.onResolve(
+        { filter: /^[\w@]/ },
+        async ({ path: specifier, kind, resolveDir, importer }) => {
+          if (importer === '' || specifier.startsWith('@surimono/')) {
+            return undefined;
+          }
+          const expected = await builder.resolve(specifier, { kind, resolveDir });
+          const byName = await builder.resolve(specifier, { kind, resolveDir: PACKAGE_DIRECTORY });
+          return {
+            path:
+              byName.path === expected.path
+                ? specifier
+                : getRelativeUrl(outputDirectory, expected.path),
+            external: true,
+            errors: expected.errors,
+          };
+        },
+      );
+    },
+  };
+}
 
 /**
  * Keeps each module's `import.meta.url` pointing at its source file, which fonts and pages are
@@ -18,7 +51,7 @@ function createSourceUrlPlugin(outputDirectory: string): Plugin {
         if (path.basename(filePath) === 'threadPool.ts') {
           return undefined;
         }
-        const relativeUrl = path.relative(outputDirectory, filePath).replaceAll(path.sep, '/');
+        const relativeUrl = getRelativeUrl(outputDirectory, filePath);
         const sourceUrl = `new URL(${JSON.stringify(relativeUrl)}, import.meta.url).href`;
         const source = await readFile(filePath, 'utf8');
         return { contents: source.replaceAll('import.meta.url', sourceUrl), loader: 'ts' };
@@ -44,8 +77,9 @@ export async function buildServer(directoryName: string): Promise<string[]> {
     target: 'node20',
     sourcemap: true,
     metafile: true,
-    external: Object.keys(dependencies).filter(name => !name.startsWith('@surimono/')),
-    plugins: [createSourceUrlPlugin(outputDirectory)],
+    // Without the default `module` condition, packages resolve as they do in Node.
+    conditions: [],
+    plugins: [createExternalPackagePlugin(outputDirectory), createSourceUrlPlugin(outputDirectory)],
   });
   return Object.keys(metafile.inputs);
 }

@@ -39,12 +39,15 @@ export function createThreadPool<Tasks extends TaskModule<Tasks>>(
   moduleName: string,
   { threadCount, maxQueueLength }: ThreadPoolOptions,
 ): ThreadPool<Tasks> {
+  const { filename, execArgv } = locateModule(moduleName);
   const pool = new Piscina({
-    ...locateModule(moduleName),
+    execArgv,
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
+  // Without a listener, an error in an idle thread would end the process.
+  pool.on('error', error => process.emitWarning(error));
   let taskCount = 0;
 
   function assertCapacity() {
@@ -59,7 +62,8 @@ export function createThreadPool<Tasks extends TaskModule<Tasks>>(
       assertCapacity();
       taskCount += 1;
       try {
-        return await pool.run(input, { name });
+        // Given per task, a module that fails to load rejects the task instead of stalling the pool.
+        return await pool.run(input, { filename, name });
       } catch (error) {
         throw ApiError.restore(error);
       } finally {

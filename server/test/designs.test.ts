@@ -161,6 +161,14 @@ describe('deletion', () => {
     expect(await listVersions()).toEqual(['Poster (conflict copy): unseen']);
   });
 
+  test('of the account succeeds while designs are being written', async () => {
+    const { body: design } = await saveText('a', 1);
+    const writes = Array.from({ length: 4 }, () => member.put(`/designs/${randomUUID()}`, design));
+    expect((await member.delete('/account')).status).toBe(204);
+    const statuses = (await Promise.all(writes)).map(({ status }) => status);
+    expect(statuses.filter(status => status !== 200 && status !== 401)).toEqual([]);
+  });
+
   test('stops a first write that its own deletion overtook', async () => {
     expect((await member.delete(`/designs/${id}?deviceId=A`)).status).toBe(204);
     expect((await saveText('a', 1, { deviceId: 'A' })).status).toBe(409);

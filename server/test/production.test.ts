@@ -1,3 +1,4 @@
+import { seedEssentials } from '@surimono/content/essentials/seedEssentials';
 import { startInbox } from '@surimono/dev/inbox/inbox';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -7,6 +8,8 @@ import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { buildServer } from '../scripts/buildServer';
+import { createCatalogService } from '../src/modules/catalog/service';
+import { createTextDocument } from './support/designs';
 import { createPng } from './support/images';
 import { startTestServer } from './support/testServer';
 
@@ -77,6 +80,26 @@ test('the worker delivers mail over SMTP, and exits on SIGTERM', async () => {
   await expect
     .poll(() => inbox.messages, POLL_OPTIONS)
     .toMatchObject([{ to: user.email, subject: '【Surimono】パスワード再設定コードのお知らせ' }]);
+  worker.child.kill('SIGTERM');
+  expect(await worker.exitCode).toBe(0);
+});
+
+test('the worker finds the fonts and renderer that a template preview needs', async () => {
+  const catalog = createCatalogService(server);
+  await seedEssentials(catalog);
+  const metadata = {
+    key: 'festival',
+    formatKey: 'square-post',
+    title: 'Festival',
+    titleJa: '夏祭り',
+    tags: [],
+  };
+  await catalog.addTemplate({ ...metadata, document: createTextDocument('夏祭り') });
+  const member = await server.createUser();
+  const worker = startProcess('worker.js');
+  await expect
+    .poll(async () => (await member.get('/templates')).body.items, POLL_OPTIONS)
+    .toHaveLength(1);
   worker.child.kill('SIGTERM');
   expect(await worker.exitCode).toBe(0);
 });

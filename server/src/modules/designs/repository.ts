@@ -69,14 +69,22 @@ export function listDesigns(
 export async function allocateChangeNumber(transaction: Transaction, ownerId: string) {
   const { changeNumber } = await transaction
     .insertInto('designChangeCounters')
-    .values({ ownerId, changeNumber: 1 })
+    .columns(['ownerId', 'changeNumber'])
+    // Locking the user first rules out a deadlock with the deletion of the account.
+    .expression(
+      transaction
+        .selectFrom('users')
+        .select(['id', sql.lit(1).as('changeNumber')])
+        .where('id', '=', ownerId)
+        .forKeyShare(),
+    )
     .onConflict(conflict =>
       conflict
         .column('ownerId')
         .doUpdateSet({ changeNumber: sql`design_change_counters.change_number + 1` }),
     )
     .returning('changeNumber')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The account was deleted'));
   return changeNumber;
 }
 
