@@ -4,8 +4,8 @@ import { draftSchema, type Draft } from './draft';
 import { SerialTask } from './SerialTask';
 import type { SyncContext } from './syncContext';
 
-/** Batches the updates of a slider drag into a few writes. */
-const WRITE_DELAY_MS = 80;
+/** A single edit is written at once; the updates of a slider drag are written this far apart. */
+const MIN_WRITE_INTERVAL_MS = 250;
 
 /**
  * Drafts in memory and on disk. Each document version has its own file, which is written before
@@ -21,6 +21,7 @@ export class DraftStorage {
   private readonly unwrittenDocuments = new Map<string, DesignDocument>();
   private readonly writtenDocumentIds = new Map<string, string>();
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastWriteTimeMs = 0;
 
   constructor(private readonly context: SyncContext) {}
 
@@ -93,13 +94,18 @@ export class DraftStorage {
   async flushWrites(): Promise<boolean> {
     clearTimeout(this.writeTimer);
     this.writeTimer = undefined;
+    this.lastWriteTimeMs = Date.now();
     await this.writer.requestRun();
     return !this.store.getState().hasWriteFailed;
   }
 
   private scheduleWrite(designId: string) {
     this.pendingIds.add(designId);
-    this.writeTimer ??= setTimeout(() => this.flushWrites(), WRITE_DELAY_MS);
+    const elapsedMs = Math.abs(Date.now() - this.lastWriteTimeMs);
+    this.writeTimer ??= setTimeout(
+      () => this.flushWrites(),
+      Math.max(0, MIN_WRITE_INTERVAL_MS - elapsedMs),
+    );
   }
 
   private async writePendingDrafts() {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getToneColor, useTheme, type Tone } from '@/theme';
 
@@ -9,7 +10,7 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Glyph, tone = 'primary', size = 20, filled }: IconProps) {
+function ThemedIcon({ icon: Glyph, tone = 'primary', size = 20, filled }: IconProps) {
   const color = getToneColor(useTheme().colors, tone);
   return (
     <View aria-hidden>
@@ -17,3 +18,5 @@ export function Icon({ icon: Glyph, tone = 'primary', size = 20, filled }: IconP
     </View>
   );
 }
+
+export const Icon = memo(ThemedIcon);

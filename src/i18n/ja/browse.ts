@@ -19,7 +19,7 @@ export const browse: Translation<typeof english> = {
     portraitPost: '縦長の投稿',
     story: 'ストーリー',
     videoThumbnail: '動画サムネイル',
-    shortPost: 'ポスト画像',
+    shortPost: '横長の投稿',
     header: 'ヘッダー',
     phoneWallpaper: 'スマホ壁紙',
     adBanner: '広告バナー',
