@@ -6,6 +6,16 @@ export const BLUE = '#1F5FD4';
 export const GREEN = '#2FA84F';
 export const WHITE = '#FFFFFF';
 
+/** Returns the fixture color that `color` is a lossy encoding of, or else `color` itself. */
+export function roundColor(color: string): string {
+  const getChannels = (hex: string) => Buffer.from(hex.slice(1), 'hex');
+  const isClose = (candidate: string) =>
+    getChannels(candidate).every(
+      (value, index) => Math.abs(value - getChannels(color)[index]) <= 4,
+    );
+  return [RED, BLUE, GREEN].find(isClose) ?? color;
+}
+
 export const createSolidFill = (color: string) => ({ type: 'solid', color }) as const;
 
 export const createSquare = (id: string, x: number, y: number, fields = {}) =>

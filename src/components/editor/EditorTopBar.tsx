@@ -1,8 +1,5 @@
-import { canRedo, canUndo } from '@surimono/editor';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Layers from 'lucide-react-native/icons/layers';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/navigation/routes';
 import { createThemedStyles, spacing } from '@/theme';
+import { HistoryButton } from './HistoryButton';
 import { SaveStatusLabel } from './SaveStatusLabel';
 
 export function EditorTopBar() {
@@ -20,8 +18,6 @@ export function EditorTopBar() {
   const navigation = useAppNavigation();
   const editor = useEditor();
   const { designId, isProduct } = useEditorDesign();
-  const isUndoEnabled = useEditorState(canUndo);
-  const isRedoEnabled = useEditorState(canRedo);
   const isLayerListOpen = useEditorState(state => state.activeToolId === 'layers');
 
   function openOutput() {
@@ -39,18 +35,8 @@ export function EditorTopBar() {
         onPress={navigation.goBack}
       />
       <SaveStatusLabel designId={designId} />
-      <IconButton
-        icon={Undo2}
-        label={t('common.undo')}
-        disabled={!isUndoEnabled}
-        onPress={() => editor.undo()}
-      />
-      <IconButton
-        icon={Redo2}
-        label={t('editor.redo')}
-        disabled={!isRedoEnabled}
-        onPress={() => editor.redo()}
-      />
+      <HistoryButton action="undo" />
+      <HistoryButton action="redo" />
       <IconButton
         icon={Layers}
         label={t('editor.tools.layers')}

@@ -1,10 +1,6 @@
+import { listSelectedLayers } from '@surimono/editor';
 import { useEffect } from 'react';
-import {
-  useEditor,
-  useEditorDesign,
-  useEditorState,
-  useSelectedLayers,
-} from '@/contexts/EditorContext';
+import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { Toolbar } from './Toolbar';
 import { ToolPanel } from './ToolPanel';
 import { findTool, isToolApplicable } from './tools/toolRegistry';
@@ -13,29 +9,29 @@ import { findTool, isToolApplicable } from './tools/toolRegistry';
 export function ToolArea({ isKeyboardVisible }: { isKeyboardVisible: boolean }) {
   const editor = useEditor();
   const design = useEditorDesign();
-  const layers = useSelectedLayers();
   const activeToolId = useEditorState(state => state.activeToolId);
-  const selection = { layers, layer: layers.length === 1 ? layers[0] : undefined, design };
-  const selectionKey = layers.map(layer => layer.id).join();
-  const tool = findTool(activeToolId);
-  const isOpen = tool?.Panel !== undefined && isToolApplicable(tool, selection);
+  const selectionKey = useEditorState(state => state.selectedLayerIds.join());
+  const openTool = useEditorState(state => {
+    const tool = findTool(state.activeToolId);
+    return tool?.Panel && isToolApplicable(tool, listSelectedLayers(state), design) ? tool : null;
+  });
 
   useEffect(() => {
-    if (activeToolId !== null && !isOpen) {
+    if (activeToolId !== null && !openTool) {
       editor.closeTool();
     }
-  }, [editor, activeToolId, isOpen]);
+  }, [editor, activeToolId, openTool]);
 
   return (
     <>
-      {isOpen && (
+      {openTool && (
         <ToolPanel
-          key={tool.scope === 'selection' ? `${tool.id}:${selectionKey}` : tool.id}
-          tool={tool}
+          key={`${openTool.id}:${openTool.scope === 'selection' ? selectionKey : ''}`}
+          tool={openTool}
           isKeyboardVisible={isKeyboardVisible}
         />
       )}
-      <Toolbar selection={selection} selectionKey={selectionKey} isCollapsed={isOpen} />
+      <Toolbar selectionKey={selectionKey} isCollapsed={openTool !== null} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { listSelectedLayers } from '@surimono/editor';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
@@ -7,17 +9,10 @@ import { useEditor, useEditorDesign } from '@/contexts/EditorContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAppNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { memo } from 'react';
 import type { EditorTool } from './tools/editorTool';
-import { findToolTarget } from './tools/toolRegistry';
+import { findToolTarget, isToolApplicable } from './tools/toolRegistry';
 
-interface ToolButtonProps {
-  tool: EditorTool;
-  /** False when the tool must first select a layer to work on. */
-  isApplicable: boolean;
-}
-
-export const ToolButton = memo(({ tool, isApplicable }: ToolButtonProps) => {
+export const ToolButton = memo(({ tool }: { tool: EditorTool }) => {
   const { t } = useTranslation();
   const editor = useEditor();
   const design = useEditorDesign();
@@ -25,7 +20,7 @@ export const ToolButton = memo(({ tool, isApplicable }: ToolButtonProps) => {
   const showToast = useShowToast();
 
   function runTool() {
-    if (!isApplicable) {
+    if (!isToolApplicable(tool, listSelectedLayers(editor.getState()), design)) {
       const target = findToolTarget(tool, editor.getState().document, design);
       if (!target) {
         showToast({

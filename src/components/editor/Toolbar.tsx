@@ -1,33 +1,46 @@
+import { listSelectedLayers } from '@surimono/editor';
 import Check from 'lucide-react-native/icons/check';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/common/IconButton';
-import { useEditor, useEditorState } from '@/contexts/EditorContext';
+import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { createThemedStyles, spacing } from '@/theme';
 import { ToolButton } from './ToolButton';
-import type { EditorTool, ToolSelection } from './tools/editorTool';
-import { groupToolbarTools, isToolApplicable } from './tools/toolRegistry';
+import type { EditorTool } from './tools/editorTool';
+import { listPermanentTools, listSelectionTools } from './tools/toolRegistry';
 
 interface ToolbarProps {
-  selection: ToolSelection;
-  /** The toolbar scrolls back to its start when this changes. */
+  /** The selected ids, joined. The toolbar scrolls back to its start when they change. */
   selectionKey: string;
   /** A collapsed toolbar stays mounted, to keep its scroll position while a panel is open. */
   isCollapsed: boolean;
 }
 
 /** The scrolling row of tools: first those for the selection, then the rest. */
-export function Toolbar({ selection, selectionKey, isCollapsed }: ToolbarProps) {
+export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const editor = useEditor();
   const insets = useSafeAreaInsets();
   const isMultiSelecting = useEditorState(state => state.isMultiSelecting);
-  const { selectionTools, otherTools } = groupToolbarTools(selection);
-  const renderTool = (tool: EditorTool) => (
-    <ToolButton key={tool.id} tool={tool} isApplicable={isToolApplicable(tool, selection)} />
+  const design = useEditorDesign();
+  const selectionTools = useEditorState(
+    useShallow(state => listSelectionTools(listSelectedLayers(state), design)),
   );
+  const otherTools = listPermanentTools(design).filter(tool => !selectionTools.includes(tool));
+  const renderTool = (tool: EditorTool) => <ToolButton key={tool.id} tool={tool} />;
+  const scrollRef = useRef<ScrollView>(null);
+  const scrolledKeyRef = useRef(selectionKey);
+
+  useLayoutEffect(() => {
+    if (!isCollapsed && scrolledKeyRef.current !== selectionKey) {
+      scrolledKeyRef.current = selectionKey;
+      scrollRef.current?.scrollTo({ x: 0, animated: false });
+    }
+  }, [isCollapsed, selectionKey]);
 
   return (
     <View
@@ -36,7 +49,7 @@ export function Toolbar({ selection, selectionKey, isCollapsed }: ToolbarProps) 
       style={[styles.bar, { paddingBottom: insets.bottom }, isCollapsed && styles.collapsed]}
     >
       <ScrollView
-        key={selectionKey}
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tools}
@@ -45,7 +58,7 @@ export function Toolbar({ selection, selectionKey, isCollapsed }: ToolbarProps) 
         {selectionTools.length > 0 && <View style={styles.separator} />}
         {otherTools.map(renderTool)}
       </ScrollView>
-      {(selection.layers.length > 0 || isMultiSelecting) && (
+      {(selectionKey !== '' || isMultiSelecting) && (
         <IconButton
           icon={Check}
           variant="tonal"

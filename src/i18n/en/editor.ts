@@ -170,7 +170,6 @@ export const editor = {
     empty: 'Texts and photos in your design are listed here for swapping.',
     text: 'Text {{number}}',
     replacePhoto: 'Replace photo {{number}}',
-    textTooLong: 'A text can have up to {{maximum, number}} characters.',
   },
   errors: {
     too_many_layers: 'A design can have up to 500 layers. Delete one to add another.',

@@ -16,7 +16,7 @@ export const editor: Translation<typeof english> = {
     size: '{{width}} × {{height}} {{unit}}',
     printArea: '印刷範囲 {{size}}',
     bleed: '塗り足し {{bleedMm}} mm',
-    emptyHint: '下のツールから、文字や写真、イラストを追加しましょう。',
+    emptyHint: '下のツールから文字や写真、\nイラストを追加しましょう。',
   },
   selection: {
     label: '選択範囲',
@@ -133,7 +133,7 @@ export const editor: Translation<typeof english> = {
   mask: {
     empty:
       '先に文字か写真を追加してください。マスクを使うと、写真を文字やイラストの形に切り抜けます。',
-    chooseSource: '切り抜く形にする文字かイラストを選んでください。',
+    chooseSource: '切り抜く形にする文字かイラストを選びます。',
     noSource: '切り抜く形にする文字か、単色のイラストを追加してください。',
     chooseContent: '「{{name}}」の中に表示するものを選んでください。',
     moveHint: 'キャンバスでドラッグやピンチをすると、マスクの中身を動かせます。',
@@ -173,7 +173,6 @@ export const editor: Translation<typeof english> = {
     empty: 'デザインの文字と写真がここに並び、まとめて入れ替えられます。',
     text: 'テキスト{{number}}',
     replacePhoto: '写真{{number}}を差し替える',
-    textTooLong: 'テキストは{{maximum, number}}文字まで入力できます。',
   },
   errors: {
     too_many_layers: 'レイヤーは500個までです。追加するには、どれかを削除してください。',

@@ -1,9 +1,10 @@
 import { BLEED_MM, type Rect } from '@surimono/document';
-import { getSelectionFrame } from '@surimono/editor';
+import { getSelectionFrame, listSelectedLayers } from '@surimono/editor';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { ThemedText } from '@/components/common/ThemedText';
-import { useEditorDesign, useEditorState, useSelectedLayers } from '@/contexts/EditorContext';
+import { useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { BLEED_COLOR, PRINT_AREA_COLOR } from './overlayColors';
@@ -14,20 +15,25 @@ export function CanvasCaption({ pageRect }: { pageRect: Rect }) {
   const styles = useStyles();
   const { isProduct } = useEditorDesign();
   const { formatSize } = useLengthUnit();
-  const layers = useSelectedLayers();
+  const count = useEditorState(state => state.selectedLayerIds.length);
   const isMultiSelecting = useEditorState(state => state.isMultiSelecting);
-  const size = formatSize(getSelectionFrame(layers) ?? pageRect);
+  const size = formatSize(
+    useEditorState(
+      useShallow(state => {
+        const { w, h } = getSelectionFrame(listSelectedLayers(state)) ?? pageRect;
+        return { w, h };
+      }),
+    ),
+  );
   const entries: { text: string; color?: string }[] =
-    isProduct && layers.length === 0 && !isMultiSelecting
+    isProduct && count === 0 && !isMultiSelecting
       ? [
           { text: t('editor.canvas.printArea', { size }), color: PRINT_AREA_COLOR },
           { text: t('editor.canvas.bleed', { bleedMm: BLEED_MM }), color: BLEED_COLOR },
         ]
       : [
           {
-            text: isMultiSelecting
-              ? t('editor.selection.multipleHint', { count: layers.length })
-              : size,
+            text: isMultiSelecting ? t('editor.selection.multipleHint', { count }) : size,
           },
         ];
 

@@ -1,7 +1,8 @@
-import type { Viewport } from '@surimono/editor';
+import { listSelectedLayers, type Viewport } from '@surimono/editor';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useSelectedLayers } from '@/contexts/EditorContext';
+import { useShallow } from 'zustand/react/shallow';
+import { useEditorState } from '@/contexts/EditorContext';
 import { useTheme } from '@/theme';
 import { FrameOutline } from './FrameOutline';
 import type { CanvasFeedback } from './useGestureFeedback';
@@ -20,11 +21,15 @@ export function SelectedLayerOutlines({
   viewport,
 }: SelectedLayerOutlinesProps) {
   const { colors } = useTheme();
-  const layers = useSelectedLayers();
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: (activeGesture.get()?.kind ?? 'viewport') === 'viewport' ? 1 : 0,
   }));
-  const outlinedLayers = layers.length > 1 && layers.length <= MAX_OUTLINE_COUNT ? layers : [];
+  const outlinedLayers = useEditorState(
+    useShallow(state => {
+      const count = state.selectedLayerIds.length;
+      return count > 1 && count <= MAX_OUTLINE_COUNT ? listSelectedLayers(state) : [];
+    }),
+  );
   return (
     <Animated.View style={[styles.origin, animatedStyle]}>
       {outlinedLayers.map(layer => (

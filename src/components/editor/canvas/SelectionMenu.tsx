@@ -1,21 +1,31 @@
-import { canBeBackdrop, convertToBackdrop } from '@surimono/editor';
+import { canBeBackdrop, convertToBackdrop, listSelectedLayers } from '@surimono/editor';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Wallpaper from 'lucide-react-native/icons/wallpaper';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
-import { useEditor, useSelectedLayer, useSelectedLayers } from '@/contexts/EditorContext';
+import { useEditor, useEditorState } from '@/contexts/EditorContext';
 import { useLayerName } from '@/hooks/useLayerName';
 
 /** The less frequent actions on the selection. */
 export function SelectionMenu(sheetProps: { visible: boolean; onClose(): void }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const layer = useSelectedLayer();
-  const count = useSelectedLayers().length;
   const getLayerName = useLayerName();
+  const { count, layerName, backdropId } = useEditorState(
+    useShallow(state => {
+      const layers = listSelectedLayers(state);
+      const layer = layers.length === 1 ? layers[0] : undefined;
+      return {
+        count: layers.length,
+        layerName: layer && getLayerName(layer),
+        backdropId: layer && canBeBackdrop(layer) ? layer.id : null,
+      };
+    }),
+  );
 
   function selectAllLayers() {
     const { layers } = editor.getState().document;
@@ -41,12 +51,12 @@ export function SelectionMenu(sheetProps: { visible: boolean; onClose(): void })
     },
     { label: t('editor.selection.selectAll'), icon: SquareDashed, onPress: selectAllLayers },
   ];
-  if (layer && canBeBackdrop(layer)) {
+  if (backdropId) {
     items.unshift({
       label: t('editor.selection.setAsBackground'),
       icon: Wallpaper,
       onPress() {
-        editor.edit(document => convertToBackdrop(document, layer.id, editor.bleedPx));
+        editor.edit(document => convertToBackdrop(document, backdropId, editor.bleedPx));
         editor.clearSelection();
       },
     });
@@ -55,7 +65,7 @@ export function SelectionMenu(sheetProps: { visible: boolean; onClose(): void })
   return (
     <MenuSheet
       {...sheetProps}
-      title={layer ? getLayerName(layer) : t('editor.selection.count', { count })}
+      title={layerName ?? t('editor.selection.count', { count })}
       items={items}
     />
   );

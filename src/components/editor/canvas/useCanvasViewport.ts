@@ -1,15 +1,23 @@
-import { getLayersBounds, type Rect, type SizePx } from '@surimono/document';
+import { getLayersBounds, intersectRects, type Rect, type SizePx } from '@surimono/document';
 import {
+  convertToViewRect,
   fitViewport,
+  getCanvasRect,
   getViewportLimits,
   listSelectedLayers,
   revealRect,
   type Viewport,
 } from '@surimono/editor';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useEditor } from '@/contexts/EditorContext';
 import { MOTION_DURATION_MS } from '@/theme';
+
+/**
+ * When the keyboard would shrink the design below this share of its usual size, the view shows the
+ * selection instead of the whole design.
+ */
+const MIN_REFIT_RATIO = 0.5;
 
 /** The pan and zoom of the canvas. It keeps `content` fitted until the member moves the view. */
 export function useCanvasViewport(content: Rect) {
@@ -17,39 +25,77 @@ export function useCanvasViewport(content: Rect) {
   const viewport = useSharedValue<Viewport>({ scale: 0, x: 0, y: 0 });
   const viewSize = useSharedValue<SizePx>({ width: 0, height: 0 });
 
-  return useMemo(() => {
+  const view = useMemo(() => {
     let isFitted = true;
+    let size = { width: 0, height: 0 };
+    /** The view's height without a panel or the keyboard. */
+    let fullHeight = 0;
+
+    function getSelectionBounds() {
+      const layers = listSelectedLayers(editor.getState());
+      return layers.length > 0 ? intersectRects(getLayersBounds(layers), content) : null;
+    }
+
+    function revealSelection() {
+      const bounds = getSelectionBounds();
+      const fitted = fitViewport(content, size);
+      const fullSize = fitViewport(content, { ...size, height: fullHeight });
+      if (isFitted && (!bounds || fitted.scale >= fullSize.scale * MIN_REFIT_RATIO)) {
+        viewport.set(fitted);
+      } else if (bounds) {
+        viewport.set(revealRect(isFitted ? fullSize : viewport.get(), bounds, size));
+      }
+    }
+
     return {
       viewport,
       viewSize,
       isFitted: () => isFitted,
-      getLimits: () => getViewportLimits(content, viewSize.get()),
+      getLimits: () => getViewportLimits(content, size),
       markMoved() {
         isFitted = false;
       },
       fitContent() {
         isFitted = true;
         viewport.set(
-          withTiming({ ...fitViewport(content, viewSize.get()) }, { duration: MOTION_DURATION_MS }),
+          withTiming({ ...fitViewport(content, size) }, { duration: MOTION_DURATION_MS }),
         );
       },
       /** Keeps the selection visible when a panel or the keyboard changes the size of the view. */
       resizeView({ width, height }: SizePx) {
         // A screen that is covered by another may be laid out with no size.
-        if (width === 0 || height === 0) {
-          return;
+        if (width > 0 && height > 0) {
+          fullHeight = width === size.width ? Math.max(fullHeight, height) : height;
+          size = { width, height };
+          viewSize.set(size);
+          revealSelection();
         }
-        const size = { width, height };
-        const layers = listSelectedLayers(editor.getState());
-        viewSize.set(size);
-        if (isFitted) {
-          viewport.set(fitViewport(content, size));
-        } else if (layers.length > 0) {
-          viewport.set(revealRect(viewport.get(), getLayersBounds(layers), size));
+      },
+      /** Brings into view a layer that was added, or chosen from a list, entirely outside it. */
+      revealHiddenSelection() {
+        const bounds = getSelectionBounds();
+        if (
+          bounds &&
+          size.width > 0 &&
+          !intersectRects(convertToViewRect(bounds, viewport.get()), getCanvasRect(size))
+        ) {
+          revealSelection();
         }
       },
     };
   }, [editor, content, viewport, viewSize]);
+
+  useEffect(
+    () =>
+      editor.store.subscribe((state, previousState) => {
+        if (state.selectedLayerIds !== previousState.selectedLayerIds) {
+          view.revealHiddenSelection();
+        }
+      }),
+    [editor, view],
+  );
+
+  return view;
 }
 
 export type CanvasViewport = ReturnType<typeof useCanvasViewport>;

@@ -17,7 +17,7 @@ function createStops(color: string): GradientStop[] {
   const end = isNeutral
     ? neutralPartner
     : start
-        .rotate(40)
+        .rotate(-35)
         .lighten(l > 70 ? -0.05 : 0.12)
         .toHex()
         .toUpperCase();

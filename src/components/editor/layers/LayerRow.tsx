@@ -64,7 +64,7 @@ export const LayerRow = memo(({ layer }: { layer: Layer }) => {
           layer={layer}
           title={name}
           description={maskRole ? t(`editor.layers.${maskRole}`) : undefined}
-          tone={hidden ? 'muted' : 'primary'}
+          isDimmed={hidden}
         />
       </Touchable>
       <IconButton

@@ -2,7 +2,7 @@ import type { Layer } from '@surimono/document';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/common/ThemedText';
 import { LayerThumbnail } from '@/components/rendering/LayerThumbnail';
-import { spacing, type Tone } from '@/theme';
+import { spacing } from '@/theme';
 
 const THUMBNAIL_SIZE = 36;
 /** Both white and black artwork show against it. */
@@ -12,18 +12,18 @@ interface LayerSummaryProps {
   layer: Layer;
   title: string;
   description?: string;
-  tone?: Tone;
+  isDimmed?: boolean;
 }
 
 /** The thumbnail and name of a layer, as the content of a row. */
-export function LayerSummary({ layer, title, description, tone }: LayerSummaryProps) {
+export function LayerSummary({ layer, title, description, isDimmed }: LayerSummaryProps) {
   return (
     <View style={styles.summary}>
-      <View style={styles.thumbnail}>
+      <View style={[styles.thumbnail, isDimmed && styles.dimmed]}>
         <LayerThumbnail layer={layer} size={THUMBNAIL_SIZE} />
       </View>
       <View style={styles.texts}>
-        <ThemedText tone={tone} numberOfLines={1}>
+        <ThemedText tone={isDimmed ? 'muted' : 'primary'} numberOfLines={1}>
           {title}
         </ThemedText>
         {description !== undefined && (
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   thumbnail: { padding: 2, borderRadius: 6, backgroundColor: THUMBNAIL_BACKGROUND },
+  dimmed: { opacity: 0.35 },
   texts: { flex: 1 },
 });

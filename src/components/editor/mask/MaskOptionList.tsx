@@ -55,7 +55,12 @@ export function MaskOptionList({
           onPress={() => isSelected || onSelect(layer)}
           style={styles.row}
         >
-          <LayerSummary layer={layer} title={getLayerName(layer)} description={refusalReason} />
+          <LayerSummary
+            layer={layer}
+            title={getLayerName(layer)}
+            description={refusalReason}
+            isDimmed={refusalReason !== undefined}
+          />
           {isSelected && <Icon icon={Check} tone="accent" />}
         </Touchable>
       )}
@@ -71,5 +76,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // A disabled row dims its own parts, so that its reason stays legible.
+  row: { opacity: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { EditorDesign } from '@/contexts/EditorContext';
 import { backgroundRemovalTools } from './backgroundRemovalTools';
 import { catalogTools } from './catalogTools';
 import { designTools } from './designTools';
-import { TOOL_ORDER, type EditorTool, type ToolSelection } from './editorTool';
+import { TOOL_ORDER, type EditorTool } from './editorTool';
 import { effectTools } from './effectTools';
 import { layerTools } from './layerTools';
 import { printTools } from './printTools';
@@ -23,14 +23,14 @@ export function findTool(toolId: string | null): EditorTool | undefined {
   return TOOLS.find(tool => tool.id === toolId);
 }
 
-/** Tests whether `tool` can work on the design with this selection. */
-export function isToolApplicable(tool: EditorTool, selection: ToolSelection): boolean {
-  const { layer, layers } = selection;
+/** Tests whether `tool` can work on `design` while `layers` are selected. */
+export function isToolApplicable(tool: EditorTool, layers: Layer[], design: EditorDesign): boolean {
+  const layer = layers.length === 1 ? layers[0] : undefined;
   const hasEditableSelection = layers.length > 0 && layers.every(({ locked }) => !locked);
   const hasLayerType = !tool.layerTypes || tool.layerTypes.some(type => type === layer?.type);
   return (
     (tool.scope === 'design' || (hasEditableSelection && hasLayerType)) &&
-    (tool.isAvailable?.(selection) ?? true)
+    (tool.isAvailable?.({ layer, layers, design }) ?? true)
   );
 }
 
@@ -42,20 +42,17 @@ export function findToolTarget(
 ): Layer | undefined {
   return [...document.layers]
     .reverse()
-    .find(layer => !layer.hidden && isToolApplicable(tool, { layer, layers: [layer], design }));
+    .find(layer => !layer.hidden && isToolApplicable(tool, [layer], design));
 }
 
-/** Splits the toolbar's tools into those that work on the selection and the rest. */
-export function groupToolbarTools(selection: ToolSelection) {
-  const selectionTools: EditorTool[] = [];
-  const otherTools: EditorTool[] = [];
-  for (const tool of TOOLS.filter(({ isHiddenFromToolbar }) => !isHiddenFromToolbar)) {
-    const isApplicable = isToolApplicable(tool, selection);
-    if (isApplicable && tool.scope === 'selection') {
-      selectionTools.push(tool);
-    } else if (isApplicable || tool.layerTypes) {
-      otherTools.push(tool);
-    }
-  }
-  return { selectionTools, otherTools };
+/** Returns the tools that work on the selected `layers`. */
+export function listSelectionTools(layers: Layer[], design: EditorDesign): EditorTool[] {
+  return TOOLS.filter(tool => tool.scope === 'selection' && isToolApplicable(tool, layers, design));
+}
+
+/** Returns the tools that the toolbar shows whatever is selected. */
+export function listPermanentTools(design: EditorDesign): EditorTool[] {
+  return TOOLS.filter(
+    tool => !tool.isHiddenFromToolbar && (tool.layerTypes || isToolApplicable(tool, [], design)),
+  );
 }
