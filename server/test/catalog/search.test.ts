@@ -59,6 +59,9 @@ describe('matching', () => {
     'Cherry Blossoms',
     'cherry blo',
     'さく',
+    'さくｒ',
+    '桜の写真',
+    'sakura photos',
     'chery blosom',
   ])('%s finds an asset titled only 桜', async q => {
     expect(await searchNames(q)).toEqual(['桜']);

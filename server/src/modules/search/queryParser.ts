@@ -31,8 +31,13 @@ export interface MatchLevel {
 }
 
 const MAX_PHRASE_LENGTH = 4;
+/** Articles, prepositions, particles, and words that name the medium instead of the subject. */
 const STOP_WORDS = new Set(
-  'a an and at for in of on the to with が で と な に の は へ も や を'.split(' '),
+  tokenizeText(`
+    a an and at for in of on the to with が で と な に の は へ も や を
+    illustration illustrations image images photo photos template templates
+    イラスト 画像 写真 素材 テンプレート
+  `).map(token => token.text),
 );
 
 function createWholeWordLevel(
@@ -48,7 +53,7 @@ export const SYNONYM_TITLE_LEVEL = createWholeWordLevel(getTitleLexeme, true);
 export const SYNONYM_LEVEL = createWholeWordLevel(getWordLexeme, true);
 export const SUBSTRING_LEVEL: MatchLevel = { ...SYNONYM_LEVEL, getLexemes: getSubstringLexemes };
 
-/** Removes articles, prepositions and particles, unless no other token would remain. */
+/** Removes stop words, unless no other token would remain. */
 export function removeStopWords(tokens: readonly Token[]): Token[] {
   const contentTokens = tokens.filter(token => !STOP_WORDS.has(token.text));
   return contentTokens.length > 0 ? contentTokens : [...tokens];

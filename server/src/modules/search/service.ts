@@ -12,7 +12,7 @@ import {
 } from './queryParser';
 import { parseQueries } from './synonyms';
 import { matchAny } from './textSearchSyntax';
-import { getStem, type Token, tokenizeText } from './tokenizer';
+import { getStem, type Token, tokenizeQuery } from './tokenizer';
 import { correctSpelling, findCompletions } from './vocabulary';
 
 export const SEARCH_PAGE_SIZE = 30;
@@ -77,7 +77,7 @@ async function findTokens(
 }
 
 async function findText(database: Database, filter: EntryFilter, range: EntryRange, text: string) {
-  const tokens = tokenizeText(text);
+  const tokens = tokenizeQuery(text);
   if (tokens.length === 0) {
     return [];
   }
@@ -117,7 +117,7 @@ export async function suggestQueries(
   filter: EntryFilter,
   text: string,
 ): Promise<string[]> {
-  const typedTokens = tokenizeText(text);
+  const typedTokens = tokenizeQuery(text);
   const completions = await completeQuery(database, filter, typedTokens);
   const parsedCompletions = await parseQueries(database, completions);
   const seenStems = new Set(typedTokens.map(getStem));

@@ -23,6 +23,9 @@ const TOKEN_PATTERN = new RegExp(
 /** Words that the Porter stemmer conflates with an unrelated one, such as anime with animal. */
 const UNSTEMMED_WORDS = new Set(['anime', 'evening', 'news', 'organic', 'skies', 'universe']);
 
+/** The segmenter's dictionary has some nouns with の attached, such as 桜の. */
+const ATTACHED_PARTICLE_BOUNDARY = /(?<=\P{sc=Hiragana})(?=の$)/u;
+
 const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
 function createToken(spelling: string, isJapanese: boolean): Token {
@@ -41,9 +44,18 @@ export function tokenizeText(text: string): Token[] {
   );
 }
 
+/** As `tokenizeText`, without the consonants that a romaji IME has yet to convert, as in さｋ. */
+export function tokenizeQuery(text: string): Token[] {
+  return tokenizeText(
+    text.normalize('NFKC').replace(/(?<=\p{sc=Hiragana})[b-df-hj-np-tv-z]{1,3}$/u, ''),
+  );
+}
+
 /** Splits a Japanese run into dictionary words. Folded kana segments badly, so it uses `spelling`. */
 export function segmentToken({ spelling }: Token): Token[] {
-  return Array.from(wordSegmenter.segment(spelling), ({ segment }) => createToken(segment, true));
+  return Array.from(wordSegmenter.segment(spelling))
+    .flatMap(({ segment }) => segment.split(ATTACHED_PARTICLE_BOUNDARY))
+    .map(word => createToken(word, true));
 }
 
 /** Returns the maximal kanji and katakana sequences of a Japanese run, which are usually nouns. */
