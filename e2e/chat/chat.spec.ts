@@ -1,8 +1,9 @@
 import { createPng, readPixel } from '@surimono/server/test/support/images';
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from '../support/authForms';
-import { attachImage, openChatTab, sendMessage } from '../support/chat';
+import { askAboutOrder, attachImage, openChatTab, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';
 
 const getThreadUrl = member => `/staff/chat/threads/${member.user.id}/messages`;
@@ -142,4 +143,24 @@ test("offline, chat says You're offline and keeps the typed text", async ({
   await openChatTab(page, t);
   await expect(getField(page, 'Message')).toHaveValue('Half a question');
   await expect(getButton(page, 'Send')).toBeEnabled();
+});
+
+test('asking about an order links it to the next message only', async ({
+  page,
+  stack,
+  member,
+  openApp,
+  t,
+}) => {
+  await seedCartItem(member, { formatKey: 'tattoo-50x50' });
+  const order = await seedOrder(stack, member);
+  await openApp();
+  await askAboutOrder(page, t, order.orderNumber);
+  await sendMessage(page, t, 'When will it ship?');
+  await sendMessage(page, t, 'Thank you');
+  await expect
+    .poll(async () => (await member.get('/chat/messages')).items)
+    .toMatchObject([{ orderId: order.id }, { orderId: null }]);
+  await getButton(page, `Order ${order.orderNumber}`).click();
+  await expect(getButton(page, t('commerce.order.ask'))).toBeVisible();
 });

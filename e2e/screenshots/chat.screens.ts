@@ -1,6 +1,7 @@
 import { getButton, getField } from '../support/authForms';
-import { attachImage, openChatTab, sendMessage } from '../support/chat';
+import { askAboutOrder, attachImage, openChatTab, sendMessage } from '../support/chat';
 import { test } from '../support/fixtures';
+import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';
 
 const DIALOGUES = {
@@ -62,4 +63,14 @@ test('chat', async ({ page, context, locale, stack, member, staff, openApp, t, c
   await captureScreen('chat-staff-threads');
   await page.getByRole('button', { name: thanks }).first().click();
   await captureScreen('chat-staff-thread');
+});
+
+test('chat about an order', async ({ page, locale, stack, member, openApp, t, captureScreen }) => {
+  await seedCartItem(member, { formatKey: 'tattoo-50x50' });
+  const order = await seedOrder(stack, member);
+  const body = locale === 'ja-JP' ? 'いつ発送されますか？' : 'When will this ship?';
+  await member.post('/chat/messages', { body, orderId: order.id });
+  await openApp();
+  await askAboutOrder(page, t, order.orderNumber);
+  await captureScreen('chat-order');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getButton, getField } from './authForms';
+import { openCart } from './ordering';
 
 export function openChatTab(page: Page, t: TFunction) {
   return page.getByRole('tab', { name: t('common.tabs.Chat') }).click();
@@ -19,4 +20,11 @@ export async function attachImage(page: Page, t: TFunction, buffer: Buffer) {
 export async function sendMessage(page: Page, t: TFunction, text: string) {
   await getField(page, t('chat.message')).fill(text);
   await getButton(page, t('chat.send')).click();
+}
+
+export async function askAboutOrder(page: Page, t: TFunction, orderNumber: string) {
+  await openCart(page, t);
+  await getButton(page, t('account.menu.orders')).click();
+  await page.getByRole('button', { name: orderNumber }).click();
+  await getButton(page, t('commerce.order.ask')).click();
 }
