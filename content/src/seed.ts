@@ -2,9 +2,15 @@ import { seedEssentials } from './essentials/seedEssentials';
 import { seedImages } from './images/seedImages';
 import { seedMaterials } from './materials/seedMaterials';
 import type { SeedContext } from './seedContext';
+import { seedFeaturedTemplates, seedTemplates } from './templates/seedTemplates';
 
-/** Templates come last, because they are filled with assets from the catalog. */
-const CONTENT_STAGES: ((context: SeedContext) => Promise<void>)[] = [seedMaterials, seedImages];
+/** Featured templates come first, so that their previews render during the slower stages. */
+const CONTENT_STAGES: ((context: SeedContext) => Promise<void>)[] = [
+  seedFeaturedTemplates,
+  seedMaterials,
+  seedImages,
+  seedTemplates,
+];
 
 /** Adds the starter content that is missing. Requires `seedEssentials`. */
 export async function seedContent(context: SeedContext): Promise<void> {

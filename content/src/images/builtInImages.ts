@@ -78,3 +78,11 @@ function listFamilyImages({
 
 /** The generated backgrounds in display order: the first of each family, then the second. */
 export const BUILT_IN_IMAGES = interleaveLists(IMAGE_FAMILIES.map(listFamilyImages));
+
+export function getBuiltInImage(key: string): BuiltInImage {
+  const image = BUILT_IN_IMAGES.find(candidate => candidate.key === key);
+  if (!image) {
+    throw new Error(`No built-in image has the key "${key}"`);
+  }
+  return image;
+}

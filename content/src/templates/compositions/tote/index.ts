@@ -1,0 +1,3 @@
+import { RING_EMBLEM } from './ringEmblem';
+
+export const TOTE_COMPOSITIONS = [RING_EMBLEM];

@@ -1,0 +1,3 @@
+import { COLLEGE_ARCH } from './collegeArch';
+
+export const TSHIRT_COMPOSITIONS = [COLLEGE_ARCH];
