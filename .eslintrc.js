@@ -5,6 +5,7 @@ const TEST_FILES = ['**/*.test.*', '**/test/**', '**/__tests__/**', 'e2e/**'];
 
 /** The workspace packages that each package may import. */
 const PACKAGE_DEPENDENCIES = {
+  brand: [],
   document: [],
   fonts: ['typography'],
   typography: ['document'],
