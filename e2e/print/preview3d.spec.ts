@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { createDesign, openDesign } from '../support/designs';
+import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
 import { decodePixels } from '../support/pixels';
 import { dragTouch, getCenterPoint, pinchTouches } from '../support/touch';
@@ -70,9 +70,9 @@ test('zooms, recolors and saves the view while offline', async ({
   await pinchTouches(page, await getCenterPoint(getModel(page)), 2, 40);
   await expect.poll(() => measureModel(page, isEmblem)).toBeGreaterThan(3 * initialRatio);
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save image' }).tap();
-  const savedBytes = await readFile(await (await download).path());
+  const { bytes: savedBytes } = await receiveDeviceFile(page, () =>
+    page.getByRole('button', { name: 'Save image' }).tap(),
+  );
   const { width, height } = await decodePixels(savedBytes);
   expect([width, height]).toEqual([1600, 1600]);
   expect(await getPixelRatio(savedBytes, isEmblem)).toBeGreaterThan(2 * initialRatio);
@@ -91,9 +91,10 @@ test('prompts for settings when saving is denied, and still shares', async ({
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share image' }).tap();
-  expect((await download).suggestedFilename()).toBe('Test design.jpg');
+  const { name } = await receiveDeviceFile(page, () =>
+    page.getByRole('button', { name: 'Share image' }).tap(),
+  );
+  expect(name).toBe('Test design.jpg');
 });
 
 test('previews another tote size and takes it to Add to Cart', async ({

@@ -1,15 +1,17 @@
 import type { Product, ProductVariant } from '@surimono/contracts/products';
 import type { DesignDocument } from '@surimono/document';
 import {
+  createTimeSlicer,
   getPrintConditions,
   type PrintCheckResult,
   type PrintConditions,
+  type TimeSlicerOptions,
 } from '@surimono/preflight';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { runPrintCheck, type PrintCheckSchedule } from '@/rendering/runPrintCheck';
+import { getPrintChecker } from '@/rendering/getPrintChecker';
 import { useDesignRenderer } from './useDesignRenderer';
 
-interface PrintCheckOptions extends PrintCheckSchedule {
+interface PrintCheckOptions extends Pick<TimeSlicerOptions, 'isPaused'> {
   document: DesignDocument | undefined;
   product: Product | undefined;
   variant: ProductVariant | undefined;
@@ -44,7 +46,12 @@ export function usePrintCheck({ document, product, variant, isPaused }: PrintChe
       return;
     }
     const controller = new AbortController();
-    void runPrintCheck(renderer, document, conditions, { isPaused, signal: controller.signal })
+    void getPrintChecker(renderer)
+      .checkDocument(
+        document,
+        conditions,
+        createTimeSlicer({ isPaused, signal: controller.signal }),
+      )
       .catch((error: unknown) => ({ ...EMPTY_OUTCOME, error }))
       .then(result => {
         if (!controller.signal.aborted) {

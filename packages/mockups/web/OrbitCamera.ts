@@ -16,6 +16,7 @@ export interface Viewport {
 /** A camera that the user drags around a product and pinches toward it. */
 export class OrbitCamera {
   readonly camera = new PerspectiveCamera(FIELD_OF_VIEW_DEGREES, 1);
+  isDragging = false;
   private readonly controls: OrbitControls;
   private fitDistance = 1;
   private transition: {
@@ -36,6 +37,11 @@ export class OrbitCamera {
     this.controls.addEventListener('change', onChange);
     this.controls.addEventListener('start', () => {
       this.transition = null;
+      this.isDragging = true;
+    });
+    this.controls.addEventListener('end', () => {
+      this.isDragging = false;
+      onChange();
     });
   }
 

@@ -102,7 +102,7 @@ export class Viewer {
       this.renderer.render(this.scene, this.orbit.camera);
       if (isMoving) {
         this.requestFrame();
-      } else {
+      } else if (!this.orbit.isDragging) {
         this.sendEvent({ type: 'rendered', azimuthDegrees: this.orbit.getAzimuthDegrees() });
       }
     });
