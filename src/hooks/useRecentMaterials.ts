@@ -5,7 +5,7 @@ import {
 } from '@surimono/contracts/assets';
 import { useStoredValue } from './useStoredValue';
 
-const MAX_RECENT_MATERIAL_COUNT = 16;
+const MAX_RECENT_MATERIAL_COUNT = 12;
 const recentMaterialsSchema = materialAssetSchema.array();
 
 /** The materials last added on this device, kept with their artwork so that they work offline. */

@@ -8,7 +8,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { useAppNavigation } from '@/navigation/routes';
 import { useTemplatesQuery } from '@/queries/templates';
 import { TemplateCard } from './TemplateCard';
-import { TileGrid } from './TileGrid';
+import { TileGrid } from '@/components/common/TileGrid';
 import { TileGridSkeleton } from './TileGridSkeleton';
 
 export function TemplateResults({

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TemplateCard } from '@/components/browse/TemplateCard';
-import { TileGrid } from '@/components/browse/TileGrid';
+import { TileGrid } from '@/components/common/TileGrid';
 import { EmptyView } from '@/components/common/EmptyView';
 import type { Draft } from '@/sync/draft';
 import { DesignCard } from './DesignCard';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 /** Draws artwork as large as fits its parent. */
-export const ArtworkView = memo(function ArtworkView({ artwork }: { artwork: Artwork }) {
+export const ArtworkView = memo(({ artwork }: { artwork: Artwork }) => {
   const { width, height, palette, paths } = artwork;
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>

@@ -65,7 +65,6 @@ export function MaterialResults({
     <AssetGrid
       items={materials}
       query={localMaterials ? undefined : query}
-      listKey={JSON.stringify([criteria, Boolean(localMaterials)])}
       minTileWidth={MIN_TILE_WIDTHS[criteria.kind]}
       skeletonAspectRatios={SKELETON_ASPECT_RATIOS}
       message={renderMessage()}

@@ -59,7 +59,6 @@ export function PhotoResults({ criteria, emptyAction, onChoose, onPreview }: Pho
     <AssetGrid
       items={query.data}
       query={query}
-      listKey={JSON.stringify(criteria)}
       minTileWidth={MIN_TILE_WIDTH}
       skeletonAspectRatios={SKELETON_ASPECT_RATIOS}
       message={renderMessage()}
