@@ -215,3 +215,28 @@ test('the 501st layer is refused with the limit', async ({ page, openEditor }) =
   await expect(page.getByRole('alert')).toContainText('500 layers');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
+
+test('text keeps its size on screen when the view shrinks as it does for a keyboard', async ({
+  page,
+  openEditor,
+}) => {
+  const caption = {
+    id: 'caption',
+    type: 'text',
+    text: '新刊',
+    fontSize: 100,
+    x: 440,
+    y: 1700,
+    w: 200,
+    h: 130,
+  } as const;
+  const { tapButtons } = await openEditor({ formatKey: 'story', layers: [caption] });
+  const fittedWidth = (await getCanvas(page).boundingBox())!.width;
+  await tapButtons('Quick edit');
+  await page.getByRole('textbox', { name: 'Text 1' }).tap();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect
+    .poll(async () => (await getCanvas(page).boundingBox())!.width)
+    .toBeCloseTo(fittedWidth);
+  await expect(page.getByRole('img', { name: 'Selection' })).toBeInViewport({ ratio: 0.99 });
+});

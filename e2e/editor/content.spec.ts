@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/editor';
+import { createEditorDriver, expect, getCanvas, test } from '../support/editor';
 import {
   BLUE,
   createPhoto,
@@ -125,4 +125,38 @@ test('quick edit swaps a photo and shrinks longer text into its frame', async ({
   await expectSavedDocument().toMatchObject({
     layers: [{ w: 800 }, { ...title, text: '■■■■■■■■', sizing: 'shrink' }],
   });
+});
+
+test('text added over a dark layer is white, and stays centered as it grows', async ({
+  page,
+  openEditor,
+}) => {
+  const panel = { id: 'panel', type: 'shape', x: 200, y: 200, w: 680, h: 680 } as const;
+  const { tapButtons, expectSavedDocument } = await openEditor({
+    background: createSolidFill(WHITE),
+    layers: [panel],
+  });
+  await tapButtons('Text', 'Vertical text');
+  await page.getByRole('textbox', { name: 'Your text' }).fill('締切は明日の正午です');
+  await expectSavedDocument().toMatchObject({
+    layers: [{}, { fill: { color: WHITE }, y: expect.closeTo(54), h: expect.closeTo(972) }],
+  });
+});
+
+test('Reuse opens a copy that is refitted to another format', async ({
+  page,
+  member,
+  openEditor,
+}) => {
+  const { tapButtons } = await openEditor({
+    layers: [await createPhoto(member, { x: 0, y: 0, w: 1080, h: 1080 })],
+  });
+  await tapButtons('Reuse: use on another product or format');
+  await page.getByRole('tab', { name: 'Digital' }).tap();
+  await page.getByRole('button', { name: /^Story/ }).tap();
+  await expect(getCanvas(page)).toHaveAccessibleName('Canvas, 1080 × 1920 px');
+  const { readColors } = createEditorDriver(page, { width: 1080, height: 1920 });
+  await expect
+    .poll(async () => (await readColors({ x: 40, y: 40 }, { x: 1040, y: 1880 })).map(roundColor))
+    .toEqual([RED, BLUE]);
 });

@@ -2,6 +2,7 @@ import type { Format } from '@surimono/contracts/formats';
 import type { Product, ProductVariant } from '@surimono/contracts/products';
 import { findLayer, type Layer, type LayerType } from '@surimono/document';
 import { listSelectedLayers, type Editor, type EditorState } from '@surimono/editor';
+import type { Scene } from '@surimono/renderer';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createRequiredContext } from './createRequiredContext';
@@ -20,6 +21,9 @@ export const [EditorContext, useEditor] = createRequiredContext<Editor>('EditorC
 
 export const [EditorDesignContext, useEditorDesign] =
   createRequiredContext<EditorDesign>('EditorDesignContext');
+
+export const [EditorSceneContext, useEditorScene] =
+  createRequiredContext<Scene>('EditorSceneContext');
 
 /** Receives the color that the member touches on the canvas. */
 export interface ColorRequest {

@@ -1,12 +1,15 @@
 import {
   centerLayer,
+  clampNumber,
   createLayer,
   getCenter,
+  getFrameBounds,
   getMaskSourceId,
   inflateRect,
   mapLayers,
   reorderLayers,
   resizeCrop,
+  translateLayer,
   type Artwork,
   type DesignDocument,
   type GradientLayer,
@@ -84,6 +87,29 @@ export function positionNewLayer<Target extends Layer>(
   return candidates.find(isVacant) ?? centerLayer(layer, center);
 }
 
+/**
+ * Moves a layer that was resized from `original` so that, on each axis, it stays centered if it
+ * was centered, and on the canvas if it was on the canvas.
+ */
+export function preservePlacement<Target extends Layer>(
+  { width, height }: SizePx,
+  original: Layer,
+  resized: Target,
+): Target {
+  const from = getFrameBounds(original);
+  const to = getFrameBounds(resized);
+  const getOffset = (axis: 'x' | 'y', side: 'w' | 'h', length: number) => {
+    const wasCentered = Math.abs(from[axis] - (length - from[side]) / 2) < 1;
+    const wasInside = from[axis] >= 0 && from[axis] + from[side] <= length;
+    const freeLength = length - to[side];
+    if (!wasInside || freeLength < 0) {
+      return 0;
+    }
+    return (wasCentered ? freeLength / 2 : clampNumber(to[axis], 0, freeLength)) - to[axis];
+  };
+  return translateLayer(resized, { x: getOffset('x', 'w', width), y: getOffset('y', 'h', height) });
+}
+
 function getInitialFrame({ width, height }: SizePx, aspectRatio: number, coverage: number): Rect {
   const w = Math.min(width, height * aspectRatio) * coverage;
   return { x: 0, y: 0, w, h: w / aspectRatio };
@@ -133,17 +159,17 @@ export function createGradientLayer(size: SizePx): GradientLayer {
   return createLayer('gradient', getInitialFrame(size, size.width / size.height, IMAGE_COVERAGE));
 }
 
-/** Returns the index above the bottom run of layers that each cover the whole canvas. */
-export function getBackdropIndex({ width, height, layers }: DesignDocument): number {
-  const index = layers.findIndex(
-    layer =>
-      layer.x > 1 ||
-      layer.y > 1 ||
-      layer.x + layer.w < width - 1 ||
-      layer.y + layer.h < height - 1 ||
-      getMaskSourceId(layer) !== null,
-  );
-  return index === -1 ? layers.length : index;
+/** Tests whether `layer` is upright, unmasked and covers the whole canvas. */
+export function isBackdrop(layer: Layer, { width, height }: SizePx): boolean {
+  const { x, y, w, h, rotation } = layer;
+  const coversCanvas = x <= 1 && y <= 1 && x + w >= width - 1 && y + h >= height - 1;
+  return coversCanvas && rotation === 0 && getMaskSourceId(layer) === null;
+}
+
+/** Returns the index above the run of backdrops at the bottom of the document. */
+export function getBackdropIndex(document: DesignDocument): number {
+  const index = document.layers.findIndex(layer => !isBackdrop(layer, document));
+  return index === -1 ? document.layers.length : index;
 }
 
 /** Tests whether `layer` can take the canvas's aspect ratio without distortion. */

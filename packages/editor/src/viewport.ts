@@ -6,15 +6,17 @@ export interface Viewport extends Point {
 }
 
 export interface ViewportLimits {
+  fittedScale: number;
   minScale: number;
   maxScale: number;
-  /** The canvas in document pixels, part of which always stays in view. */
+  /** The canvas in document pixels. */
   content: Rect;
   viewSize: SizePx;
 }
 
 const FIT_PADDING_DP = 20;
-const MIN_VISIBLE_DP = 64;
+/** How far a zoomed canvas's edge can be pulled into the view, as a fraction of the view. */
+const MAX_OVERSCROLL = 0.3;
 /** Multiples of the scale at which the canvas fits the view. */
 const MIN_ZOOM = 0.3;
 const MAX_ZOOM = 12;
@@ -65,18 +67,31 @@ export function revealRect(viewport: Viewport, rect: Rect, viewSize: SizePx): Vi
 
 export function getViewportLimits(content: Rect, viewSize: SizePx): ViewportLimits {
   const { scale } = fitViewport(content, viewSize);
-  return { minScale: scale * MIN_ZOOM, maxScale: Math.max(1, scale * MAX_ZOOM), content, viewSize };
+  return {
+    fittedScale: scale,
+    minScale: scale * MIN_ZOOM,
+    maxScale: Math.max(1, scale * MAX_ZOOM),
+    content,
+    viewSize,
+  };
 }
 
-/** Pans `viewport` by the least distance that keeps part of the canvas in view. */
-export function clampViewport(viewport: Viewport, { content, viewSize }: ViewportLimits): Viewport {
+/** Limits the pan. The canvas is centered up to the fitted scale, and gains room as it grows. */
+export function clampViewport(
+  viewport: Viewport,
+  { content, viewSize, fittedScale }: ViewportLimits,
+): Viewport {
   'worklet';
-  const { x, y, w, h } = convertToViewRect(content, viewport);
-  const visibleW = Math.min(w, MIN_VISIBLE_DP);
-  const visibleH = Math.min(h, MIN_VISIBLE_DP);
+  const center = getCenter(convertToViewRect(content, viewport));
+  const getCorrection = (position: number, contentLength: number, viewLength: number) => {
+    const growth = (Math.max(0, viewport.scale - fittedScale) * contentLength) / 2;
+    const maxOffset = growth + Math.min(growth, viewLength * MAX_OVERSCROLL);
+    const offset = position - viewLength / 2;
+    return clampNumber(offset, -maxOffset, maxOffset) - offset;
+  };
   return {
     scale: viewport.scale,
-    x: viewport.x - x + clampNumber(x, visibleW - w, viewSize.width - visibleW),
-    y: viewport.y - y + clampNumber(y, visibleH - h, viewSize.height - visibleH),
+    x: viewport.x + getCorrection(center.x, content.w, viewSize.width),
+    y: viewport.y + getCorrection(center.y, content.h, viewSize.height),
   };
 }

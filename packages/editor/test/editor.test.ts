@@ -1,6 +1,6 @@
 import { createLayer, replaceImageRef } from '@surimono/document';
 import { describe, expect, it, vi } from 'vitest';
-import { canRedo, canUndo } from '../src';
+import { canRedo, canUndo, preservePlacement, setFrameValue } from '../src';
 import { createEditor, createShape } from './fixtures';
 
 const RED = { type: 'solid', color: '#FF0000' };
@@ -140,6 +140,48 @@ describe('selection', () => {
       type: 'illustration',
       w: 1000,
       tiling: { tileWidth: 200 },
+    });
+  });
+});
+
+describe('back action', () => {
+  it('closes the tool, then clears the selection, then leaves', () => {
+    const { editor } = createEditor([createShape('a')]);
+    editor.select(['a']);
+    editor.openTool('color');
+    expect(editor.dismissInnermost()).toBe(true);
+    expect(editor.getState()).toMatchObject({ activeToolId: null, selectedLayerIds: ['a'] });
+    expect([editor.dismissInnermost(), editor.dismissInnermost()]).toEqual([true, false]);
+  });
+});
+
+describe('placement', () => {
+  it.each([
+    ['centered', 400, 200],
+    ['near the edge', 700, 400],
+    ['clear of the edge', 100, 100],
+    ['partly off the canvas', 900, 900],
+  ])('places a layer that was %s at y %i at y %i after it grows', (_, y, expectedY) => {
+    const original = createShape('a', { y });
+    expect(
+      preservePlacement({ width: 1000, height: 1000 }, original, { ...original, h: 600 }),
+    ).toMatchObject({ x: 100, y: expectedY });
+  });
+
+  it('stretches a shape to a typed width, and scales a QR code', () => {
+    const { document } = createEditor([
+      createShape('a'),
+      createShape('code', { shape: 'qrCode' }),
+    ]).editor.getState();
+    expect(setFrameValue(document, ['a'], 'w', 400).layers[0]).toMatchObject({
+      x: 0,
+      w: 400,
+      h: 200,
+    });
+    expect(setFrameValue(document, ['code'], 'w', 400).layers[1]).toMatchObject({
+      x: 0,
+      w: 400,
+      h: 400,
     });
   });
 });

@@ -131,6 +131,17 @@ describe('move', () => {
     expect(host.startGesture.mock.calls[0][0].kind).toBe('viewport');
   });
 
+  it('moves a backdrop only when it is selected and no other layer is touched', () => {
+    const backdrop = createShape('backdrop', { x: 0, y: 0, w: 1000, h: 1000 });
+    const { editor, touch, getLayer } = createCanvas([backdrop, createShape('a')], ['backdrop']);
+    touch.drag([200, 200], [230, 200]);
+    touch.drag([700, 700], [750, 700]);
+    expect([getLayer('backdrop').x, getLayer('a').x]).toEqual([0, 130]);
+    editor.select(['backdrop']);
+    touch.drag([700, 700], [750, 700]);
+    expect(getLayer('backdrop').x).toBe(50);
+  });
+
   it('moves a mask with its content, and selected content inside its mask', () => {
     const source = createLayer('illustration', { id: 'source', x: 150, y: 150, w: 100, h: 100 });
     const { editor, touch, host, getLayer } = createCanvas(
@@ -297,11 +308,14 @@ describe('two fingers', () => {
     expect(getLayer('a').w).toBe(200);
   });
 
-  it('keeps part of the canvas in view when panning', () => {
-    const { touch, host, convertFingers } = createCanvas([]);
+  it.each([
+    [1, 20],
+    [4, 332],
+  ])('at scale %i, stops a pan with the canvas %i points from the edge', (scale, expectedX) => {
+    const { touch, host, convertFingers } = createCanvas([], [], { scale });
     touch.drag([0, 0], [5000, 0]);
     expect(
       getGestureViewport(host.startGesture.mock.calls[0][0], convertFingers([[5000, 0]])).x,
-    ).toBe(976);
+    ).toBe(expectedX);
   });
 });

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { EditorTopBar } from './EditorTopBar';
 import { ToolArea } from './ToolArea';
+import { useRouteRequests } from './useRouteRequests';
 
 /** The top bar, the canvas and the toolbar or open panel, kept above the keyboard. */
 export function EditorLayout() {
@@ -17,6 +18,7 @@ export function EditorLayout() {
   const isKeyboardVisible = useIsKeyboardVisible();
   const [colorRequest, setColorRequest] = useState<ColorRequest | null>(null);
 
+  useRouteRequests();
   useHardwareBack(() => {
     setColorRequest(null);
     return colorRequest !== null || editor.dismissInnermost();

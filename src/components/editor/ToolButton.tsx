@@ -55,7 +55,7 @@ export const ToolButton = memo(({ tool }: { tool: EditorTool }) => {
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: 66,
+    minWidth: 60,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',

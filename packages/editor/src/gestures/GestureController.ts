@@ -8,6 +8,7 @@ import {
 import type { Editor } from '../Editor';
 import { findHandleAtPoint, listHandles, type HandleId } from '../handles';
 import { findLayerAtPoint, isPointInFrame, type AlphaSampler } from '../hitTesting';
+import { isBackdrop } from '../placement';
 import { getSelectionFrame, listSelectedLayers } from '../selection';
 import {
   convertToDocumentPoint,
@@ -165,16 +166,24 @@ export class GestureController {
       : gesture;
   }
 
-  /** In order of priority: a handle, the selection, the layer under the finger, the view. */
+  /**
+   * In order of priority: a handle, the selection, the layer under the finger, the view. A backdrop
+   * is under every finger, so it moves only when it is selected and no other layer is touched.
+   */
   private createDrag(pointers: Pointers): CanvasGesture {
     const state = this.editor.getState();
     const selectedLayers = listSelectedLayers(state);
     const handleId = this.findHandle(pointers.first);
-    if (handleId || this.isOnMovableSelection(pointers.first, DRAG_MARGIN_DP)) {
+    const isOnSelection = this.isOnMovableSelection(pointers.first, DRAG_MARGIN_DP);
+    const isForeground = (layer: Layer) => !isBackdrop(layer, state.document);
+    if (handleId || (isOnSelection && selectedLayers.some(isForeground))) {
       return this.createGesture(selectedLayers, pointers, handleId);
     }
     const layer = state.isMultiSelecting ? undefined : this.findSelectableLayer(pointers.first);
-    return this.createGesture(layer ? [layer] : [], pointers);
+    if (layer && !layer.locked && isForeground(layer) && !this.host.isCropping()) {
+      return this.createGesture([layer], pointers);
+    }
+    return this.createGesture(isOnSelection ? selectedLayers : [], pointers);
   }
 
   private createPinch(pointers: Pointers): CanvasGesture {

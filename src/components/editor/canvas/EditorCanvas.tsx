@@ -3,8 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SceneView } from '@/components/rendering/SceneView';
-import { useEditor, type ColorRequest } from '@/contexts/EditorContext';
-import { useScene } from '@/hooks/useScene';
+import { useEditor, useEditorScene, type ColorRequest } from '@/contexts/EditorContext';
 import { CanvasBackdrop } from './CanvasBackdrop';
 import { CanvasControls } from './CanvasControls';
 import { Eyedropper } from './Eyedropper';
@@ -27,7 +26,7 @@ export function EditorCanvas({ colorRequest }: { colorRequest: ColorRequest | nu
     const margin = editor.bleedPx > 0 ? editor.bleedPx + document.width * PRODUCT_MARGIN : 0;
     return { pageRect: getCanvasRect(document), fittedRect: getCanvasRect(document, margin) };
   }, [editor]);
-  const scene = useScene({ bleedPx: editor.bleedPx });
+  const scene = useEditorScene();
   const view = useCanvasViewport(fittedRect);
   const { viewport } = view;
   const feedback = useGestureFeedback(viewport);

@@ -52,6 +52,6 @@ export function SelectionOutline({
 
 const useStyles = createThemedStyles(colors => ({
   frame: { position: 'absolute', left: 0, top: 0 },
-  halo: { flex: 1, margin: -2, borderWidth: 1, borderColor: '#FFFFFF99' },
+  halo: { flex: 1, margin: -3, borderWidth: 1, borderColor: '#FFFFFF99' },
   line: { flex: 1, borderWidth: 2, borderColor: colors.accentFill },
 }));

@@ -24,9 +24,7 @@ export function createGestureHost(
     isCropping: () => editor.getState().activeToolId === 'crop',
 
     startGesture(gesture, pointers) {
-      if (gesture.kind === 'viewport') {
-        view.markMoved();
-      } else {
+      if (gesture.kind !== 'viewport') {
         feedback.handleIds.set([]);
         if (!gesture.needsRedraw) {
           scene.beginTransform(gesture.layerIds);
@@ -41,7 +39,10 @@ export function createGestureHost(
       feedback.selectionFrame.set(getSelectionFrame(listLayers(document, layerIds)));
     },
 
-    endGesture() {
+    endGesture({ kind }) {
+      if (kind === 'viewport') {
+        view.finishZoom();
+      }
       scene.setDocument(editor.getState().document);
       scene.endTransform();
       feedback.activeGesture.set(null);

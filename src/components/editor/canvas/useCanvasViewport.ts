@@ -1,5 +1,6 @@
 import { getLayersBounds, intersectRects, type Rect, type SizePx } from '@surimono/document';
 import {
+  clampViewport,
   convertToViewRect,
   fitViewport,
   getCanvasRect,
@@ -18,8 +19,9 @@ import { MOTION_DURATION_MS } from '@/theme';
  * selection instead of the whole design.
  */
 const MIN_REFIT_RATIO = 0.5;
+const FIT_TOLERANCE = 0.03;
 
-/** The pan and zoom of the canvas. It keeps `content` fitted until the member moves the view. */
+/** The pan and zoom of the canvas. It keeps `content` fitted until the member zooms. */
 export function useCanvasViewport(content: Rect) {
   const editor = useEditor();
   const viewport = useSharedValue<Viewport>({ scale: 0, x: 0, y: 0 });
@@ -42,8 +44,10 @@ export function useCanvasViewport(content: Rect) {
       const fullSize = fitViewport(content, { ...size, height: fullHeight });
       if (isFitted && (!bounds || fitted.scale >= fullSize.scale * MIN_REFIT_RATIO)) {
         viewport.set(fitted);
-      } else if (bounds) {
-        viewport.set(revealRect(isFitted ? fullSize : viewport.get(), bounds, size));
+      } else {
+        const start = isFitted ? fullSize : viewport.get();
+        const revealed = bounds ? revealRect(start, bounds, size) : start;
+        viewport.set(clampViewport(revealed, getViewportLimits(content, size)));
       }
     }
 
@@ -52,8 +56,9 @@ export function useCanvasViewport(content: Rect) {
       viewSize,
       isFitted: () => isFitted,
       getLimits: () => getViewportLimits(content, size),
-      markMoved() {
-        isFitted = false;
+      finishZoom() {
+        isFitted =
+          Math.abs(viewport.get().scale / fitViewport(content, size).scale - 1) < FIT_TOLERANCE;
       },
       fitContent() {
         isFitted = true;

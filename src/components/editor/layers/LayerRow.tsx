@@ -91,6 +91,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     marginHorizontal: spacing.xs,
     borderRadius: radii.control,
+    backgroundColor: colors.surfaceCard,
   },
   selected: { backgroundColor: getToneTint(colors, 'accent') },
   grip: {

@@ -5,11 +5,12 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { useEditor, useEditorDesign } from '@/contexts/EditorContext';
+import { useEditor } from '@/contexts/EditorContext';
 import { useShowError } from '@/hooks/useShowError';
 import { PanelAction } from '../controls/PanelAction';
 import { PanelRow } from '../controls/PanelRow';
 import { PanelScrollView } from '../controls/PanelScrollView';
+import { useInkColor } from '../useInkColor';
 import { createPresetLayer, type TextPresetId } from './textPresets';
 
 const PRESET_TILES = [
@@ -22,14 +23,14 @@ const PRESET_TILES = [
 export function AddTextPanel() {
   const { t } = useTranslation();
   const editor = useEditor();
-  const { variant } = useEditorDesign();
+  const getInkColor = useInkColor();
   const showError = useShowError();
   // The layer is centered by its fitted frame, which needs its font.
   const preparation = useMutation({
     async mutationFn(presetId: TextPresetId) {
       const sample = t(`text.presets.${presetId}.sample`);
       const { document } = editor.getState();
-      const layer = createPresetLayer(presetId, sample, document, variant?.colourHex);
+      const layer = createPresetLayer(presetId, sample, document, getInkColor());
       await editor.fonts.prepare([layer]);
       return layer;
     },

@@ -6,7 +6,7 @@ import {
   scaleLayer,
   type TextLayer,
 } from '@surimono/document';
-import type { Editor } from '@surimono/editor';
+import { preservePlacement, type Editor } from '@surimono/editor';
 import { fitTextFrame, isArcText } from '@surimono/typography';
 
 /** The share of the canvas that an unwrapped line may grow to. */
@@ -58,7 +58,8 @@ export function applyTypedText(editor: Editor, layerId: string, text: string): v
   }
   if (editor.fonts.isPrepared({ ...layer, text })) {
     const typedLayer = { ...layer, text, fontSize: baseLayer.fontSize, sizing: baseLayer.sizing };
-    replaceLayer(editor, fitWithinCanvas(editor, typedLayer, baseLayer[getInlineSide(baseLayer)]));
+    const fittedLayer = fitWithinCanvas(editor, typedLayer, baseLayer[getInlineSide(baseLayer)]);
+    replaceLayer(editor, preservePlacement(document, baseLayer, fittedLayer));
     return;
   }
   editor.updateLayer(layerId, { text });

@@ -1,10 +1,4 @@
-import {
-  createLayer,
-  listFillColors,
-  type DesignDocument,
-  type TextLayer,
-} from '@surimono/document';
-import { colord } from 'colord';
+import { createLayer, type SizePx, type TextLayer } from '@surimono/document';
 
 export const TEXT_PRESET_IDS = ['heading', 'body', 'vertical', 'arc'] as const;
 
@@ -35,19 +29,16 @@ const TEXT_PRESETS: Record<TextPresetId, TextPreset> = {
 };
 
 const WRAP_WIDTH_COVERAGE = 0.7;
-const LIGHT_TEXT_COLOR = '#FFFFFF';
 
-/** Creates a text layer sized for `document`, in white if the background or product is dark. */
+/** Creates a text layer sized for a document. */
 export function createPresetLayer(
   presetId: TextPresetId,
   text: string,
-  { width, height, background }: DesignDocument,
-  productColor: string | undefined,
+  { width, height }: SizePx,
+  color: string,
 ): TextLayer {
   const { relativeSize, ...fields } = TEXT_PRESETS[presetId];
   const fontSize = Math.round(Math.sqrt(width * height) * relativeSize);
-  const backdropColor = background ? listFillColors(background)[0] : productColor;
-  const isBackdropDark = backdropColor !== undefined && colord(backdropColor).isDark();
   return createLayer('text', {
     ...fields,
     x: 0,
@@ -56,6 +47,6 @@ export function createPresetLayer(
     h: fontSize,
     text,
     fontSize,
-    fill: isBackdropDark ? { type: 'solid', color: LIGHT_TEXT_COLOR } : undefined,
+    fill: { type: 'solid', color },
   });
 }
