@@ -1,7 +1,14 @@
 import { createHash } from 'node:crypto';
-import { createDesign } from '../support/designs';
+import { createDesign, openDesign } from '../support/designs';
+import { getCanvas } from '../support/editor';
 import { expect, test } from '../support/fixtures';
-import { completeCheckout, createPrintDesign, openAddToCart, tapButton } from '../support/ordering';
+import {
+  completeCheckout,
+  createPrintDesign,
+  openAddToCart,
+  openCart,
+  tapButton,
+} from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 
 const waitForCart = page => expect(page.getByRole('button', { name: 'Checkout' })).toBeEnabled();
@@ -125,27 +132,55 @@ test('refuses a blank design and leads back to the editor', async ({ page, membe
   await expect(page.getByRole('button', { name: 'Order', exact: true })).toBeVisible();
 });
 
-test('queues a line while offline and sends it on reconnecting', async ({
-  page,
-  context,
-  member,
-  openApp,
-}) => {
-  await createPrintDesign(member, { formatKey: 'tattoo-50x50' });
-  await openApp();
-  await openAddToCart(page);
-  // A phone has its fonts bundled; the browser must have fetched them before it goes offline.
-  await expect(page.getByRole('button', { name: 'Add to Cart' })).toBeEnabled();
-  await tapButton(page, 'Back');
+test.describe('a line approved while offline', () => {
+  test.beforeEach(async ({ page, context, member, openApp }) => {
+    await createPrintDesign(member, { formatKey: 'tattoo-50x50' });
+    await openApp();
+    await openAddToCart(page);
+    // A phone has its fonts bundled; the browser must have fetched them before it goes offline.
+    await expect(page.getByRole('button', { name: 'Add to Cart' })).toBeEnabled();
+    await tapButton(page, 'Back');
 
-  await context.setOffline(true);
-  await tapButton(page, 'Order');
-  await tapButton(page, 'Add to Cart');
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
-  expect((await member.get('/cart')).items).toEqual([]);
+    await context.setOffline(true);
+    await tapButton(page, 'Order');
+    await tapButton(page, 'One more: Mini');
+    await tapButton(page, 'Add to Cart');
+    await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  });
 
-  await context.setOffline(false);
-  await waitForCart(page);
-  expect((await member.get('/cart')).items).toMatchObject([{ quantity: 1 }]);
+  test('waits in the cart and is sent on reconnecting', async ({ page, context, member }) => {
+    await expect(page.getByRole('tab', { name: 'Cart, 1' })).toBeVisible();
+    expect((await member.get('/cart')).items).toEqual([]);
+
+    await context.setOffline(false);
+    await waitForCart(page);
+    expect((await member.get('/cart')).items).toMatchObject([{ quantity: 2 }]);
+  });
+
+  test('needs a new proof if the design is edited before it is sent', async ({
+    page,
+    context,
+    member,
+  }) => {
+    await openDesign(page);
+    await expect(async () => {
+      await getCanvas(page).tap({ force: true });
+      await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible({
+        timeout: 5000,
+      });
+    }).toPass();
+    await tapButton(page, 'Delete');
+    await tapButton(page, 'Back');
+    await context.setOffline(false);
+    await openCart(page);
+    await tapButton(page, 'Review new proof');
+    expect((await member.get('/cart')).items).toEqual([]);
+
+    await tapButton(page, 'Approve proof');
+    await waitForCart(page);
+    const { items } = await member.get('/cart');
+    expect(items).toMatchObject([{ quantity: 2, isRenderOutdated: false }]);
+    const render = await decodePixels(await member.downloadMedia(items[0].renderPath));
+    expect(render.getPixel(render.width / 2, render.height * 0.4)[3]).toBe(0);
+  });
 });

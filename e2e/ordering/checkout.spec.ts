@@ -70,6 +70,8 @@ test.describe('with a saved address', () => {
     const challenge = form.frameLocator('iframe');
 
     await form.getByLabel('Card number').fill('４２４２４２４２４２４２４２４１');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(form.locator('html')).toHaveAttribute('data-theme', 'dark');
     await expect(form.getByLabel('Card number')).toHaveValue('4242 4242 4242 4241');
     await form.getByLabel('Expiry date').pressSequentially('420');
     await expect(form.getByLabel('Expiry date')).toHaveValue('04 / 20');

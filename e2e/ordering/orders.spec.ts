@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
 import { openCart, seedCartItem, seedOrder, tapButton } from '../support/ordering';
 
@@ -43,12 +43,9 @@ test('saves the receipt, cancels with a refund and reorders the stored render', 
 }) => {
   await page.getByRole('button', { name: order.orderNumber }).tap();
   await tapButton(page, 'Receipt');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tapButton(page, 'Save or share PDF'),
-  ]);
-  expect(download.suggestedFilename()).toBe(`receipt-${order.orderNumber}.pdf`);
-  expect((await readFile(await download.path())).toString('latin1', 0, 5)).toBe('%PDF-');
+  const receipt = await receiveDeviceFile(page, () => tapButton(page, 'Save or share PDF'));
+  expect(receipt.name).toBe(`receipt-${order.orderNumber}.pdf`);
+  expect(receipt.bytes.toString('latin1', 0, 5)).toBe('%PDF-');
 
   await tapButton(page, 'Cancel order');
   await tapButton(page, 'Yes, cancel it');
@@ -59,4 +56,14 @@ test('saves the receipt, cancels with a refund and reorders the stored render', 
   expect((await member.get('/cart')).items).toMatchObject([
     { quantity: 10, renderPath: order.items[0].renderPath },
   ]);
+});
+
+test('links a chat message to the order', async ({ page, member }) => {
+  await page.getByRole('button', { name: order.orderNumber }).tap();
+  await tapButton(page, 'Ask about this order');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Can it arrive in the morning?');
+  await tapButton(page, 'Send');
+  await expect
+    .poll(() => member.get('/chat/messages'))
+    .toMatchObject({ items: [{ orderNumber: order.orderNumber }] });
 });

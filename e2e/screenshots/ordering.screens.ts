@@ -78,6 +78,10 @@ test('cart and checkout', async ({ page, stack, member, openApp, t, captureScree
   await openApp();
   await openCart(page, t);
   await captureScreen('cart-attention');
+  await tapButton(page, t('commerce.cart.reviewProof'));
+  await expect(page.getByRole('button', { name: t('commerce.proofReview.submit') })).toBeEnabled();
+  await captureScreen('proof-review');
+  await tapButton(page, t('common.back'));
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.getByRole('tab', { name: t('common.tabs.Account') }).tap();
   await openCart(page, t);
@@ -101,6 +105,8 @@ test('cart and checkout', async ({ page, stack, member, openApp, t, captureScree
   await submitCard(page, 'declined');
   await page.getByText(t('commerce.checkout.rights')).waitFor();
   await captureScreen('checkout-review');
+  await tapButton(page, t('commerce.checkout.placeOrder'));
+  await captureScreen('checkout-terms');
   await confirmOrder(page, t);
   await page.getByText(t('commerce.confirmation.declinedMessage')).waitFor();
   await captureScreen('order-declined');

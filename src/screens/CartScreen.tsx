@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { isCartOrderable, type CartItem } from '@surimono/contracts/cart';
+import { isCartOrderable, type Cart, type CartItem } from '@surimono/contracts/cart';
 import { formatJpy } from '@surimono/contracts/pricing';
 import { useQueryClient } from '@tanstack/react-query';
 import Package from 'lucide-react-native/icons/package';
@@ -8,6 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArrivalEstimate } from '@/components/cart/ArrivalEstimate';
+import { CardList } from '@/components/cart/CardList';
 import { CartItemCard } from '@/components/cart/CartItemCard';
 import { FreeShippingMeter } from '@/components/cart/FreeShippingMeter';
 import { GoodsListSkeleton } from '@/components/cart/GoodsListSkeleton';
@@ -38,8 +39,8 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
   useFocusEffect(useCallback(() => refreshCart(queryClient), [queryClient]));
 
   const cart = cartQuery.data;
-  const pendingOrderId = cart?.pendingOrderId;
   const newLines = queuedLines.filter(line => !line.payload.cartItemId);
+  const isSending = queuedLines.some(line => !line.refusal);
   const hasItems = cart !== undefined && cart.items.length > 0;
 
   function changeQuantity({ id: itemId, ...item }: CartItem, quantity: number | null) {
@@ -58,9 +59,37 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
     });
   }
 
+  /** Says why Checkout is disabled. */
+  function renderNotice(currentCart: Cart) {
+    const { items, pendingOrderId: orderId } = currentCart;
+    if (!isOnline) {
+      return (
+        <Notice
+          icon={WifiOff}
+          title={t('common.offlineTitle')}
+          message={t('commerce.cart.offline')}
+        />
+      );
+    }
+    if (orderId) {
+      return (
+        <Notice
+          title={t('commerce.confirmation.pending')}
+          message={t('commerce.cart.paymentPending')}
+          action={{
+            label: t('commerce.viewOrder'),
+            onPress: () => navigation.navigate('OrderConfirmation', { orderId }),
+          }}
+        />
+      );
+    }
+    return items.length > 1 && !isSending && !isCartOrderable(currentCart) ? (
+      <Notice tone="warning" message={t('commerce.checkout.cartNotReady')} />
+    ) : null;
+  }
+
   return (
     <Screen
-      scroll
       title={t('common.tabs.Cart')}
       actions={
         <Button
@@ -81,67 +110,59 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
               !isOnline ||
               !isCartOrderable(cart) ||
               cart.items.some(item => invalidQuantities[item.id]) ||
-              queuedLines.some(line => !line.refusal)
+              isSending
             }
             onPress={() => navigation.navigate('Checkout')}
           />
         )
       }
     >
-      {!isOnline && hasItems && (
-        <Notice
-          icon={WifiOff}
-          title={t('common.offlineTitle')}
-          message={t('commerce.cart.offline')}
-        />
-      )}
-      {pendingOrderId ? (
-        <Notice
-          title={t('commerce.confirmation.pending')}
-          message={t('commerce.cart.paymentPending')}
-          action={{
-            label: t('commerce.viewOrder'),
-            onPress: () => navigation.navigate('OrderConfirmation', { orderId: pendingOrderId }),
-          }}
-        />
-      ) : null}
-      {cart?.items.map(item => (
-        <CartItemCard
-          key={item.id}
-          item={item}
-          queuedProof={queuedLines.find(line => line.payload.cartItemId === item.id)}
-          isQuantityInvalid={invalidQuantities[item.id] ?? false}
-          onQuantityChange={quantity => changeQuantity(item, quantity)}
-          onRemove={() => removeItem(item)}
-        />
-      ))}
-      {newLines.map(line => (
-        <QueuedLineCard key={line.id} line={line} />
-      ))}
-      {cart?.arrivalDate ? (
-        <>
-          <Card>
-            <FreeShippingMeter subtotalJpy={cart.subtotalJpy} />
-            <TotalsTable totals={cart} />
-          </Card>
-          <ArrivalEstimate arrivalDate={cart.arrivalDate} />
-        </>
-      ) : null}
-      {!hasItems && newLines.length === 0 && (
-        <QueryView query={cartQuery} skeleton={<GoodsListSkeleton />}>
-          {() => (
-            <EmptyView
-              icon={ShoppingCart}
-              title={t('commerce.cart.emptyTitle')}
-              message={t('commerce.cart.emptyMessage')}
-              action={{
-                label: t('commerce.makeGoods'),
-                onPress: () => navigation.navigate('FormatPicker'),
-              }}
-            />
-          )}
-        </QueryView>
-      )}
+      <CardList
+        data={cart?.items}
+        renderItem={({ item }) => (
+          <CartItemCard
+            item={item}
+            queuedProof={queuedLines.find(line => line.payload.cartItemId === item.id)}
+            isQuantityInvalid={invalidQuantities[item.id] ?? false}
+            onQuantityChange={quantity => changeQuantity(item, quantity)}
+            onRemove={() => removeItem(item)}
+          />
+        )}
+        ListHeaderComponent={hasItems ? renderNotice(cart) : null}
+        ListEmptyComponent={
+          newLines.length > 0 ? null : (
+            <QueryView query={cartQuery} skeleton={<GoodsListSkeleton />}>
+              {() => (
+                <EmptyView
+                  icon={ShoppingCart}
+                  title={t('commerce.cart.emptyTitle')}
+                  message={t('commerce.cart.emptyMessage')}
+                  action={{
+                    label: t('commerce.makeGoods'),
+                    onPress: () => navigation.navigate('FormatPicker'),
+                  }}
+                />
+              )}
+            </QueryView>
+          )
+        }
+        ListFooterComponent={
+          <>
+            {newLines.map(line => (
+              <QueuedLineCard key={line.id} line={line} />
+            ))}
+            {cart?.arrivalDate ? (
+              <>
+                <Card>
+                  <FreeShippingMeter subtotalJpy={cart.subtotalJpy} />
+                  <TotalsTable totals={cart} />
+                </Card>
+                <ArrivalEstimate arrivalDate={cart.arrivalDate} />
+              </>
+            ) : null}
+          </>
+        }
+      />
     </Screen>
   );
 }

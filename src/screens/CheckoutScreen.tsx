@@ -1,7 +1,7 @@
 import type { Address } from '@surimono/contracts/addresses';
 import { isCartOrderable } from '@surimono/contracts/cart';
 import type { PlaceOrderRequest } from '@surimono/contracts/orders';
-import { formatCardSummary, type TokenizedCard } from '@surimono/contracts/payments';
+import type { TokenizedCard } from '@surimono/contracts/payments';
 import { formatJpy } from '@surimono/contracts/pricing';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,7 +12,7 @@ import { hasErrorCode, isRefusal } from '@/api/RequestError';
 import { PurchaseBar } from '@/components/cart/PurchaseBar';
 import { AddressStep } from '@/components/checkout/AddressStep';
 import { BlockedCheckoutNotice } from '@/components/checkout/BlockedCheckoutNotice';
-import { CardEntryFrame } from '@/components/checkout/CardEntryFrame';
+import { CardStep } from '@/components/checkout/CardStep';
 import { CheckoutStep } from '@/components/checkout/CheckoutStep';
 import { OrderReview } from '@/components/checkout/OrderReview';
 import { TextCardsSkeleton } from '@/components/checkout/TextCardsSkeleton';
@@ -20,7 +20,6 @@ import { Checkbox } from '@/components/common/Checkbox';
 import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { ThemedText } from '@/components/common/ThemedText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -122,18 +121,13 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
               address={address}
               onChange={setChosenAddress}
             />
-            <CheckoutStep
-              stepNumber={2}
-              title={t('commerce.checkout.cardStep')}
-              status={payment ? 'complete' : address ? 'current' : 'upcoming'}
-              onChange={() => setPayment(null)}
-            >
-              {payment ? (
-                <ThemedText tabular>{formatCardSummary(payment.card)}</ThemedText>
-              ) : (
-                <CardEntryFrame cardFormUrl={checkout.cardFormUrl} onTokenized={setPayment} />
-              )}
-            </CheckoutStep>
+            <CardStep
+              cardFormUrl={checkout.cardFormUrl}
+              hasAddress={address !== null}
+              payment={payment}
+              scrollRef={scrollRef}
+              onChange={setPayment}
+            />
             <CheckoutStep
               stepNumber={3}
               title={t('commerce.checkout.reviewStep')}

@@ -1,7 +1,8 @@
 import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CardList } from '@/components/cart/CardList';
 import { GoodsListSkeleton } from '@/components/cart/GoodsListSkeleton';
 import { EmptyView } from '@/components/common/EmptyView';
 import { PagedListFooter } from '@/components/common/PagedListFooter';
@@ -11,7 +12,7 @@ import { OrderCard } from '@/components/orders/OrderCard';
 import { StaleOrderNotice } from '@/components/orders/StaleOrderNotice';
 import type { ScreenProps } from '@/navigation/routes';
 import { useOrdersQuery } from '@/queries/orders';
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const { t } = useTranslation();
@@ -26,26 +27,17 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
 
   return (
     <Screen title={t('commerce.orders.title')}>
-      <QueryView
-        query={query}
-        skeleton={
-          <View style={styles.list}>
-            <GoodsListSkeleton />
-          </View>
-        }
-      >
-        {orders => (
-          <FlatList
-            data={orders}
-            initialNumToRender={4}
-            contentContainerStyle={styles.list}
-            renderItem={({ item }) => (
-              <OrderCard
-                order={item}
-                onPress={() => navigation.navigate('OrderDetail', { orderId: item.id })}
-              />
-            )}
-            ListEmptyComponent={
+      <CardList
+        data={query.data}
+        renderItem={({ item }) => (
+          <OrderCard
+            order={item}
+            onPress={() => navigation.navigate('OrderDetail', { orderId: item.id })}
+          />
+        )}
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={<GoodsListSkeleton />}>
+            {() => (
               <EmptyView
                 icon={Package}
                 title={t('commerce.orders.emptyTitle')}
@@ -55,27 +47,17 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
                   onPress: () => navigation.navigate('FormatPicker'),
                 }}
               />
-            }
-            ListFooterComponent={<PagedListFooter query={query} />}
-            refreshing={isRefreshing && !query.isPaused}
-            onRefresh={refreshOrders}
-            onEndReached={query.loadNextPage}
-          />
-        )}
-      </QueryView>
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={<PagedListFooter query={query} />}
+        refreshing={isRefreshing && !query.isPaused}
+        onRefresh={refreshOrders}
+        onEndReached={query.loadNextPage}
+      />
       <StaleOrderNotice query={query} style={styles.notice} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
-  },
-  notice: { margin: spacing.lg },
-});
+const styles = StyleSheet.create({ notice: { margin: spacing.lg } });

@@ -67,6 +67,11 @@ export function formatPostalCode(postalCode: string): string {
   return `${postalCode.slice(0, 3)}-${postalCode.slice(3)}`;
 }
 
+/** Hyphenates a mobile or IP number. Area codes vary in length, so a landline stays as it is. */
+export function formatPhoneNumber(phone: string): string {
+  return phone.replace(/^(\d{3})(\d{4})(\d{4})$/, '$1-$2-$3');
+}
+
 /** Returns the postal code, street and building lines of `address`, in Japanese order. */
 export function formatAddressLines({ postalCode, prefecture, line1, line2 }: Address): string[] {
   return [`〒${formatPostalCode(postalCode)}`, `${prefecture}${line1}`, ...(line2 ? [line2] : [])];

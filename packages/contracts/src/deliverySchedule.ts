@@ -36,6 +36,11 @@ function addBusinessDays(startDate: string, dayCount: number): string {
   return date;
 }
 
+/** Returns the arrival date of a parcel that ships on `shipDate`. */
+export function calculateArrivalDate(shipDate: string): string {
+  return addBusinessDays(shipDate, TRANSIT_DAYS);
+}
+
 /**
  * Returns the ship-by and arrival dates of an order. An order is accepted on the same business day
  * before the cut-off, otherwise on the next; production and transit count business days from there.
@@ -48,7 +53,7 @@ export function calculateDeliverySchedule(
   const tokyoHour = new Date(orderedAt.getTime() + TOKYO_OFFSET_MS).getUTCHours();
   const isAcceptedOnOrderDate = isBusinessDay(orderDate) && tokyoHour < ORDER_CUTOFF_HOUR;
   const shipByDate = addBusinessDays(orderDate, productionDays + (isAcceptedOnOrderDate ? 0 : 1));
-  return { shipByDate, arrivalDate: addBusinessDays(shipByDate, TRANSIT_DAYS) };
+  return { shipByDate, arrivalDate: calculateArrivalDate(shipByDate) };
 }
 
 /** Formats a YYYY-MM-DD date with its weekday: "Tue 19 Jan" or "1月19日(火)". */

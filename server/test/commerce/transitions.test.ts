@@ -85,6 +85,13 @@ it('corrects the tracking number of a shipped order only, and hides staff names 
   ]);
 });
 
+it('brings the arrival date forward when the order ships early', async () => {
+  const { order } = await createOrder('in_production');
+  const { body } = await setOrderStatus(order, 'shipped');
+  expect(body.shipByDate).toBe(order.shipByDate);
+  expect(Date.parse(body.arrivalDate)).toBeLessThan(Date.parse(order.shipByDate));
+});
+
 it('lets exactly one of a concurrent cancellation and production start succeed', async () => {
   const { customer, order } = await createOrder('paid');
   const responses = await Promise.all([

@@ -80,6 +80,17 @@ form.addEventListener('submit', async event => {
   }
 });
 
+// The host posts its theme. Capturing also receives the event that Android dispatches on `document`.
+window.addEventListener(
+  'message',
+  ({ data }) => {
+    if (data === 'light' || data === 'dark') {
+      document.documentElement.dataset.theme = data;
+    }
+  },
+  { capture: true },
+);
+
 new ResizeObserver(() =>
   postToHost({
     type: 'resized',

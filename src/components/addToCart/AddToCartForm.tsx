@@ -1,5 +1,4 @@
 import { calculateDeliverySchedule } from '@surimono/contracts/deliverySchedule';
-import { MIN_QUANTITY } from '@surimono/contracts/pricing';
 import { listColorVariants } from '@surimono/contracts/variantOptions';
 import { BLEED_MM, convertMmToPx, getPrintAreaSize, refitDocument } from '@surimono/document';
 import { useMemo, useState } from 'react';
@@ -98,7 +97,7 @@ export function AddToCartForm({ design }: { design: ProductDesign }) {
           <SizeQuantityRow
             key={size.variant.sizeLabel}
             {...size}
-            minimum={sizes.length > 1 ? 0 : MIN_QUANTITY}
+            isOnlySize={sizes.length === 1}
             onChange={quantity => setQuantity(size.variant, quantity)}
           />
         ))}

@@ -11,7 +11,7 @@ import { MediaImage } from '@/components/common/MediaImage';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Checkerboard } from '@/components/rendering/Checkerboard';
 import { useSkinTone } from '@/hooks/useSkinTone';
-import { createThemedStyles, palettes, spacing } from '@/theme';
+import { createThemedStyles, palettes } from '@/theme';
 
 const CAPTION_HEIGHT = 32;
 

@@ -8,7 +8,7 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { useLocale } from '@/i18n/useLocale';
 import { createThemedStyles, spacing } from '@/theme';
 
-const COLUMN_WEIGHTS = [1.15, 1.15, 1, 0.8];
+const COLUMN_WEIGHTS = [1.4, 1.05, 1, 0.85];
 
 interface SizeChartSheetProps {
   product: Product;

@@ -1,4 +1,4 @@
-import { formatJpy } from '@surimono/contracts/pricing';
+import { formatJpy, MIN_QUANTITY } from '@surimono/contracts/pricing';
 import type { ProductVariant } from '@surimono/contracts/products';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,18 +12,20 @@ interface SizeQuantityRowProps {
   variant: ProductVariant;
   /** Null while the typed text is invalid. */
   quantity: number | null;
-  minimum: number;
+  /** One of several sizes may be left at 0. */
+  isOnlySize: boolean;
   onChange(quantity: number | null): void;
 }
 
-export function SizeQuantityRow({ variant, quantity, minimum, onChange }: SizeQuantityRowProps) {
+export function SizeQuantityRow({ variant, quantity, isOnlySize, onChange }: SizeQuantityRowProps) {
   const { t } = useTranslation();
   const sizeName = useLocale().selectText(variant.sizeLabel, variant.sizeLabelJa);
+  const minimum = isOnlySize ? MIN_QUANTITY : 0;
   return (
     <>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <ThemedText bold>{sizeName}</ThemedText>
+          <ThemedText bold>{isOnlySize ? t('commerce.quantity.label') : sizeName}</ThemedText>
           <ThemedText variant="footnote" tone="muted" tabular>
             {t('commerce.unitPrice', { price: formatJpy(variant.unitPriceJpy) })}
           </ThemedText>

@@ -1,4 +1,4 @@
-import { formatAddressLines, type Address } from '@surimono/contracts/addresses';
+import { formatAddressLines, formatPhoneNumber, type Address } from '@surimono/contracts/addresses';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/common/ThemedText';
 
@@ -7,7 +7,7 @@ export function AddressText({ address }: { address: Address }) {
     <View>
       <ThemedText bold>{address.name}</ThemedText>
       <ThemedText tone="muted">
-        {[...formatAddressLines(address), address.phone].join('\n')}
+        {[...formatAddressLines(address), formatPhoneNumber(address.phone)].join('\n')}
       </ThemedText>
     </View>
   );

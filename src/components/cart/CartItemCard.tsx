@@ -4,6 +4,7 @@ import { formatJpy } from '@surimono/contracts/pricing';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
@@ -66,29 +67,36 @@ export function CartItemCard({
       {item.isAvailable && item.isRenderOutdated && item.designId !== null && !isProofWaiting && (
         <OutdatedProofNotice designId={item.designId} variantId={item.variantId} />
       )}
-      <View style={styles.controls}>
-        {item.isAvailable && (
+      {item.isAvailable ? (
+        <View style={styles.controls}>
           <QuantityStepper
             goodsLabel={goodsLabel}
             value={item.quantity}
             disabled={!isOnline}
             onChange={onQuantityChange}
           />
-        )}
-        <IconButton
-          icon={Trash}
-          iconSize={20}
-          tone="muted"
-          label={t('commerce.cart.remove', { goods: goodsLabel })}
-          disabled={!isOnline}
-          onPress={onRemove}
-        />
-        {item.isAvailable && (
+          <IconButton
+            icon={Trash}
+            iconSize={20}
+            tone="muted"
+            label={t('commerce.cart.removeGoods', { goods: goodsLabel })}
+            disabled={!isOnline}
+            onPress={onRemove}
+          />
           <ThemedText variant="headline" tabular style={styles.lineTotal}>
             {formatJpy(item.lineTotalJpy)}
           </ThemedText>
-        )}
-      </View>
+        </View>
+      ) : (
+        <Button
+          compact
+          variant="tonal"
+          icon={Trash}
+          label={t('commerce.cart.remove')}
+          disabled={!isOnline}
+          onPress={onRemove}
+        />
+      )}
       {isQuantityInvalid && <QuantityError />}
     </Card>
   );

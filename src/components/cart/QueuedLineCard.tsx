@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -25,8 +26,9 @@ export function QueuedLineCard({ line }: { line: QueuedLine }) {
       {!isSending && (
         <Button
           compact
-          variant="plain"
-          label={t('commerce.cart.removeQueued')}
+          variant="tonal"
+          icon={Trash}
+          label={t('commerce.cart.remove')}
           onPress={() => outbox.removeEntry(line.id).catch(showError)}
         />
       )}

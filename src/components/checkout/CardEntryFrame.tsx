@@ -3,13 +3,14 @@ import {
   type CardFormQuery,
   type TokenizedCard,
 } from '@surimono/contracts/payments';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useLocale } from '@/i18n/useLocale';
+import type { WebViewHandle } from '@/platform/PlatformServices';
 import { createThemedStyles, CONTROL_HEIGHT, spacing, useTheme } from '@/theme';
 
 const INITIAL_HEIGHT_PX = 270;
@@ -36,12 +37,20 @@ export function CardEntryFrame({ cardFormUrl, onTokenized }: CardEntryFrameProps
   const styles = useStyles();
   const [heightPx, setHeightPx] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
-  const query: CardFormQuery = {
-    language: useLocale().language,
-    theme: useTheme().isDark ? 'dark' : 'light',
-  };
+  const webViewRef = useRef<WebViewHandle>(null);
+  const { language } = useLocale();
+  const theme = useTheme().isDark ? 'dark' : 'light';
+  const [query] = useState<CardFormQuery>({ language, theme });
+  const isLoaded = heightPx !== undefined;
 
-  const isLoading = heightPx === undefined && !hasFailed;
+  // A new URL would reload the page, discarding the typed card or an open challenge.
+  useEffect(() => {
+    if (isLoaded) {
+      webViewRef.current?.postMessage(theme);
+    }
+  }, [isLoaded, theme]);
+
+  const isLoading = !isLoaded && !hasFailed;
   useEffect(() => {
     if (isLoading) {
       const timer = setTimeout(() => setHasFailed(true), LOAD_TIMEOUT_MS);
@@ -61,6 +70,7 @@ export function CardEntryFrame({ cardFormUrl, onTokenized }: CardEntryFrameProps
   return (
     <View style={{ height: heightPx ?? INITIAL_HEIGHT_PX }}>
       <WebView
+        ref={webViewRef}
         source={{ uri: `${cardFormUrl}?${new URLSearchParams(query)}` }}
         accessibilityLabel={t('commerce.checkout.cardForm')}
         scrollEnabled={false}

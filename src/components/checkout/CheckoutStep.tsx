@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -15,6 +15,7 @@ interface CheckoutStepProps {
   status: 'upcoming' | 'current' | 'complete';
   /** Offered once the step is complete. */
   onChange?(): void;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function CheckoutStep({
@@ -22,12 +23,13 @@ export function CheckoutStep({
   title,
   status,
   onChange,
+  onLayout,
   children,
 }: PropsWithChildren<CheckoutStepProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <View style={styles.header}>
         <View style={[styles.badge, styles[status]]}>
           {status === 'complete' ? (

@@ -1,3 +1,4 @@
+import { calculateArrivalDate, getTokyoDate } from '@surimono/contracts/deliverySchedule';
 import type { ChangeOrderStatusRequest, Shipment } from '@surimono/contracts/orders';
 import { canTransitionOrder } from '@surimono/contracts/orderTransitions';
 import type { Database, Transaction } from '../../database/connection';
@@ -39,7 +40,10 @@ export async function applyTransition(
   }
   const updatedOrder = await updateOrder(transaction, order.id, {
     status,
-    ...(status === 'shipped' && validateShipment(request)),
+    ...(status === 'shipped' && {
+      ...validateShipment(request),
+      arrivalDate: calculateArrivalDate(getTokyoDate(new Date())),
+    }),
     ...(status === 'cancelled' && getCancellationChanges(order)),
   });
   await recordOrderEvent(transaction, updatedOrder, 'status_changed', actor);
