@@ -4,6 +4,7 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { AppRegistry } from 'react-native';
 import { createLogoSvg } from '@/theme/logo';
 import { palettes } from '@/theme/tokens';
+import { enableMouseScrolling } from './mouseScrolling';
 
 document
   .querySelector('link[rel=icon]')
@@ -24,4 +25,5 @@ async function startApp() {
   AppRegistry.runApplication('Surimono', { rootTag: document.getElementById('root') });
 }
 
+enableMouseScrolling();
 void startApp();

@@ -1,5 +1,5 @@
-import { createDesign } from '../support/designs';
 import { test } from '../support/fixtures';
+import { createPrintDesign } from '../support/ordering';
 
 test('Home, template search and Template Detail', async ({
   page,
@@ -58,7 +58,7 @@ test('My Designs: empty states and sheets', async ({ page, member, openApp, t, c
   await page.getByRole('tab', { name: t('browse.designs.favourites') }).tap();
   await captureScreen('my-designs-no-favourites');
 
-  const { title } = await createDesign(member, { title: '新刊のお知らせ' });
+  const { title } = await createPrintDesign(member, { title: '新刊のお知らせ' });
   await openApp();
   await page.getByRole('tab', { name: t('common.tabs.MyDesigns') }).tap();
   const menuButton = page.getByRole('button', { name: t('browse.designs.menu', { title }) });

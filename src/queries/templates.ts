@@ -6,11 +6,15 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
+const EMPTY_CATALOG_POLL_INTERVAL_MS = 10_000;
+
 export function useTemplateSectionsQuery() {
   const http = useHttpClient();
   return useQuery({
     queryKey: ['templates', 'sections'],
     queryFn: () => fetchTemplateSections(http),
+    // A new installation has no templates until its seed has rendered them.
+    refetchInterval: query => query.state.data?.length === 0 && EMPTY_CATALOG_POLL_INTERVAL_MS,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

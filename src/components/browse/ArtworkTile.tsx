@@ -25,7 +25,7 @@ export function getTileAspectRatio({ widthPx, heightPx, variantId }: TileSubject
   return variantId ? 1 : widthPx / heightPx;
 }
 
-/** Artwork at its true aspect ratio, or on its product. Children are drawn over it. */
+/** Artwork at its true aspect ratio, or on its product. Without `mediaRef`, the children are the artwork. */
 export function ArtworkTile({
   subject,
   mediaRef,
@@ -40,7 +40,11 @@ export function ArtworkTile({
   const isStrip = Math.max(aspectRatio, 1 / aspectRatio) > 2.5;
   return (
     <View style={[styles.tile, isStrip && styles.strip, { width, aspectRatio }]}>
-      {goods && <ProductMockup {...goods} artworkPath={mediaRef} rendition={rendition} />}
+      {goods && (
+        <ProductMockup {...goods} artworkPath={mediaRef} rendition={rendition}>
+          {children}
+        </ProductMockup>
+      )}
       {mediaRef !== null && subject.variantId === null && (
         <MediaImage
           mediaRef={mediaRef}
@@ -49,7 +53,7 @@ export function ArtworkTile({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {children}
+      {mediaRef === null && subject.variantId === null && children}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { EmailVerificationPrompt } from '@/components/account/EmailVerificationP
 import { QueryView } from '@/components/common/QueryView';
 import { DesignCard } from '@/components/designs/DesignCard';
 import { useDrafts } from '@/hooks/useDrafts';
+import { useCatalogRefresh } from '@/queries/catalogRefresh';
 import { useFormatsQuery } from '@/queries/formats';
 import { useProductsQuery } from '@/queries/products';
 import { useTemplateSectionsQuery } from '@/queries/templates';
@@ -24,9 +25,11 @@ export function HomeFeed({ onSelectGroup }: { onSelectGroup(group: FormatGroup):
   const products = listOrderableProducts(useProductsQuery().data ?? []);
   // Loaded here so that a blank design can be started offline later.
   useFormatsQuery();
+  const refreshProps = useCatalogRefresh();
   const recentDrafts = useDrafts().slice(0, RECENT_DESIGN_COUNT);
   return (
     <FlatList
+      {...refreshProps}
       data={sectionsQuery.data}
       keyExtractor={section => section.group}
       initialNumToRender={3}

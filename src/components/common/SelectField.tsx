@@ -55,7 +55,8 @@ export function SelectField<Value extends string>({
           valueField="value"
           placeholder={t('common.select')}
           autoScroll={false}
-          maxHeight={290}
+          inverted={false}
+          maxHeight={312}
           activeColor={getToneTint(colors, 'accent')}
           style={[styles.box, Boolean(frameProps.error) && styles.invalid]}
           containerStyle={styles.list}

@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.surfaceControl,
     backgroundColor: colors.surfaceControl,
   },
-  focused: { borderColor: colors.accentText },
+  focused: { borderColor: colors.textPrimary },
   invalid: { borderColor: colors.dangerText },
   input: {
     flex: 1,

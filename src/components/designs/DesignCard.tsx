@@ -14,6 +14,7 @@ import { useLocale } from '@/i18n/useLocale';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Draft } from '@/sync/draft';
 import { createThemedStyles, radii, spacing } from '@/theme';
+import { RenderedDesign } from './RenderedDesign';
 
 /** How much of the square stage a digital design takes. */
 const ARTWORK_PERCENT = 84;
@@ -44,7 +45,9 @@ export function DesignCard({ draft, width, onOpenMenu }: DesignCardProps) {
         onPress={() => navigation.navigate('Editor', { designId: draft.id })}
       >
         <View style={styles.stage}>
-          <ArtworkTile subject={draft} mediaRef={draft.thumbnailRef} width={`${widthPercent}%`} />
+          <ArtworkTile subject={draft} mediaRef={draft.thumbnailRef} width={`${widthPercent}%`}>
+            <RenderedDesign key={draft.id} designId={draft.id} />
+          </ArtworkTile>
           {draft.localDirty && (
             <View style={[styles.mark, styles.syncMark]}>
               <Icon icon={draft.refusal ? CloudAlert : CloudUpload} tone={syncTone} size={14} />

@@ -56,7 +56,7 @@ export const browse = {
     favourites: 'Favourites',
     search: 'Search by name',
     emptyTitle: 'No designs yet',
-    emptyMessage: 'Start from a template on Home, or from a blank page.',
+    emptyMessage: 'Start from a template or a blank page.',
     noFavouritesTitle: 'No favourites yet',
     noFavouritesMessage: 'Tap the heart on a template to keep it here.',
     browseTemplates: 'Browse templates',
