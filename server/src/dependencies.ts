@@ -1,5 +1,6 @@
 import { createOidcVerifier, type IdentityVerifier } from './adapters/identityVerifier';
 import { createSmtpMailer, type Mailer } from './adapters/mailer';
+import { createOnnxSegmenter, type Segmenter } from './adapters/segmenter';
 import { createStorage } from './adapters/storage';
 import { AREAS } from './areas';
 import type { Area } from './areas/area';
@@ -19,6 +20,7 @@ export interface Dependencies extends Stores, CommerceAdapters {
   mailer: Mailer;
   identityVerifier: IdentityVerifier;
   imagePool: ThreadPool<typeof imageTasks>;
+  segmenter: Segmenter;
   areas: readonly Area[];
 }
 
@@ -38,11 +40,16 @@ export function createDependencies(
       threadCount: configuration.imageThreadCount,
       maxQueueLength: IMAGE_QUEUE_LENGTH,
     }),
+    segmenter: createOnnxSegmenter(configuration.segmentation),
     areas: AREAS,
     ...createCommerceAdapters(configuration),
   };
 }
 
-export async function closeDependencies({ database, imagePool }: Dependencies): Promise<void> {
-  await Promise.all([database.destroy(), imagePool.close()]);
+export async function closeDependencies({
+  database,
+  imagePool,
+  segmenter,
+}: Dependencies): Promise<void> {
+  await Promise.all([database.destroy(), imagePool.close(), segmenter.close()]);
 }

@@ -5,10 +5,11 @@ type TaskModule<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
 
 /** Runs a module's exported functions in worker threads. A `Buffer` crosses as a `Uint8Array`. */
 export interface ThreadPool<Tasks extends TaskModule<Tasks>> {
-  /** Rejects at once with `server_busy` when the queue is full. */
+  /** Rejects at once with `server_busy` when the queue is full. `signal` terminates the task's thread. */
   run<Name extends keyof Tasks & string>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
+    signal?: AbortSignal,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Throws `server_busy` when the queue is full, so that a caller need not buffer its input. */
   assertCapacity(): void;
@@ -58,12 +59,12 @@ export function createThreadPool<Tasks extends TaskModule<Tasks>>(
 
   return {
     assertCapacity,
-    async run(name, input) {
+    async run(name, input, signal) {
       assertCapacity();
       taskCount += 1;
       try {
         // Given per task, a module that fails to load rejects the task instead of stalling the pool.
-        return await pool.run(input, { filename, name });
+        return await pool.run(input, { filename, name, signal });
       } catch (error) {
         throw ApiError.restore(error);
       } finally {

@@ -73,6 +73,21 @@ test('the API completes an upload that is in flight at SIGTERM, and then exits',
   expect(await api.exitCode).toBe(0);
 });
 
+test('the API finds the segmentation model', async () => {
+  const api = startProcess('main.js');
+  const url = await api.waitForOutput(/http:\/\/127\.0\.0\.1:\d+(?=")/);
+  const member = await server.createUser();
+  const { body: upload } = await member.uploadFile(await createPng());
+  const response = await fetch(`${url}/images/remove-background`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${member.token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ uploadId: upload.id }),
+  });
+  expect(await response.json()).toMatchObject({ bgRemoved: true });
+  api.child.kill('SIGTERM');
+  expect(await api.exitCode).toBe(0);
+});
+
 test('the worker delivers mail over SMTP, and exits on SIGTERM', async () => {
   const worker = startProcess('worker.js');
   const { user } = await server.createUser({ language: 'ja' });

@@ -1,9 +1,15 @@
 import { MAX_UPLOAD_BYTES } from '@surimono/contracts/uploads';
-import { randomBytes } from 'node:crypto';
-import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
-import { createPng, createSolidImage, readPixel } from './support/images';
+import { createHeic } from './support/heic';
+import {
+  createNoise,
+  createPng,
+  createPngWithDeclaredSize,
+  createSolidImage,
+  readPixel,
+} from './support/images';
+import { createJapanesePdf, createPdf } from './support/pdf';
 import { startTestServer } from './support/testServer';
 
 const server = await startTestServer();
@@ -19,10 +25,6 @@ async function uploadAndDownload(bytes, purpose = 'image') {
 function expectColor(actual, expected, tolerance = 4) {
   const differences = expected.map((value, index) => Math.abs(value - actual[index]));
   expect(Math.max(...differences), `${actual} against ${expected}`).toBeLessThanOrEqual(tolerance);
-}
-
-function createNoise(side) {
-  return sharp(randomBytes(side * side * 3), { raw: { width: side, height: side, channels: 3 } });
 }
 
 describe('normalization', () => {
@@ -122,6 +124,77 @@ describe('normalization', () => {
   });
 });
 
+describe('HEIC', () => {
+  const colors = { leftColor: [200, 80, 64], rightColor: [40, 60, 200] };
+
+  test('recognizes a HEIC named a.jpeg by its content', async () => {
+    const { body } = await member.uploadFile(createHeic(colors), 'image', {}, 'a.jpeg');
+    const { bytes } = await member.get(`/media/${body.storagePath}`);
+    expectColor(await readPixel(bytes, 4, 16), colors.leftColor);
+    expectColor(await readPixel(bytes, 28, 16), colors.rightColor);
+  });
+
+  test('applies the rotation once', async () => {
+    const { stored } = await uploadAndDownload(createHeic({ ...colors, quarterTurnCount: 1 }));
+    expectColor(await readPixel(stored, 4, 4), colors.rightColor);
+    expectColor(await readPixel(stored, 4, 28), colors.leftColor);
+  });
+
+  test('converts Display P3 to sRGB', async () => {
+    const p3Image = await createSolidImage(1, 1, '#C85040').withIccProfile('p3').png().toBuffer();
+    const { icc } = await sharp(p3Image).metadata();
+    const leftColor = await readPixel(p3Image, 0, 0);
+    expect(leftColor[0]).toBeLessThan(190);
+    const { stored } = await uploadAndDownload(createHeic({ leftColor, icc }));
+    expect(await sharp(stored).metadata()).toMatchObject({ format: 'jpeg', hasProfile: false });
+    expectColor(await readPixel(stored, 4, 16), [200, 80, 64]);
+  });
+});
+
+describe('PDF', () => {
+  const RED = [255, 0, 0, 255];
+  const drawCorner = document => document.rect(0, 0, 50, 10).fill('#FF0000');
+
+  test('renders only the first page, with transparent paper', async () => {
+    const { upload, stored } = await uploadAndDownload(
+      await createPdf(document => drawCorner(document).addPage().rect(0, 0, 200, 20).fill('blue')),
+    );
+    expect(upload).toMatchObject({ widthPx: 4000, heightPx: 400 });
+    expect(await readPixel(stored, 500, 100)).toEqual(RED);
+    expect((await readPixel(stored, 3000, 300))[3]).toBe(0);
+  });
+
+  test('applies the page rotation', async () => {
+    const { upload, stored } = await uploadAndDownload(
+      await createPdf(drawCorner, { pageEntries: { Rotate: 90 } }),
+    );
+    expect(upload).toMatchObject({ widthPx: 400, heightPx: 4000 });
+    expect(await readPixel(stored, 300, 500)).toEqual(RED);
+  });
+
+  test('renders only the crop box', async () => {
+    const { upload, stored } = await uploadAndDownload(
+      await createPdf(drawCorner, { pageEntries: { CropBox: [0, 15, 100, 20] } }),
+    );
+    expect(upload).toMatchObject({ widthPx: 4000, heightPx: 200 });
+    expect(await readPixel(stored, 1990, 190)).toEqual(RED);
+    expect((await readPixel(stored, 2010, 190))[3]).toBe(0);
+  });
+
+  test.each([
+    [
+      'Latin text in a standard font',
+      () => createPdf(document => document.text('Café — 5 €', 0, 0)),
+    ],
+    ['Japanese text in an embedded font', () => createJapanesePdf('embedded')],
+    ['Japanese text in a Type 3 font', () => createJapanesePdf('type3')],
+    ['a scan with invisible recognized text', () => createJapanesePdf('invisible')],
+  ])('draws %s', async (_name, createFile) => {
+    const { stored } = await uploadAndDownload(await createFile());
+    expect((await sharp(stored).extractChannel('alpha').raw().toBuffer()).includes(255)).toBe(true);
+  });
+});
+
 describe('refusals', () => {
   async function createPaddedPng(byteLength) {
     return Buffer.concat([await createPng()], byteLength);
@@ -132,14 +205,6 @@ describe('refusals', () => {
     return bytes.subarray(0, bytes.length / 2);
   }
 
-  async function createPngWithDeclaredSize(side) {
-    const bytes = await createPng();
-    bytes.writeUInt32BE(side, 16);
-    bytes.writeUInt32BE(side, 20);
-    bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
-    return bytes;
-  }
-
   test.each([
     ['an empty file', () => Buffer.alloc(0), 400, 'file_empty'],
     ['20 MB plus one byte', () => createPaddedPng(MAX_UPLOAD_BYTES + 1), 413, 'file_too_large'],
@@ -147,6 +212,22 @@ describe('refusals', () => {
     ['121 megapixels', () => createPngWithDeclaredSize(11_000), 413, 'too_many_pixels'],
     ['half a JPEG', () => createTruncatedFile('jpeg'), 422, 'file_corrupt'],
     ['half a PNG', () => createTruncatedFile('png'), 422, 'file_corrupt'],
+    ['a cut-off HEIC', () => createHeic().subarray(0, -100), 422, 'file_corrupt'],
+    ['a cut-off PDF', async () => (await createPdf()).subarray(0, -100), 422, 'file_corrupt'],
+    [
+      'a password-protected PDF',
+      () => createPdf(undefined, { userPassword: 'secret' }),
+      422,
+      'pdf_password_protected',
+    ],
+    [
+      'Japanese text without its font',
+      () => createJapanesePdf('missing'),
+      422,
+      'pdf_fonts_not_embedded',
+    ],
+    ['a blank PDF page', () => createPdf(() => {}), 422, 'pdf_page_blank'],
+    ['an AVIF', () => createNoise(8).avif().toBuffer(), 415, 'unsupported_file_type'],
     ['an SVG', () => Buffer.from('<svg width="9" height="9"/>'), 415, 'unsupported_file_type'],
   ])('refuses %s and stores nothing', async (_name, createFile, status, code) => {
     const filesBefore = await server.listStoredFiles();

@@ -1,5 +1,6 @@
 import { registerAccountRoutes } from '../../modules/account/routes';
 import { registerAuthRoutes } from '../../modules/auth/routes';
+import { registerBackgroundRemovalRoutes } from '../../modules/backgroundRemoval/routes';
 import {
   canReadAttachment,
   deleteChatData,
@@ -21,6 +22,7 @@ export const coreArea: Area = {
     registerAccountRoutes(app, dependencies);
     registerDesignRoutes(app, dependencies);
     registerUploadRoutes(app, dependencies);
+    registerBackgroundRemovalRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
     registerChatRoutes(app, dependencies);
     await registerConsoleRoutes(app);

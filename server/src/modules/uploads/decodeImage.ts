@@ -1,12 +1,14 @@
+import type { FileType } from '@surimono/contracts/fileTypes';
 import { MAX_UPLOAD_PIXELS } from '@surimono/contracts/uploads';
 import sharp, { type OutputInfo } from 'sharp';
 import { createThreadError } from '../../http/apiError';
 import { limitLongEdge } from '../media/renditions';
-import type { FileType } from './fileTypes';
+import { decodeHeic } from './decodeHeic';
+import { renderFirstPdfPage } from './renderPdf';
 
 /** Upright 8-bit sRGB pixels; with four channels, the last is straight alpha. */
 export interface DecodedImage extends Pick<OutputInfo, 'width' | 'height' | 'channels'> {
-  pixels: Buffer;
+  pixels: Uint8Array;
 }
 
 /** Decodes a file to at most `maxEdgePx` per side, checking its pixel count from the header first. */
@@ -16,19 +18,28 @@ export async function decodeImage(
   maxEdgePx: number,
 ): Promise<DecodedImage> {
   function rejectCorruptFile(): never {
-    throw createThreadError('file_corrupt', `The ${fileType} file is truncated or corrupt`);
+    throw createThreadError('file_corrupt', `The ${fileType} file is corrupt`);
+  }
+
+  if (fileType === 'pdf') {
+    return { ...(await renderFirstPdfPage(bytes, maxEdgePx)), channels: 4 };
   }
 
   // Some phone cameras write JPEG files that decode correctly with a warning.
-  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { width, height, hasProfile } = await image.metadata().catch(rejectCorruptFile);
+  const file = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  const metadata = await file.metadata().catch(rejectCorruptFile);
+  const { width, height } = metadata;
   if (width * height > MAX_UPLOAD_PIXELS) {
     throw createThreadError(
       'too_many_pixels',
       `${width}x${height} pixels exceeds the limit of ${MAX_UPLOAD_PIXELS / 1e6} megapixels`,
     );
   }
-  if (hasProfile) {
+  const image =
+    fileType === 'heic'
+      ? await decodeHeic(bytes, metadata, maxEdgePx).catch(rejectCorruptFile)
+      : file;
+  if (metadata.hasProfile) {
     // Without an output profile, sharp leaves a profiled 16-bit image in its P3 working space.
     image.withIccProfile('srgb', { attach: false });
   }

@@ -1,25 +1,20 @@
+import { isFileTruncated } from '@surimono/contracts/fileTruncation';
+import { detectFileType, FILE_TYPES, type FileType } from '@surimono/contracts/fileTypes';
 import {
   MAX_IMAGE_EDGE_PX,
   RENDITION_EDGE_PX,
   type UploadPurpose,
 } from '@surimono/contracts/uploads';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 import { createThreadError } from '../../http/apiError';
-import { encodeRenditions, type Renditions } from '../media/renditions';
 import { type DecodedImage, decodeImage } from './decodeImage';
-import { detectFileType, FILE_TYPES, type FileType } from './fileTypes';
-
-interface EncodedImage {
-  bytes: Uint8Array;
-  extension: string;
-}
-
-export interface ProcessedUpload extends EncodedImage {
-  widthPx: number;
-  heightPx: number;
-  isBlank: boolean;
-  renditions: Renditions;
-}
+import {
+  createDerivedData,
+  encodeUpload,
+  isFullyTransparent,
+  type ProcessedUpload,
+  type StoredExtension,
+} from './encodeUpload';
 
 const PRINT_RENDER_FILE_TYPES: FileType[] = ['png', 'webp'];
 
@@ -30,34 +25,12 @@ const DECODED_EDGE_PX: Record<UploadPurpose, number> = {
   printRender: MAX_IMAGE_EDGE_PX,
 };
 
-function isFullyTransparent({ pixels, channels }: DecodedImage): boolean {
-  if (channels !== 4) {
-    return false;
+/** Photographs stay lossy, and everything else lossless. */
+function selectExtension(fileType: FileType, { channels }: DecodedImage): StoredExtension {
+  if (fileType === 'jpeg' || (fileType === 'heic' && channels === 3)) {
+    return 'jpg';
   }
-  for (let offset = 3; offset < pixels.length; offset += 4) {
-    if (pixels[offset] !== 0) {
-      return false;
-    }
-  }
-  return true;
-}
-
-/** Photographs stay lossy, and everything else lossless. Raw pixels carry no metadata. */
-async function encodeOriginal(image: Sharp, fileType: FileType): Promise<EncodedImage> {
-  switch (fileType) {
-    case 'jpeg':
-      return {
-        extension: 'jpg',
-        bytes: await image.jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer(),
-      };
-    case 'webp':
-      return { extension: 'webp', bytes: await image.webp({ quality: 95, effort: 2 }).toBuffer() };
-    default:
-      return {
-        extension: 'png',
-        bytes: await image.png({ compressionLevel: 3, adaptiveFiltering: true }).toBuffer(),
-      };
-  }
+  return fileType === 'webp' ? 'webp' : 'png';
 }
 
 /** Validates a file and produces what is stored for it. A print render keeps its bytes. */
@@ -74,17 +47,18 @@ export async function processUpload(input: {
       `The content of file is not one of: ${acceptedTypes.join(', ')}`,
     );
   }
+  if (isFileTruncated(bytes, fileType)) {
+    throw createThreadError('file_corrupt', `The ${fileType} file is truncated`);
+  }
 
-  const decoded = await decodeImage(bytes, fileType, DECODED_EDGE_PX[purpose]);
-  const { pixels, ...raw } = decoded;
-  const derived = {
-    isBlank: isFullyTransparent(decoded),
-    renditions: await encodeRenditions(sharp(pixels, { raw })),
-  };
+  const image = await decodeImage(bytes, fileType, DECODED_EDGE_PX[purpose]);
+  if (fileType === 'pdf' && isFullyTransparent(image)) {
+    throw createThreadError('pdf_page_blank', 'Page 1 of the PDF is blank');
+  }
   if (purpose === 'printRender') {
     const { width, height } = await sharp(bytes).metadata();
-    return { ...derived, bytes, extension: fileType, widthPx: width, heightPx: height };
+    const derivedData = await createDerivedData(image);
+    return { ...derivedData, bytes, extension: fileType, widthPx: width, heightPx: height };
   }
-  const original = await encodeOriginal(sharp(pixels, { raw }), fileType);
-  return { ...derived, ...original, widthPx: raw.width, heightPx: raw.height };
+  return encodeUpload(image, selectExtension(fileType, image));
 }

@@ -1,11 +1,13 @@
+import { detectFileType } from '@surimono/contracts/fileTypes';
 import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
 import { findRecordedOutcome, type IdempotencyKey, runIdempotently } from '../../http/idempotency';
 import { cancelJob, enqueueJob } from '../../jobs/queue';
 import { getUploadDirectory } from '../media/paths';
 import { writeImage } from '../media/renditions';
-import type { ProcessedUpload } from './processUpload';
+import type { ProcessedUpload } from './encodeUpload';
 import { getCollectionTime, toUserUpload } from './repository';
 
 interface UploadOptions {
@@ -16,6 +18,8 @@ interface UploadOptions {
 }
 
 const ORPHAN_DELETION_DELAY_MS = 60 * 60_000;
+/** A small PDF can describe a page that takes hours to draw. */
+const CONVERSION_TIMEOUT_MS = 60_000;
 
 /** Stores the files of a processed image, and then its row. */
 export async function storeUpload(
@@ -65,6 +69,14 @@ export async function createUpload(
   if (outcome) {
     return outcome.result;
   }
-  const image = await dependencies.imagePool.run('processUpload', { bytes, purpose });
+  const signal =
+    detectFileType(bytes) === 'pdf' ? AbortSignal.timeout(CONVERSION_TIMEOUT_MS) : undefined;
+  const image = await dependencies.imagePool
+    .run('processUpload', { bytes, purpose }, signal)
+    .catch(error => {
+      throw signal?.aborted
+        ? new ApiError('file_too_complex', `Conversion exceeded ${CONVERSION_TIMEOUT_MS} ms`)
+        : error;
+    });
   return storeUpload(dependencies, image, options);
 }

@@ -1,0 +1,61 @@
+import { MAX_IMAGE_EDGE_PX } from '@surimono/contracts/uploads';
+import type { InferenceSession } from 'onnxruntime-node';
+import sharp from 'sharp';
+import { limitLongEdge } from '../media/renditions';
+import { encodeUpload, type ProcessedUpload } from '../uploads/encodeUpload';
+import { applyMatte } from './applyMatte';
+import { createMatteGuide } from './matteGuide';
+import { loadModel, type ModelSettings, predictMask } from './model';
+
+interface CutoutInput {
+  /** A stored image, which is upright and sRGB. */
+  bytes: Uint8Array;
+  model: ModelSettings;
+  /** Shared memory, whose first byte becomes 1 when the result is no longer needed. */
+  cancellationFlag: Uint8Array;
+}
+
+let session: InferenceSession | undefined;
+
+/** Removes the background of an image. The thread loads its model on the first call. */
+export async function createCutout({
+  bytes,
+  model,
+  cancellationFlag,
+}: CutoutInput): Promise<ProcessedUpload> {
+  function throwIfCanceled() {
+    if (Atomics.load(cancellationFlag, 0) === 1) {
+      throw new Error('Background removal was canceled');
+    }
+  }
+
+  throwIfCanceled();
+  session ??= await loadModel(model);
+  const { inputSizePx } = model;
+
+  async function predictGuide(loadedSession: InferenceSession) {
+    const rgb = await sharp(bytes)
+      .flatten({ background: 'white' })
+      .resize(inputSizePx, inputSizePx, { fit: 'fill' })
+      .raw()
+      .toBuffer();
+    const mask = await predictMask(loadedSession, rgb, inputSizePx);
+    throwIfCanceled();
+    return createMatteGuide(rgb, mask, inputSizePx);
+  }
+
+  // The full image is decoded on libuv's threads while inference blocks this one.
+  const [guide, { data, info }] = await Promise.all([
+    predictGuide(session),
+    limitLongEdge(sharp(bytes), MAX_IMAGE_EDGE_PX)
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  ]);
+  applyMatte(new Uint8ClampedArray(data.buffer, data.byteOffset, data.length), info, guide);
+  throwIfCanceled();
+  return encodeUpload(
+    { pixels: data, width: info.width, height: info.height, channels: 4 },
+    'webp',
+  );
+}

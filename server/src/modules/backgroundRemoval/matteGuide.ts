@@ -1,0 +1,82 @@
+/** The model's contour is taken to be within this many mask pixels of the real one. */
+const BAND_RADIUS = 2;
+const COLOR_RADIUS = 4;
+/** Favors pixels far from the contour, while a thin limb that has none still gets a color. */
+const SAMPLE_WEIGHT_EXPONENT = 16;
+const MIN_SAMPLE_WEIGHT = 1e-9;
+
+/** The local color distribution of the foreground or the background. */
+export interface ColorPlanes {
+  means: [red: Float32Array, green: Float32Array, blue: Float32Array];
+  /** Summed over the channels. */
+  variance: Float32Array;
+}
+
+/** Square planes at the model's resolution, which `applyMatte` interpolates. */
+export interface MatteGuide {
+  sidePx: number;
+  /** The model's mask within the band around its contour; exactly 0 or 1 elsewhere. */
+  prior: Float32Array;
+  /** 1 within the band, otherwise 0. */
+  band: Float32Array;
+  foreground: ColorPlanes;
+  background: ColorPlanes;
+}
+
+/** Box-blurs the rows of a square plane, and writes them as columns. */
+function blurAndTranspose(plane: Float32Array, sidePx: number, radius: number): Float32Array {
+  const result = new Float32Array(plane.length);
+  for (let row = 0; row < sidePx; row++) {
+    for (let column = 0; column < sidePx; column++) {
+      const start = row * sidePx + Math.max(0, column - radius);
+      const end = row * sidePx + Math.min(sidePx, column + radius + 1);
+      // A running sum would lose the smallest weights to cancellation.
+      let sum = 0;
+      for (let index = start; index < end; index++) {
+        sum += plane[index]!;
+      }
+      result[column * sidePx + row] = sum / (end - start);
+    }
+  }
+  return result;
+}
+
+function blurPlane(plane: Float32Array, sidePx: number, radius: number): Float32Array {
+  return blurAndTranspose(blurAndTranspose(plane, sidePx, radius), sidePx, radius);
+}
+
+/** `coverage` is the fraction of each pixel's neighborhood that belongs to the class. */
+function estimateColors(rgb: Uint8Array, coverage: Float32Array, sidePx: number): ColorPlanes {
+  const weights = coverage.map(value => value ** SAMPLE_WEIGHT_EXPONENT + MIN_SAMPLE_WEIGHT);
+  const weightSums = blurPlane(weights, sidePx, COLOR_RADIUS);
+
+  function computeLocalMean(getValue: (index: number) => number) {
+    const weightedValues = weights.map((weight, index) => weight * getValue(index));
+    const sums = blurPlane(weightedValues, sidePx, COLOR_RADIUS);
+    return sums.map((sum, index) => sum / weightSums[index]!);
+  }
+
+  const red = computeLocalMean(index => rgb[3 * index]!);
+  const green = computeLocalMean(index => rgb[3 * index + 1]!);
+  const blue = computeLocalMean(index => rgb[3 * index + 2]!);
+  const variance = computeLocalMean(
+    index => rgb[3 * index]! ** 2 + rgb[3 * index + 1]! ** 2 + rgb[3 * index + 2]! ** 2,
+  ).map((meanSquare, index) =>
+    Math.max(0, meanSquare - red[index]! ** 2 - green[index]! ** 2 - blue[index]! ** 2),
+  );
+  return { means: [red, green, blue], variance };
+}
+
+/** Describes both sides of the contour of `mask`. `rgb` is the square image that the model saw. */
+export function createMatteGuide(rgb: Uint8Array, mask: Float32Array, sidePx: number): MatteGuide {
+  const coverage = blurPlane(mask.map(Math.round), sidePx, BAND_RADIUS);
+  const band = coverage.map(value => Number(value > 0 && value < 1));
+  const backgroundCoverage = coverage.map(value => 1 - value);
+  return {
+    sidePx,
+    band,
+    prior: mask.map((value, index) => (band[index] ? value : coverage[index]!)),
+    foreground: estimateColors(rgb, coverage, sidePx),
+    background: estimateColors(rgb, backgroundCoverage, sidePx),
+  };
+}
