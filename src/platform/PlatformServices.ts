@@ -1,5 +1,5 @@
 import type { ImageCodec, LayerTransform, Scene, Viewport } from '@surimono/renderer';
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
+import type { ComponentType, JSXElementConstructor, PropsWithChildren, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -133,5 +133,5 @@ export interface PlatformServices {
   /** Puts the planes that a scene has composited on the screen, and moves them. */
   SceneCanvas: ComponentType<SceneCanvasProps>;
   WebView: ComponentType<WebViewProps>;
-  LinearGradient: ComponentType<LinearGradientProps>;
+  LinearGradient: JSXElementConstructor<LinearGradientProps>;
 }
