@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createDesign, openDesign } from '../support/designs';
+import { receiveDeviceFile } from '../support/deviceFiles';
 import { createEditorDriver, expect, test } from '../support/editor';
 import { decodePixels } from '../support/pixels';
 import { BLUE, countCanvasPixels, createPhotoLayer, RED } from './renderingSteps';
@@ -17,14 +17,12 @@ const RED_SQUARE = {
 } as const;
 
 async function exportFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 200_000 }),
+  const { name, bytes } = await receiveDeviceFile(page, () =>
     page.getByRole('button', { name: buttonName }).tap(),
-  ]);
-  const bytes = await readFile(await download.path());
+  );
   const { format } = await sharp(bytes).metadata();
   const { width, height, getPixel } = await decodePixels(bytes);
-  return { name: download.suggestedFilename(), format, width, height, getPixel };
+  return { name, format, width, height, getPixel };
 }
 
 test('acceptance 11: a denied photo library prompts for settings, and sharing still works', async ({
@@ -124,4 +122,26 @@ test('exports 8000×8000 exactly, with progress', async ({ page, openEditor }) =
     [255, 255, 255, 255],
     [255, 0, 0, 255],
   ]);
+});
+
+test('exports the latest text while its field is still focused', async ({ page, openEditor }) => {
+  const editor = await openEditor({
+    layers: [
+      {
+        id: 'title',
+        type: 'text',
+        x: 340,
+        y: 280,
+        w: 400,
+        h: 520,
+        text: '□',
+        fontSize: 400,
+        fill: RED_SQUARE.fill,
+      },
+    ],
+  });
+  await editor.tapButtons('Effects', 'Done', 'Edit text');
+  await page.getByRole('textbox', { name: 'Your text' }).fill('■');
+  await editor.tapButtons('Export');
+  expect((await exportFile(page, 'Share')).getPixel(540, 540)).toEqual([255, 0, 0, 255]);
 });

@@ -15,9 +15,11 @@ export const imageCodec: ImageCodec = {
     context.imageSmoothingQuality = 'medium';
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
+    const pixels = premultiplyImageData(context.getImageData(0, 0, width, height));
+    const alphaType = pixels.isOpaque ? AlphaType.Opaque : AlphaType.Premul;
     const image = Skia.Image.MakeImage(
-      { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
-      Skia.Data.fromBytes(premultiplyImageData(context.getImageData(0, 0, width, height))),
+      { width, height, colorType: ColorType.RGBA_8888, alphaType },
+      Skia.Data.fromBytes(pixels.bytes),
       width * 4,
     );
     if (!image) {

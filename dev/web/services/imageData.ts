@@ -17,15 +17,18 @@ export function readImageData(source: Parameters<typeof readPixels>[0], rect: Re
   return new ImageData(channels, width, height);
 }
 
-export function premultiplyImageData({ data: channels }: ImageData): Uint8Array {
+/** Premultiplies in place, and reports whether every pixel is opaque, which Skia draws faster. */
+export function premultiplyImageData({ data: channels }: ImageData) {
+  let isOpaque = true;
   for (let offset = 0; offset < channels.length; offset += 4) {
     const alpha = channels[offset + 3]!;
     if (alpha !== 255) {
+      isOpaque = false;
       const factor = alpha / 255;
       channels[offset]! *= factor;
       channels[offset + 1]! *= factor;
       channels[offset + 2]! *= factor;
     }
   }
-  return new Uint8Array(channels.buffer);
+  return { bytes: new Uint8Array(channels.buffer), isOpaque };
 }

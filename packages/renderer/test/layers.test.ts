@@ -132,6 +132,22 @@ describe('image', () => {
     expect(getInkBounds(pixels, 0)).toEqual({ left: 100, top: 100, right: 300, bottom: 300 });
   });
 
+  it('keeps the corners of a cropped, reduced transparent image transparent', async () => {
+    const layer = createImage('whiteDisc', {
+      x: 0,
+      y: 0,
+      w: 400,
+      h: 400,
+      crop: { x: 0.2, y: 0.2, w: 0.6, h: 0.6 },
+    });
+    const pixels = await renderLayers([layer], { maxSidePx: 100 });
+    expect([0, 50, 99].map(offset => getPixel(pixels, offset, offset))).toEqual([
+      CLEAR,
+      WHITE,
+      CLEAR,
+    ]);
+  });
+
   it('rounds its corners', async () => {
     const pixels = await renderLayers([createImage('quadrants', { cornerRadius: 0.5 })]);
     expect([getPixel(pixels, 125, 125), getPixel(pixels, 135, 135)]).toEqual([CLEAR, RED]);
