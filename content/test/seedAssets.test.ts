@@ -38,7 +38,7 @@ describe('seeding materials and images in the small scope', () => {
   });
 
   it.each([
-    ['illustration', 'ねこ', 'Cat'],
+    ['illustration', 'ねこ', 'Sitting calico'],
     ['pattern', 'せいがいは', 'Seigaiha waves'],
     ['calligraphy', 'yume', 'Dream'],
     ['stockImage', '海', 'Summer sea'],

@@ -1,4 +1,4 @@
-import type { Format } from '@surimono/contracts/formats';
+import { CUSTOM_FORMAT_KEY, type Format } from '@surimono/contracts/formats';
 import {
   createDocument,
   getMaskSourceId,
@@ -44,13 +44,17 @@ export async function buildTemplate(
   formats: readonly TemplateFormat[],
   resources: TemplateResources,
 ): Promise<TemplateInput> {
-  const format = formats.find(candidate => candidate.key === formatKey);
-  if (!format) {
+  const listedFormat = formats.find(candidate => candidate.key === formatKey);
+  if (!listedFormat) {
     throw new Error(`Template "${key}" has the unknown formatKey "${formatKey}"`);
   }
-  const { widthPx: width, heightPx: height } = format;
   const canvas = createCanvas();
   const [, , canvasWidth, canvasHeight] = canvas.bounds;
+  const format =
+    formatKey === CUSTOM_FORMAT_KEY
+      ? { ...listedFormat, widthPx: canvasWidth, heightPx: canvasHeight }
+      : listedFormat;
+  const { widthPx: width, heightPx: height } = format;
   const scale = Math.min(width / canvasWidth, height / canvasHeight);
   const offset = { x: (width - canvasWidth * scale) / 2, y: (height - canvasHeight * scale) / 2 };
   const layers = (await canvas.createLayers(resources)).map(layer =>

@@ -1,6 +1,8 @@
 import { interleaveLists } from '../../interleaveLists';
 import { BADGES } from './badges';
 import { BOTANICALS } from './botanicals';
+import { CAFE_MENU } from './cafeMenu';
+import { DINER_MENU } from './dinerMenu';
 import { DIVIDERS } from './dividers';
 import { DOODLES } from './doodles';
 import { GEOMETRIC_PATTERNS } from './geometricPatterns';
@@ -11,9 +13,11 @@ import { JAPANESE_PATTERNS } from './japanesePatterns';
 import { JAPANESE_PLANTS } from './japanesePlants';
 import { JAPANESE_SCENERY } from './japaneseScenery';
 import { MANGA_EFFECTS, SPEECH_BUBBLES } from './manga';
+import { MASCOTS } from './mascots';
 import { MASK_SHAPES } from './maskShapes';
 import { PLAYFUL_PATTERNS } from './playfulPatterns';
 import { RECTANGULAR_FRAMES } from './rectangularFrames';
+import { RETRO_OBJECTS } from './retroObjects';
 import { RIBBONS } from './ribbons';
 import { ROUND_FRAMES } from './roundFrames';
 import { SPARKLES } from './sparkles';
@@ -24,6 +28,8 @@ export const ORIGINAL_MATERIALS = [
     JAPANESE_PLANTS,
     JAPANESE_SCENERY,
     JAPANESE_FESTIVALS,
+    MASCOTS,
+    CAFE_MENU,
     SPARKLES,
     ROUND_FRAMES,
     JAPANESE_CHARMS,
@@ -36,6 +42,8 @@ export const ORIGINAL_MATERIALS = [
     MASK_SHAPES,
     DIVIDERS,
     DOODLES,
+    DINER_MENU,
+    RETRO_OBJECTS,
   ]),
   ...interleaveLists([
     JAPANESE_PATTERNS,

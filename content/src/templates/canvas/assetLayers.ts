@@ -18,7 +18,7 @@ import type {
 /** Centers a material in the frame at the largest size that fits, unless it stretches or tiles. */
 export function createArtLayer(
   art: ArtReference,
-  { stretches, ...fields }: LayerFrame & ArtOptions,
+  { stretches, alignsBottom, ...fields }: LayerFrame & ArtOptions,
   { getMaterial }: TemplateResources,
 ): IllustrationLayer {
   const [key, ...colours] = typeof art === 'string' ? [art] : art;
@@ -29,7 +29,7 @@ export function createArtLayer(
   return createLayer('illustration', {
     ...fields,
     x: fields.x + (fields.w - w) / 2,
-    y: fields.y + (fields.h - h) / 2,
+    y: fields.y + (fields.h - h) * (alignsBottom ? 1 : 0.5),
     w,
     h,
     assetId: getCatalogId('asset', key),
@@ -46,13 +46,13 @@ export async function createPhotoLayer(
 ): Promise<ImageLayer> {
   const { id, source, storagePath, widthPx, heightPx, credit } = await getPhoto(request);
   const sourceSize = { width: widthPx, height: heightPx };
-  const focusX = source === 'provider' ? request.focusX : undefined;
+  const focus = source === 'provider' ? request.photoFocus : request.imageFocus;
   return createLayer('image', {
     ...fields,
     assetId: id,
     credit,
     imageRef: storagePath,
     sourceSize,
-    crop: positionCrop(getCoverCrop(sourceSize, fields), { x: focusX ?? 0.5, y: 0.5 }),
+    crop: positionCrop(getCoverCrop(sourceSize, fields), { x: 0.5, y: 0.5, ...focus }),
   });
 }

@@ -1,5 +1,5 @@
 import type { PhotoAsset } from '@surimono/contracts/assets';
-import type { LayerFields, Rect } from '@surimono/document';
+import type { LayerFields, Point, Rect } from '@surimono/document';
 import type { FontRegistry } from '@surimono/typography';
 import type { MaterialLibrary } from '../../materials/materialLibrary';
 
@@ -16,10 +16,12 @@ export type ArtReference = string | readonly [key: string, ...colors: string[]];
 export interface PhotoRequest {
   /** The key of the built-in image that is used when `query` is absent or has no result. */
   imageKey: string;
+  /** The center of the built-in image's crop, in fractions of its size. */
+  imageFocus?: Partial<Point>;
   /** Searches the provider photos. */
   query?: string;
-  /** The horizontal center of a provider photo's crop, as a fraction of its width. */
-  focusX?: number;
+  /** The center of a provider photo's crop, in fractions of its size. */
+  photoFocus?: Partial<Point>;
 }
 
 export type TemplatePhoto = Pick<
@@ -52,6 +54,8 @@ export type RingTextOptions = Pick<TextOptions, 'letterSpacing' | 'effects'> & {
 export type ArtOptions = Pick<LayerFields<'illustration'>, CommonField | 'tiling'> & {
   /** Fills the box instead of keeping the artwork's aspect ratio. */
   stretches?: boolean;
+  /** Aligns the artwork with the bottom of the box instead of its middle. */
+  alignsBottom?: boolean;
 };
 
 /** The arguments of `TemplateCanvas.addArt`. */

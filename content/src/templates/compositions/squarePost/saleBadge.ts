@@ -26,9 +26,9 @@ export const SALE_BADGE = defineComposition({
       motifs: [
         [
           ['botanical/palm', '#2FD0A5'],
-          [-70, 690, 400, 400],
+          [-90, 790, 340, 340],
         ],
-        [['botanical/palm', '#2FD0A5'], [770, -50, 370, 370], { rotation: 180 }],
+        [['botanical/palm', '#2FD0A5'], [830, -60, 330, 330], { rotation: 180 }],
       ],
     },
     {
@@ -49,7 +49,7 @@ export const SALE_BADGE = defineComposition({
       pattern: ['pattern/shippo', '#A2452F'],
       badgeKey: 'shape/circle',
       motifs: [
-        [['japan/momiji', '#EE8434'], [30, 690, 270, 270], { rotation: -20 }],
+        [['japan/momiji', '#EE8434'], [20, 790, 250, 250], { rotation: -20 }],
         ['japan/ginkgo', [810, 50, 230, 230], { rotation: 24 }],
       ],
     },
@@ -60,16 +60,16 @@ export const SALE_BADGE = defineComposition({
     canvas.addPattern(variant.pattern, canvas.bounds, 180);
     canvas.addArt([variant.badgeKey, variant.badgeColor], [60, 60, 960, 960]);
     canvas.addMotifs(variant.motifs);
-    canvas.addRingText(variant.heading, [540, 560, 335], displayFont, textColor, {
+    canvas.addRingText(variant.heading, [540, 555, 345], displayFont, textColor, {
       fontSize: 96,
       letterSpacing: 0.06,
       maxArc: 112,
     });
-    canvas.addText(variant.lead, [330, 365, 420, 50], bodyFont, textColor);
-    canvas.addText(variant.amount, [210, 390, 460, 390], displayFont, accent, { lineHeight: 1 });
-    canvas.addLeftText(variant.unit, [670, 500, 180, 230], displayFont, accent, {
+    canvas.addText(variant.lead, [345, 372, 390, 48], bodyFont, textColor);
+    canvas.addText(variant.amount, [220, 410, 450, 370], displayFont, accent, { lineHeight: 1 });
+    canvas.addLeftText(variant.unit, [680, 510, 180, 230], displayFont, accent, {
       lineHeight: 0.95,
     });
-    canvas.addPill(variant.period, [300, 765, 480, 72], bodyFont, WHITE, textColor);
+    canvas.addPill(variant.period, [280, 785, 520, 82], bodyFont, WHITE, textColor);
   },
 });

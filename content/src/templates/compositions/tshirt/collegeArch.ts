@@ -37,18 +37,19 @@ export const COLLEGE_ARCH = defineComposition({
   ],
   draw(canvas, variant) {
     const { displayFont, textColor, accent } = variant;
+    const effects = createOutline(0.018, textColor);
     canvas.addText(variant.heading, [30, 30, 940, 350], displayFont, textColor, {
       arc: 70,
-      letterSpacing: 0.04,
-      effects: createOutline(0.018, textColor),
+      letterSpacing: 0.08,
+      effects,
     });
     canvas.addArt(['botanical/laurel', accent], [250, 310, 500, 460]);
     canvas.addArt([variant.mascotKey, textColor], [365, 380, 270, 270]);
-    canvas.addText('20', [70, 490, 160, 120], displayFont, textColor);
-    canvas.addText('27', [770, 490, 160, 120], displayFont, textColor);
+    canvas.addText('20', [70, 490, 160, 120], displayFont, textColor, { effects });
+    canvas.addText('27', [770, 490, 160, 120], displayFont, textColor, { effects });
     canvas.addText(variant.name, [110, 790, 780, 140], displayFont, accent, {
-      letterSpacing: 0.06,
-      effects: createOutline(0.018, accent),
+      letterSpacing: 0.1,
+      effects: createOutline(0.022, accent),
     });
     canvas.addText(variant.motto, [150, 950, 700, 48], variant.bodyFont, textColor, {
       letterSpacing: 0.12,

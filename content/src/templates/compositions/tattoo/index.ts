@@ -1,0 +1,15 @@
+import { BANNER_EMBLEM } from './bannerEmblem';
+import { CHEEK_BADGE } from './cheekBadge';
+import { FINE_LINE } from './fineLine';
+import { FLASH_SHEET } from './flashSheet';
+import { TEAM_SHEET } from './teamSheet';
+import { WRIST_BANDS } from './wristBands';
+
+export const TATTOO_COMPOSITIONS = [
+  CHEEK_BADGE,
+  BANNER_EMBLEM,
+  FLASH_SHEET,
+  FINE_LINE,
+  WRIST_BANDS,
+  TEAM_SHEET,
+];
