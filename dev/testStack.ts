@@ -1,5 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
 
 export interface TestStackAddresses {
   appUrl: string;
@@ -8,6 +10,21 @@ export interface TestStackAddresses {
   gatewayUrl: string;
   databaseUrl: string;
   storageDirectory: string;
+}
+
+/** A template is listed only once the worker has rendered its preview. */
+async function waitForSeedJobs({ databaseUrl }: TestStackAddresses) {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  while (
+    (
+      await pool.query(
+        'select from graphile_worker.jobs where last_error is null and run_at <= now()',
+      )
+    ).rowCount
+  ) {
+    await setTimeout(200);
+  }
+  await pool.end();
 }
 
 /** Starts the API, worker, fakes and built browser app in a child process, on a new database. */
@@ -20,6 +37,7 @@ export async function startTestStack() {
     once(child, 'message'),
     exit.then(([code]) => Promise.reject(new Error(`the test stack exited with code ${code}`))),
   ]);
+  await waitForSeedJobs(addresses);
   return {
     ...(addresses as TestStackAddresses),
     async stop() {
