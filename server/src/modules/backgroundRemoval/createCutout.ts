@@ -2,6 +2,7 @@ import { MAX_IMAGE_EDGE_PX } from '@surimono/contracts/uploads';
 import type { InferenceSession } from 'onnxruntime-node';
 import sharp from 'sharp';
 import { limitLongEdge } from '../media/renditions';
+import { readPixels } from '../uploads/decodedImage';
 import { encodeUpload, type ProcessedUpload } from '../uploads/encodeUpload';
 import { applyMatte } from './applyMatte';
 import { createMatteGuide } from './matteGuide';
@@ -45,17 +46,12 @@ export async function createCutout({
   }
 
   // The full image is decoded on libuv's threads while inference blocks this one.
-  const [guide, { data, info }] = await Promise.all([
+  const [guide, image] = await Promise.all([
     predictGuide(session),
-    limitLongEdge(sharp(bytes), MAX_IMAGE_EDGE_PX)
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true }),
+    readPixels(limitLongEdge(sharp(bytes), MAX_IMAGE_EDGE_PX).ensureAlpha()),
   ]);
-  applyMatte(new Uint8ClampedArray(data.buffer, data.byteOffset, data.length), info, guide);
+  const { buffer, byteOffset, length } = image.pixels;
+  applyMatte(new Uint8ClampedArray(buffer, byteOffset, length), image, guide);
   throwIfCanceled();
-  return encodeUpload(
-    { pixels: data, width: info.width, height: info.height, channels: 4 },
-    'webp',
-  );
+  return encodeUpload(image, 'png');
 }

@@ -1,15 +1,11 @@
 import type { FileType } from '@surimono/contracts/fileTypes';
 import { MAX_UPLOAD_PIXELS } from '@surimono/contracts/uploads';
-import sharp, { type OutputInfo } from 'sharp';
+import sharp from 'sharp';
 import { createThreadError } from '../../http/apiError';
 import { limitLongEdge } from '../media/renditions';
+import { type DecodedImage, readPixels } from './decodedImage';
 import { decodeHeic } from './decodeHeic';
 import { renderFirstPdfPage } from './renderPdf';
-
-/** Upright 8-bit sRGB pixels; with four channels, the last is straight alpha. */
-export interface DecodedImage extends Pick<OutputInfo, 'width' | 'height' | 'channels'> {
-  pixels: Uint8Array;
-}
 
 /** Decodes a file to at most `maxEdgePx` per side, checking its pixel count from the header first. */
 export async function decodeImage(
@@ -43,9 +39,5 @@ export async function decodeImage(
     // Without an output profile, sharp leaves a profiled 16-bit image in its P3 working space.
     image.withIccProfile('srgb', { attach: false });
   }
-  const { data, info } = await limitLongEdge(image, maxEdgePx)
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectCorruptFile);
-  return { pixels: data, width: info.width, height: info.height, channels: info.channels };
+  return readPixels(limitLongEdge(image, maxEdgePx)).catch(rejectCorruptFile);
 }

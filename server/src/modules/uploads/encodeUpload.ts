@@ -1,6 +1,7 @@
-import sharp, { type Sharp } from 'sharp';
-import { encodeRenditions, type Renditions } from '../media/renditions';
-import type { DecodedImage } from './decodeImage';
+import { RENDITION_EDGE_PX } from '@surimono/contracts/uploads';
+import type { Sharp } from 'sharp';
+import { encodeRenditions, limitLongEdge, type Renditions } from '../media/renditions';
+import { type DecodedImage, openPixels, readPixels } from './decodedImage';
 
 export interface ProcessedUpload {
   bytes: Uint8Array;
@@ -14,7 +15,7 @@ export interface ProcessedUpload {
 const ENCODERS = {
   jpg: (image: Sharp) => image.jpeg({ quality: 92, chromaSubsampling: '4:4:4' }),
   png: (image: Sharp) => image.png({ compressionLevel: 3, adaptiveFiltering: true }),
-  webp: (image: Sharp) => image.webp({ quality: 95, effort: 0 }),
+  webp: (image: Sharp) => image.webp({ quality: 95, effort: 2 }),
 };
 
 export type StoredExtension = keyof typeof ENCODERS;
@@ -33,10 +34,11 @@ export function isFullyTransparent({ pixels, channels }: DecodedImage): boolean 
 
 /** Returns what is stored beside an image's own file. */
 export async function createDerivedData(image: DecodedImage) {
-  const { pixels, ...raw } = image;
+  // Every rendition starts from the largest one, so the full image is resampled only once.
+  const proxy = await readPixels(limitLongEdge(openPixels(image), RENDITION_EDGE_PX.proxy));
   return {
     isBlank: isFullyTransparent(image),
-    renditions: await encodeRenditions(sharp(pixels, { raw })),
+    renditions: await encodeRenditions(openPixels(proxy)),
   };
 }
 
@@ -45,10 +47,9 @@ export async function encodeUpload(
   image: DecodedImage,
   extension: StoredExtension,
 ): Promise<ProcessedUpload> {
-  const { pixels, ...raw } = image;
   const [bytes, derivedData] = await Promise.all([
-    ENCODERS[extension](sharp(pixels, { raw })).toBuffer(),
+    ENCODERS[extension](openPixels(image)).toBuffer(),
     createDerivedData(image),
   ]);
-  return { ...derivedData, bytes, extension, widthPx: raw.width, heightPx: raw.height };
+  return { ...derivedData, bytes, extension, widthPx: image.width, heightPx: image.height };
 }

@@ -7,7 +7,8 @@ import {
 } from '@surimono/contracts/uploads';
 import sharp from 'sharp';
 import { createThreadError } from '../../http/apiError';
-import { type DecodedImage, decodeImage } from './decodeImage';
+import type { DecodedImage } from './decodedImage';
+import { decodeImage } from './decodeImage';
 import {
   createDerivedData,
   encodeUpload,
