@@ -82,7 +82,7 @@ test('reports each refused row with its cause and imports the rest', async () =>
   const refusedRows = {
     'missing.jpg,Name,,,,': 'missing.jpg does not exist',
     'empty.jpg,Name,,,,': 'the file is empty',
-    'cut.jpg,Name,,,,': 'truncated or corrupt',
+    'cut.jpg,Name,,,,': 'truncated',
     'manifest.csv,Name,,,,': 'is not one of',
     'text.svg,Name,,,,': 'Unsupported SVG feature',
     'https://example.com/a.jpg,Name,,,,': 'is a URL',
