@@ -8,6 +8,7 @@ import { z } from 'zod';
 import accounts from './accounts.json' with { type: 'json' };
 import { startBrowserApp } from './browserApp';
 import cards from './cards.json' with { type: 'json' };
+import { startConsole } from './console';
 import { getDatabaseName, getDatabaseUrl } from './database';
 import { startDevStack } from './stack';
 
@@ -25,6 +26,7 @@ async function allocatePorts() {
   return {
     api,
     app: await findPort(1),
+    console: await findPort(2),
     inbox: await findPort(3),
     identityProvider: await findPort(4),
     paymentGateway: await findPort(5),
@@ -55,13 +57,17 @@ runProgram(async () => {
     storageDirectory,
     seedScope: 'full',
     onSeedProgress: createProgressPrinter(),
-    corsOrigins: [HOST, 'localhost'].map(host => `http://${host}:${ports.app}`),
+    corsOrigins: [HOST, 'localhost'].flatMap(host =>
+      [ports.app, ports.console].map(port => `http://${host}:${port}`),
+    ),
     ports,
   });
   const browserApp = await startBrowserApp({ apiUrl: stack.apiUrl, port: ports.app });
+  const staffConsole = await startConsole({ apiUrl: stack.apiUrl, port: ports.console });
 
   printTable('\nSurimono is running. Press Ctrl-C to stop.', [
     ['App', browserApp.url],
+    ['Staff console', staffConsole.url],
     ['API', stack.apiUrl],
     ['Mail inbox', stack.inbox.url],
     ['Payment gateway', stack.commerce.url],
@@ -85,5 +91,5 @@ runProgram(async () => {
   const shutdown = waitForShutdownSignal();
   await Promise.race([shutdown, stack.seeding.then(() => console.log('The catalogue is seeded.'))]);
   await shutdown;
-  await Promise.all([browserApp.stop(), stack.stop()]);
+  await Promise.all([browserApp.stop(), staffConsole.stop(), stack.stop()]);
 });

@@ -26,6 +26,8 @@ export interface DevStackOptions {
   ports?: Partial<Record<'api' | 'inbox' | 'identityProvider' | 'paymentGateway', number>>;
   /** Overrides the server's environment variables. */
   environment?: Environment;
+  /** Awaited before the API handles each request. */
+  beforeRequest?(url: string): Promise<void>;
 }
 
 const HOST = '127.0.0.1';
@@ -70,6 +72,7 @@ export async function startDevStack(options: DevStackOptions) {
   });
   const dependencies = createDependencies(configuration);
   const app = await createApp(dependencies);
+  app.addHook('onRequest', async request => options.beforeRequest?.(request.url));
   const apiUrl = await app.listen({ host: HOST, port });
 
   await migrateDatabase(databaseUrl, dependencies.logger);

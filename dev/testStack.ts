@@ -27,9 +27,12 @@ async function waitForSeedJobs({ databaseUrl }: TestStackAddresses) {
   await pool.end();
 }
 
-/** Starts the API, worker, fakes and built browser app in a child process, on a new database. */
-export async function startTestStack() {
-  const child = fork(new URL('testStackProcess.ts', import.meta.url), {
+/**
+ * Starts the API, worker, fakes and built browser app in a child process, on a new database.
+ * With `appUrl`, the API accepts the app that is served there, and none is built.
+ */
+export async function startTestStack({ appUrl }: { appUrl?: string } = {}) {
+  const child = fork(new URL('testStackProcess.ts', import.meta.url), appUrl ? [appUrl] : [], {
     execArgv: ['--import', 'tsx'],
   });
   const exit = once(child, 'exit');

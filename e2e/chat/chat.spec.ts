@@ -1,21 +1,18 @@
-import { createPng, readPixel } from '@surimono/server/test/support/images';
+import { createPng } from '@surimono/server/test/support/images';
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from '../support/authForms';
-import { askAboutOrder, attachImage, openChatTab, sendMessage } from '../support/chat';
+import {
+  askAboutOrder,
+  attachImage,
+  expectAttachmentColor,
+  openChatTab,
+  sendMessage,
+} from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';
 
 const getThreadUrl = member => `/staff/chat/threads/${member.user.id}/messages`;
-
-async function expectAttachmentColor(page, color) {
-  const attachment = getButton(page, 'Attached image');
-  const measureDifference = async () => {
-    const pixel = await readPixel(await attachment.screenshot(), 60, 60);
-    return Math.max(...color.map((value, index) => Math.abs(value - pixel[index])));
-  };
-  await expect.poll(measureDifference).toBeLessThan(8);
-}
 
 test('acceptance 12: a message with an image appears in the thread, and so does the staff reply', async ({
   page,

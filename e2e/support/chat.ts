@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { readPixel } from '@surimono/server/test/support/images';
 import type { TFunction } from 'i18next';
 import { getButton, getField } from './authForms';
 import { openCart } from './ordering';
@@ -15,6 +16,16 @@ export async function attachImage(page: Page, t: TFunction, buffer: Buffer) {
   ]);
   await chooser.setFiles({ name: 'proof.png', mimeType: 'image/png', buffer });
   await getButton(page, t('chat.removeAttachment')).waitFor();
+}
+
+/** Waits until the last attachment shows `color`. */
+export async function expectAttachmentColor(page: Page, color: number[]) {
+  const attachment = getButton(page, 'Attached image').last();
+  const measureDifference = async () => {
+    const pixel = await readPixel(await attachment.screenshot(), 60, 60);
+    return Math.max(...color.map((value, index) => Math.abs(value - pixel[index])));
+  };
+  await expect.poll(measureDifference).toBeLessThan(8);
 }
 
 export async function sendMessage(page: Page, t: TFunction, text: string) {

@@ -92,6 +92,7 @@ const serverEnvironmentSchema = z
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     PUBLIC_URL: httpUrlSchema,
     CORS_ORIGINS: listSchema,
+    CONSOLE_DIRECTORY: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
@@ -105,6 +106,7 @@ const serverEnvironmentSchema = z
     /** The API's address as clients see it, without a trailing slash. */
     publicUrl: variables.PUBLIC_URL,
     corsOrigins: variables.CORS_ORIGINS,
+    consoleDirectory: variables.CONSOLE_DIRECTORY,
     logLevel: variables.LOG_LEVEL,
     mail: { smtpUrl: variables.SMTP_URL, from: variables.MAIL_FROM },
     identityProviders: variables.OIDC_PROVIDERS,

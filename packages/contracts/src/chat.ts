@@ -60,7 +60,7 @@ export const markChatReadRequestSchema = z.object({ sentAt: timestampSchema });
 /** `GET /chat/unread`: unread replies for a member, threads with unread messages for staff. */
 export const chatUnreadSchema = z.object({ unreadCount: z.int() });
 
-/** An item of `GET /staff/chat/threads?page=`, most recently active first. */
+/** An item of `GET /staff/chat/threads?page=`: unanswered first, then most recently active. */
 export const chatThreadSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
@@ -72,6 +72,8 @@ export const chatThreadSchema = z.object({
     sentAt: true,
   }),
   unreadCount: z.int(),
+  /** Set by a member's message. Cleared by a reply, or by the thread's `resolve` route. */
+  isUnanswered: z.boolean(),
 });
 
 export type ChatMessage = z.infer<typeof chatMessageSchema>;

@@ -7,7 +7,6 @@ import {
   findAttachedUploads,
 } from '../../modules/chat/attachments';
 import { registerChatRoutes } from '../../modules/chat/routes';
-import { registerConsoleRoutes } from '../../modules/console/routes';
 import { findUploadsInDesigns } from '../../modules/designs/repository';
 import { registerDesignRoutes } from '../../modules/designs/routes';
 import { registerHealthRoutes } from '../../modules/health/routes';
@@ -16,7 +15,7 @@ import { registerUploadRoutes } from '../../modules/uploads/routes';
 import type { Area } from '../area';
 
 export const coreArea: Area = {
-  async registerRoutes(app, dependencies) {
+  registerRoutes(app, dependencies) {
     registerHealthRoutes(app, dependencies);
     registerAuthRoutes(app, dependencies);
     registerAccountRoutes(app, dependencies);
@@ -25,7 +24,6 @@ export const coreArea: Area = {
     registerBackgroundRemovalRoutes(app, dependencies);
     registerMediaRoutes(app, dependencies);
     registerChatRoutes(app, dependencies);
-    await registerConsoleRoutes(app);
   },
   canReadMedia: canReadAttachment,
   findReferencedUploads: async (database, storagePaths) => [

@@ -4,9 +4,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table chat_threads (
       user_id uuid primary key references users on delete cascade,
-      last_message_at timestamptz(3) not null
+      last_message_at timestamptz(3) not null,
+      is_unanswered boolean not null
     );
-    create index on chat_threads (last_message_at desc, user_id);
+    create index on chat_threads (is_unanswered desc, last_message_at desc, user_id);
 
     create table chat_messages (
       id uuid primary key default gen_random_uuid(),

@@ -2,7 +2,7 @@ import type { Role } from '@surimono/contracts/users';
 import type { Generated } from 'kysely';
 
 export interface ChatTables {
-  chatThreads: { userId: string; lastMessageAt: Date };
+  chatThreads: { userId: string; lastMessageAt: Date; isUnanswered: boolean };
   chatMessages: {
     id: Generated<string>;
     userId: string;

@@ -50,15 +50,21 @@ export async function listMessages(
  * Returns a time after the thread's last message, and holds the thread's row lock until the
  * transaction ends. A reader that has seen one message has therefore seen every earlier one.
  */
-async function allocateSentAt(transaction: Transaction, userId: string): Promise<Date> {
+async function allocateSentAt(
+  transaction: Transaction,
+  userId: string,
+  senderRole: Role,
+): Promise<Date> {
+  const isUnanswered = senderRole === 'member';
   await selectUser(transaction, { id: userId })
     .forKeyShare()
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `User ${userId} does not exist`));
   const { lastMessageAt } = await transaction
     .insertInto('chatThreads')
-    .values({ userId, lastMessageAt: sql`clock_timestamp()` })
+    .values({ userId, isUnanswered, lastMessageAt: sql`clock_timestamp()` })
     .onConflict(conflict =>
       conflict.column('userId').doUpdateSet({
+        isUnanswered,
         lastMessageAt: sql`greatest(clock_timestamp(), chat_threads.last_message_at + '1 ms')`,
       }),
     )
@@ -97,7 +103,7 @@ export async function sendMessage(
         attachmentHeightPx: attachment?.heightPx,
         ...(orderId && (await requireOrder(transaction, threadUserId, orderId))),
         clientKey: idempotencyKey?.key,
-        sentAt: await allocateSentAt(transaction, threadUserId),
+        sentAt: await allocateSentAt(transaction, threadUserId, role),
       })
       .returning('id')
       .executeTakeFirstOrThrow();

@@ -17,13 +17,15 @@ import { getIdempotencyKey, idempotencyHeadersSchema } from '../../http/idempote
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
 import { listMessages, markMessagesRead, type Participant, sendMessage } from './messages';
-import { countUnread, listThreads } from './threads';
+import { countUnread, listThreads, resolveThread } from './threads';
 
 type ThreadParams = { userId?: string };
 
+const staffParamsSchema = z.object({ userId: idSchema });
+
 const THREAD_ROUTES: Record<Role, { prefix: string; params: z.ZodType<ThreadParams> }> = {
   member: { prefix: '/chat', params: z.object({}) },
-  staff: { prefix: '/staff/chat/threads/:userId', params: z.object({ userId: idSchema }) },
+  staff: { prefix: '/staff/chat/threads/:userId', params: staffParamsSchema },
 };
 
 function registerThreadRoutes(app: App, database: Database, role: Role): void {
@@ -95,5 +97,21 @@ export function registerChatRoutes(app: App, { database }: Dependencies): void {
       },
     },
     request => listThreads(database, request.query.page),
+  );
+
+  app.post(
+    '/staff/chat/threads/:userId/resolve',
+    {
+      config: { access: 'staff' },
+      schema: {
+        params: staffParamsSchema,
+        body: markChatReadRequestSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async ({ params, body }, reply) => {
+      await resolveThread(database, params.userId, body.sentAt);
+      return reply.status(204).send();
+    },
   );
 }

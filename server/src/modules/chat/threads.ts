@@ -27,6 +27,20 @@ export function countUnread(database: Database, user: User): Promise<{ unreadCou
   return query.executeTakeFirstOrThrow();
 }
 
+/** Marks a thread as needing no reply, unless it has a message after `sentAt`. */
+export async function resolveThread(
+  database: Database,
+  userId: string,
+  sentAt: string,
+): Promise<void> {
+  await database
+    .updateTable('chatThreads')
+    .set({ isUnanswered: false })
+    .where('userId', '=', userId)
+    .where('lastMessageAt', '<=', new Date(sentAt))
+    .execute();
+}
+
 export function listThreads(database: Database, page: number): Promise<Page<ChatThread>> {
   const query = database
     .selectFrom('chatThreads as thread')
@@ -41,13 +55,14 @@ export function listThreads(database: Database, page: number): Promise<Page<Chat
         .as('lastMessage'),
     )
     .selectAll('lastMessage')
-    .select(['thread.userId', 'displayName', 'email'])
+    .select(['thread.userId', 'displayName', 'email', 'isUnanswered'])
     .select(
       selectUnreadMessages(database, 'member')
         .where('userId', '=', sql.ref<string>('thread.userId'))
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .as('unreadCount'),
     )
+    .orderBy('thread.isUnanswered', 'desc')
     .orderBy('thread.lastMessageAt', 'desc')
     .orderBy('thread.userId');
   return selectPage(

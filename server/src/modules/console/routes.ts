@@ -5,15 +5,18 @@ import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import type { App } from '../../http/types';
 
-const BUILD_DIRECTORY = fileURLToPath(new URL('../../../../console/dist', import.meta.url));
+const DEFAULT_DIRECTORY = fileURLToPath(new URL('../../../../console/dist', import.meta.url));
 
 /** Serves the staff console's build. Its files are public; the routes that it calls are not. */
-export async function registerConsoleRoutes(app: App): Promise<void> {
-  if (!existsSync(BUILD_DIRECTORY)) {
+export async function registerConsoleRoutes(
+  app: App,
+  buildDirectory = DEFAULT_DIRECTORY,
+): Promise<void> {
+  if (!existsSync(buildDirectory)) {
     app.log.info('The console is not built, so /console is not served');
     return;
   }
-  await app.register(fastifyStatic, { root: BUILD_DIRECTORY, serve: false });
+  await app.register(fastifyStatic, { root: path.resolve(buildDirectory), serve: false });
 
   app.get('/console', { config: { access: 'public' }, schema: { hide: true } }, (_request, reply) =>
     reply.redirect('/console/'),

@@ -1,0 +1,1 @@
+export { renderProductionFiles } from '../modules/production/renderProductionFiles';
