@@ -63,7 +63,13 @@ test('a drag renders no React component and commits one undo step on release', a
   });
 });
 
-test('a drag near the center snaps to it and shows a guide', async ({ openEditor }) => {
+test('a drag near the center snaps to it, with a guide and a haptic tick', async ({
+  page,
+  openEditor,
+}) => {
+  await page.addInitScript(() => {
+    navigator.vibrate = () => (window.hasVibrated = true);
+  });
   const { dragCanvas, readColors, expectSavedDocument } = await openEditor({
     background,
     layers: [createSquare('square', 100, 100)],
@@ -76,6 +82,7 @@ test('a drag near the center snaps to it and shows a guide', async ({ openEditor
     { beforeRelease: () => expect.poll(readGuide).not.toEqual([WHITE, WHITE]) },
   );
   await expect.poll(readGuide).toEqual([WHITE, WHITE]);
+  expect(await page.evaluate(() => window.hasVibrated)).toBe(true);
   await expectSavedDocument().toMatchObject({ layers: [{ x: expect.closeTo(420) }] });
 });
 

@@ -87,3 +87,19 @@ test('several layers are selected by tapping, then aligned and distributed', asy
   await tapButtons('Position', 'Top', 'Space across');
   await expectSavedDocument().toMatchObject({ layers: [0, 400, 800].map(x => ({ x, y: 100 })) });
 });
+
+test('grouped layers move together until they are ungrouped', async ({ page, openEditor }) => {
+  const { tapCanvas, tapButtons, dragCanvas, expectSavedDocument } = await openEditor({
+    layers: [createSquare('a', 100, 100), createSquare('b', 700, 100)],
+  });
+  await tapCanvas({ x: 220, y: 220 });
+  await tapButtons('More', 'Select all');
+  await expect(page.getByText('2 selected')).toBeVisible();
+  await tapButtons('More', 'Group');
+  await expect(page.getByText('840 × 240 px')).toBeVisible();
+  await tapButtons('Deselect');
+  await dragCanvas({ x: 220, y: 220 }, { x: 220, y: 540 });
+  await tapButtons('More', 'Ungroup');
+  const expectedLayer = { y: expect.closeTo(420), groupId: null };
+  await expectSavedDocument().toMatchObject({ layers: [expectedLayer, expectedLayer] });
+});

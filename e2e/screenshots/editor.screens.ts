@@ -96,3 +96,30 @@ test('editor panels for a shape', async ({ page, member, openEditor, captureScre
   await page.getByRole('tab', { name: t('editor.position.tabs.size') }).tap();
   await captureScreen('editor-size');
 });
+
+test('editor panels for a pattern, offline', async ({
+  context,
+  member,
+  openEditor,
+  captureScreen,
+  t,
+}) => {
+  const { tapButtons, tapCanvas, dragSlider } = await openEditor(await createPoster(member));
+  await tapCanvas({ x: 400, y: 1020 });
+  await tapButtons(t('editor.tools.color'));
+  await captureScreen('editor-recolor');
+  await tapButtons(t('editor.color.eyedropper'));
+  await captureScreen('editor-eyedropper');
+  await tapButtons(t('common.done'), t('editor.tools.pattern'));
+  await context.setOffline(true);
+  await dragSlider(t('editor.pattern.scale'), 0.7);
+  await captureScreen('editor-pattern-offline');
+});
+
+test('editor on a small product', async ({ openEditor, captureScreen, t }) => {
+  const { tapButtons } = await openEditor({ formatKey: 'tattoo-50x50' });
+  await tapButtons(t('editor.tools.layers'));
+  await captureScreen('editor-layers-empty');
+  await tapButtons(t('common.done'), t('editor.tools.background'));
+  await captureScreen('editor-background');
+});

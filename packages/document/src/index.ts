@@ -6,6 +6,7 @@ export * from './limits';
 export * from './masks';
 export * from './operations/arrange';
 export * from './operations/crop';
+export * from './operations/groups';
 export * from './operations/images';
 export * from './operations/layers';
 export * from './operations/masking';

@@ -134,12 +134,12 @@ export class Editor {
     this.store.setState({ ...commitTransaction(state), selectedLayerIds });
   }
 
-  /** Selects a layer as a tap does: alone, or toggled within the selection while multi-selecting. */
-  pickLayer(layerId: string): void {
+  /** Selects layers as a tap does: alone, or toggled within the selection while multi-selecting. */
+  pickLayers(layerIds: readonly string[]): void {
     const { selectedLayerIds, isMultiSelecting } = this.getState();
-    const otherIds = isMultiSelecting ? selectedLayerIds.filter(id => id !== layerId) : [];
-    const isRemoved = isMultiSelecting && selectedLayerIds.includes(layerId);
-    this.select(isRemoved ? otherIds : [...otherIds, layerId]);
+    const otherIds = isMultiSelecting ? selectedLayerIds.filter(id => !layerIds.includes(id)) : [];
+    const isRemoved = isMultiSelecting && otherIds.length < selectedLayerIds.length;
+    this.select(isRemoved ? otherIds : [...otherIds, ...layerIds]);
   }
 
   clearSelection(): void {

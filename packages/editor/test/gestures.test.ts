@@ -1,4 +1,4 @@
-import { createLayer, getCenter } from '@surimono/document';
+import { createLayer, getCenter, groupLayers } from '@surimono/document';
 import { describe, expect, it, vi } from 'vitest';
 import {
   convertToDocumentPoint,
@@ -157,6 +157,31 @@ describe('move', () => {
     touch.drag([230, 200], [250, 200]);
     expect([getLayer('photo').x, getLayer('source').x]).toEqual([150, 180]);
     expect(host.previewDocument).toHaveBeenCalledOnce();
+  });
+});
+
+describe('groups', () => {
+  function createGroupedCanvas() {
+    const canvas = createCanvas([createShape('a'), createShape('b', { x: 600 })]);
+    canvas.editor.edit(document => groupLayers(document, ['a', 'b']));
+    return canvas;
+  }
+
+  it('selects the group on the first tap and one member on the next', () => {
+    const { touch, getSelectedIds } = createGroupedCanvas();
+    touch.tap([200, 200]);
+    expect(getSelectedIds()).toEqual(['a', 'b']);
+    touch.tap([700, 200]);
+    expect(getSelectedIds()).toEqual(['b']);
+  });
+
+  it('moves every member, but not a duplicate of the group', () => {
+    const { editor, touch } = createGroupedCanvas();
+    touch.tap([200, 200]);
+    editor.duplicateSelection();
+    editor.clearSelection();
+    touch.drag([110, 110], [130, 110]);
+    expect(editor.getState().document.layers.map(({ x }) => x)).toEqual([120, 620, 140, 640]);
   });
 });
 

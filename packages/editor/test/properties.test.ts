@@ -4,6 +4,7 @@ import {
   createLayer,
   distributeLayers,
   flipLayers,
+  groupLayers,
   isMaskSource,
   isMaskTarget,
   parseDocument,
@@ -90,6 +91,7 @@ const COMMANDS = {
     ({ editor }, patch) => editor.updateSelection(patch),
   ],
   remove: [fc.constant(null), ({ editor }) => editor.removeSelection()],
+  group: [fc.constant(null), ({ editor }) => editor.editSelection(groupLayers)],
   duplicate: [fc.constant(null), ({ editor }) => editor.duplicateSelection()],
   reorder: [
     fc.constantFrom('front', 'forward', 'backward', 'back'),

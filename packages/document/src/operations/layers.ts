@@ -131,6 +131,7 @@ export function duplicateLayers(
   const copyIdsByOriginalId = new Map<string | null, string>(
     pairs.map(({ original, id }) => [original.id, id]),
   );
+  const copyGroupIds = new Map(originals.map(({ groupId }) => [groupId, groupId && createUuid()]));
   const copies = pairs.map(({ original, id }) =>
     patchLayer(
       { ...original, id },
@@ -138,6 +139,7 @@ export function duplicateLayers(
         x: original.x + offset.x,
         y: original.y + offset.y,
         locked: false,
+        groupId: copyGroupIds.get(original.groupId),
         maskSourceLayerId: copyIdsByOriginalId.get(getMaskSourceId(original)),
       },
     ),

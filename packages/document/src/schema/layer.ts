@@ -27,6 +27,8 @@ const commonFields = {
   hidden: z.boolean().default(false),
   flipX: z.boolean().default(false),
   flipY: z.boolean().default(false),
+  /** Layers with the same value are selected together. It does not affect drawing. */
+  groupId: identifierSchema.nullable().default(null),
 };
 
 const catalogFields = {

@@ -1,6 +1,7 @@
 import {
   findLayer,
   getMaskSourceId,
+  listGroupMembers,
   type DesignDocument,
   type Layer,
   type Point,
@@ -181,7 +182,7 @@ export class GestureController {
     }
     const layer = state.isMultiSelecting ? undefined : this.findSelectableLayer(pointers.first);
     if (layer && !layer.locked && isForeground(layer) && !this.host.isCropping()) {
-      return this.createGesture([layer], pointers);
+      return this.createGesture(listGroupMembers(state.document, layer), pointers);
     }
     return this.createGesture(isOnSelection ? selectedLayers : [], pointers);
   }
@@ -232,6 +233,14 @@ export class GestureController {
     return findLayer(document, getMaskSourceId(layer)) ?? layer;
   }
 
+  /** The first tap on a group selects all of it; a further tap selects one member. */
+  private pickTappedLayer(layer: Layer): void {
+    const { document, selectedLayerIds } = this.editor.getState();
+    const memberIds = listGroupMembers(document, layer).map(({ id }) => id);
+    const isInsideGroup = memberIds.some(id => selectedLayerIds.includes(id));
+    this.editor.pickLayers(isInsideGroup ? [layer.id] : memberIds);
+  }
+
   private handleTap(point: Point, timeMs: number): void {
     const { selectedLayerIds, isMultiSelecting } = this.editor.getState();
     const layer = this.findSelectableLayer(point);
@@ -245,7 +254,7 @@ export class GestureController {
       : isMultiSelecting || selectedLayerIds.length > 0;
     if (changesSelection) {
       if (layer) {
-        this.editor.pickLayer(layer.id);
+        this.pickTappedLayer(layer);
       } else {
         this.editor.clearSelection();
       }

@@ -1,8 +1,11 @@
+import { groupLayers, isGrouped, ungroupLayers } from '@surimono/document';
 import { canBeBackdrop, convertToBackdrop, listSelectedLayers } from '@surimono/editor';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Group from 'lucide-react-native/icons/group';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import Ungroup from 'lucide-react-native/icons/ungroup';
 import Wallpaper from 'lucide-react-native/icons/wallpaper';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
@@ -15,12 +18,13 @@ export function SelectionMenu(sheetProps: { visible: boolean; onClose(): void })
   const { t } = useTranslation();
   const editor = useEditor();
   const getLayerName = useLayerName();
-  const { count, layerName, backdropId } = useEditorState(
+  const { count, isGroup, layerName, backdropId } = useEditorState(
     useShallow(state => {
       const layers = listSelectedLayers(state);
       const layer = layers.length === 1 ? layers[0] : undefined;
       return {
         count: layers.length,
+        isGroup: isGrouped(layers),
         layerName: layer && getLayerName(layer),
         backdropId: layer && canBeBackdrop(layer) ? layer.id : null,
       };
@@ -51,6 +55,16 @@ export function SelectionMenu(sheetProps: { visible: boolean; onClose(): void })
     },
     { label: t('editor.selection.selectAll'), icon: SquareDashed, onPress: selectAllLayers },
   ];
+  if (count > 1) {
+    items.unshift({
+      label: t(isGroup ? 'editor.selection.ungroup' : 'editor.selection.group'),
+      icon: isGroup ? Ungroup : Group,
+      onPress() {
+        editor.editSelection(isGroup ? ungroupLayers : groupLayers);
+        editor.setMultiSelecting(false);
+      },
+    });
+  }
   if (backdropId) {
     items.unshift({
       label: t('editor.selection.setAsBackground'),

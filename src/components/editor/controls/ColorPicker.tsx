@@ -1,7 +1,7 @@
 import { listDocumentColors } from '@surimono/document';
 import Pipette from 'lucide-react-native/icons/pipette';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
@@ -40,6 +40,12 @@ export function ColorPicker({ color, onChange }: ColorPickerProps) {
     onChange(selectedColor);
   }
 
+  // The eyedropper answers later, by when an undo or another stop may have replaced `onChange`.
+  const selectColorRef = useRef(selectColor);
+  useEffect(() => {
+    selectColorRef.current = selectColor;
+  });
+
   function renderSwatches(label: string, colors: string[]) {
     return (
       <SwatchRow
@@ -67,7 +73,9 @@ export function ColorPicker({ color, onChange }: ColorPickerProps) {
           variant="tonal"
           iconSize={20}
           label={t('editor.color.eyedropper')}
-          onPress={() => requestColor({ onPick: selectColor })}
+          onPress={() =>
+            requestColor({ onPick: pickedColor => selectColorRef.current(pickedColor) })
+          }
         />
         {designColors.length > 0 && renderSwatches(t('editor.color.designColors'), designColors)}
       </View>

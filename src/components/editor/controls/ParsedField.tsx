@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextField, type TextFieldProps } from '@/components/common/TextField';
 import { useEditor } from '@/contexts/EditorContext';
 
@@ -29,6 +29,10 @@ export function ParsedField<Value>({
     setValueAtRejection(null);
     setDraftText(null);
   }
+
+  // A native field that is removed while it has focus sends no blur event.
+  const hasDraft = draftText !== null;
+  useEffect(() => (hasDraft ? () => editor.commitTransaction() : undefined), [editor, hasDraft]);
 
   function changeText(text: string) {
     setDraftText(text);

@@ -27,6 +27,7 @@ export const LayerRow = memo(({ layer }: { layer: Layer }) => {
   const isSelected = useEditorState(state => state.selectedLayerIds.includes(id));
   const isMaskSource = useEditorState(state => listMaskTargets(state.document, id).length > 0);
   const maskRole = isMaskSource ? 'maskSource' : getMaskSourceId(layer) && 'maskTarget';
+  const role = maskRole || (layer.groupId && 'grouped');
   // This gesture never activates: it starts the drag on touch, and the list's own pan follows it.
   const gripGesture = Gesture.Pan()
     .runOnJS(true)
@@ -57,13 +58,13 @@ export const LayerRow = memo(({ layer }: { layer: Layer }) => {
         onAccessibilityAction={event =>
           moveLayer(event.nativeEvent.actionName === 'forward' ? 1 : -1)
         }
-        onPress={() => editor.pickLayer(id)}
+        onPress={() => editor.pickLayers([id])}
         style={styles.summary}
       >
         <LayerSummary
           layer={layer}
           title={name}
-          description={maskRole ? t(`editor.layers.${maskRole}`) : undefined}
+          description={role ? t(`editor.layers.${role}`) : undefined}
           isDimmed={hidden}
         />
       </Touchable>
