@@ -1,5 +1,5 @@
 import { formatGroupSchema } from '@surimono/contracts/formats';
-import { getMaskSourceId, parseDocument } from '@surimono/document';
+import { getMaskSourceId, listImageRefs, parseDocument } from '@surimono/document';
 import { createNodeFontRegistry } from '@surimono/fonts/node';
 import { createPrintChecker, getPrintConditions } from '@surimono/preflight';
 import { getVisualBounds } from '@surimono/renderer';
@@ -10,7 +10,11 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { getBuiltInImage } from '../src/images/builtInImages';
 import { loadMaterialLibrary } from '../src/materials/materialLibrary';
 import { buildTemplate } from '../src/templates/buildTemplate';
-import { COMPOSITION_GROUPS, STARTER_TEMPLATES } from '../src/templates/starterTemplates';
+import {
+  COMPOSITION_GROUPS,
+  COVER_TEMPLATES,
+  STARTER_TEMPLATES,
+} from '../src/templates/starterTemplates';
 
 const DATE_PATTERN =
   /(\d{1,2})[.月](\d{1,2})日?\s?\(?([日月火水木金土](?=\))|SUN|MON|TUE|WED|THU|FRI|SAT)/g;
@@ -109,6 +113,14 @@ describe('starter templates', () => {
     const newCount = templates.filter(({ publishedAt }) => publishedAt === undefined).length;
     expect(newCount).toBeGreaterThan(0);
     expect(newCount).toBeLessThanOrEqual(templates.length * 0.05);
+  });
+
+  it('starts with one template per group that needs no image', () => {
+    const coverTemplates = templates.slice(0, COVER_TEMPLATES.length);
+    expect(new Set(coverTemplates.map(template => getFormat(template).group))).toEqual(
+      new Set(formatGroupSchema.options),
+    );
+    expect(coverTemplates.flatMap(({ document }) => listImageRefs(document))).toEqual([]);
   });
 
   it('builds small, valid documents whose text and masks are unlocked', () => {

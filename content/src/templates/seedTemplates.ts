@@ -5,7 +5,7 @@ import { buildTemplate } from './buildTemplate';
 import type { TemplateResources } from './canvas/canvasTypes';
 import type { TemplateDefinition } from './defineComposition';
 import { getTemplatePhoto } from './getTemplatePhoto';
-import { FEATURED_TEMPLATES, STARTER_TEMPLATES } from './starterTemplates';
+import { COVER_TEMPLATES, FEATURED_TEMPLATES, STARTER_TEMPLATES } from './starterTemplates';
 
 /** Two square posts, a T-shirt and a tote bag, none with a photo. */
 const SMALL_SCOPE_KEYS = new Set([
@@ -38,6 +38,11 @@ async function addMissingTemplates(
     await catalog.addTemplate(await buildTemplate(definition, formats, resources));
     reportProgress({ stage, completedCount: ++completedCount, totalCount: missingKeys.size });
   }
+}
+
+/** Adds the first template of each format group. None has an image, so no stage need precede it. */
+export function seedCoverTemplates(context: SeedContext): Promise<void> {
+  return addMissingTemplates(context, 'cover templates', COVER_TEMPLATES);
 }
 
 /** Adds the missing templates among the first few of each format group. */

@@ -40,7 +40,8 @@ const TEMPLATE_GROUPS = COMPOSITION_GROUPS.map(compositions => interleaveLists(c
 /** Every template in display order: the first of each group, then the second. */
 export const STARTER_TEMPLATES = interleaveLists(TEMPLATE_GROUPS);
 
-/** A prefix of `STARTER_TEMPLATES`, so seeding it earlier keeps the display order. */
+// These are prefixes of `STARTER_TEMPLATES`, so seeding them earlier keeps the display order.
+export const COVER_TEMPLATES = STARTER_TEMPLATES.slice(0, TEMPLATE_GROUPS.length);
 export const FEATURED_TEMPLATES = STARTER_TEMPLATES.slice(
   0,
   FEATURED_COUNT_PER_GROUP * TEMPLATE_GROUPS.length,

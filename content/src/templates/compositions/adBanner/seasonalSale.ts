@@ -8,6 +8,7 @@ export const SEASONAL_SALE = defineComposition({
   variants: [
     {
       key: 'ad-new-year-sale',
+      isNew: true,
       titles: ['New Year sale', '新春初売り'],
       tags: 'sale new-year lucky-bag 初売り 正月 福袋 セール 和風',
       lead: '福袋も、数量限定でご用意',

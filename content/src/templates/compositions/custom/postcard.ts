@@ -9,7 +9,7 @@ export const POSTCARD = defineComposition({
       key: 'postcard-year-of-sheep',
       titles: ['Year of the Sheep card', 'ひつじ年の年賀状'],
       tags: 'new-year postcard sheep 年賀状 はがき 未年 ひつじ 正月',
-      isNew: true,
+
       arch: 'HAPPY NEW YEAR',
       heading: 'あけまして\nおめでとう',
       message: 'ふわふわ あたたかな一年になりますように\n令和九年 元旦',

@@ -7,6 +7,7 @@ export const ILLUSTRATION_ROW = defineComposition({
   variants: [
     {
       key: 'header-cafe-tour',
+      isNew: true,
       titles: ['Café diary header', '喫茶めぐりのヘッダー'],
       tags: 'cafe sweets retro profile 喫茶店 カフェ巡り レトロ プロフィール',
       heading: '喫茶めぐり帖',

@@ -5,9 +5,9 @@ import { RECTANGLE_OFFER } from './rectangleOffer';
 import { SKYSCRAPER } from './skyscraper';
 
 export const OTHER_BANNERS_COMPOSITIONS = [
+  SKYSCRAPER,
   RECTANGLE_OFFER,
   CHANNEL_BAND,
-  SKYSCRAPER,
   CHANNEL_PHOTO,
   LEADERBOARD,
 ];

@@ -9,9 +9,9 @@ export const BOOTH_MENU = defineComposition({
   variants: [
     {
       key: 'booth-menu-pop',
-      titles: ['Booth price list, pop', 'ポップなお品書き'],
+      titles: ['Booth price list', 'ポップなお品書き'],
       tags: 'doujin booth price-list event お品書き おしながき 同人 即売会 新刊 グッズ',
-      isNew: true,
+
       heading: 'おしながき',
       event: '5.4 (火)　サークル名',
       space: '東A\n12b',

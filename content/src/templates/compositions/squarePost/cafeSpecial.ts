@@ -10,7 +10,7 @@ export const CAFE_SPECIAL = defineComposition({
   variants: [
     {
       key: 'cafe-cream-soda',
-      titles: ['Retro café cream soda', '純喫茶のクリームソーダ'],
+      titles: ['Cream soda', 'クリームソーダ'],
       tags: 'cafe retro menu drink カフェ 喫茶店 レトロ 新メニュー',
       isNew: true,
       heading: 'クリームソーダ',

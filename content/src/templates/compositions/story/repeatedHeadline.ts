@@ -12,7 +12,7 @@ export const REPEATED_HEADLINE = defineComposition({
       key: 'strawberry-fair',
       titles: ['Strawberry fair', 'いちごフェア'],
       tags: 'strawberry sweets spring fair いちご スイーツ 春 期間限定',
-      isNew: true,
+
       word: 'BERRY',
       heading: 'いちごフェア',
       details: '1.15 (金) から 3.14 (日) まで',

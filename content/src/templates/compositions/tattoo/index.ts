@@ -6,10 +6,10 @@ import { TEAM_SHEET } from './teamSheet';
 import { WRIST_BANDS } from './wristBands';
 
 export const TATTOO_COMPOSITIONS = [
-  CHEEK_BADGE,
   BANNER_EMBLEM,
-  FLASH_SHEET,
+  CHEEK_BADGE,
   FINE_LINE,
+  FLASH_SHEET,
   WRIST_BANDS,
   TEAM_SHEET,
 ];

@@ -7,7 +7,7 @@ export const MASCOT_PORTRAIT = defineComposition({
   variants: [
     {
       key: 'tote-calico',
-      titles: ['Calico errand tote', 'おつかい三毛猫トート'],
+      titles: ['Calico tote', '三毛猫トート'],
       tags: 'cat cute shopping 猫 ねこ かわいい エコバッグ',
       colour: 'Natural',
       isNew: true,

@@ -10,6 +10,7 @@ export const MASCOT_REMARK = defineComposition({
       titles: ['Bath-time bear tee', 'ととのいしろくまT'],
       tags: 'bear sauna onsen cute しろくま サウナ 温泉 ゆるい',
       colour: 'Heather grey',
+      isNew: true,
       remark: 'ととのいました',
       caption: 'HOT BATH CLUB',
       art: 'mascot/bathing-bear',
