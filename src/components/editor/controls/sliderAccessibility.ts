@@ -22,7 +22,8 @@ export function getSliderAccessibility({
 }: SliderDescription): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS derives no trait from `role: 'slider'`, so VoiceOver could not adjust the control.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     // The native values are integers, so the position is given as a percentage.
     'aria-valuemin': 0,
