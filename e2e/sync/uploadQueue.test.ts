@@ -71,3 +71,21 @@ test('eviction keeps the images of drafts and removes all others', async () => {
   expect(await media.readBytes(imageRefs[0])).toEqual(bytes);
   await expect(media.readBytes(unusedPath)).rejects.toMatchObject({ code: 'no_network' });
 });
+
+test('a queued image that is removed from My uploads is sent only for a design, and stays unlisted', async () => {
+  const { uploads } = device.workspace;
+  const designId = await createPhotoDesign(await createPng(60, 40));
+  await uploads.addFile(await createPng(10, 10), 'image');
+  for (const { localRef } of uploads.store.getState()) {
+    await uploads.unlistFile(localRef);
+  }
+  await uploads.sendPendingImages();
+  await device.syncDesigns();
+
+  expect((await member.get(`/designs/${designId}`)).status).toBe(200);
+  expect(uploads.store.getState().slice(0, 2)).toMatchObject([
+    { upload: { widthPx: 60 } },
+    { upload: null },
+  ]);
+  expect((await member.get('/uploads')).body.items).toEqual([]);
+});

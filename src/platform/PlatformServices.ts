@@ -100,7 +100,7 @@ export type LinearGradientProps = PropsWithChildren<{
 }>;
 
 export interface SceneCanvasProps {
-  scene: Scene;
+  scene: Pick<Scene, 'attach'>;
   /** In layout points. */
   viewport: Pick<SharedValue<Viewport>, 'get'>;
   /** Applies to the scene's active plane. */

@@ -4,11 +4,17 @@ import {
   type UploadPurpose,
   type UserUpload,
 } from '@surimono/contracts/uploads';
-import { listImageRefs, replaceImageRef, type DesignDocument } from '@surimono/document';
+import {
+  imageLayerSchema,
+  listImageRefs,
+  replaceImageRef,
+  type DesignDocument,
+} from '@surimono/document';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { uploadMedia } from '@/api/media';
 import { isRefusal, RequestError } from '@/api/RequestError';
+import { unlistUpload } from '@/api/uploads';
 import { JsonFileStore } from './JsonFileStore';
 import { createLocalRef, getLocalFilePath, getLocalId, isLocalRef } from './localRefs';
 import type { MediaCache } from './MediaCache';
@@ -20,16 +26,27 @@ const queuedUploadSchema = z.object({
   purpose: uploadPurposeSchema,
   /** The device cannot decode the file, so only the server's conversion can be drawn. */
   needsConversion: z.boolean(),
+  /** Upright; null when unknown. */
+  size: imageLayerSchema.shape.sourceSize,
+  /** The file is shown in "My uploads". */
+  isListed: z.boolean(),
   upload: uploadSchema.nullable(),
   refusal: refusalSchema.nullable(),
 });
 
 export type QueuedUpload = z.infer<typeof queuedUploadSchema>;
 
+/** Tests whether the file is to be uploaded even if nothing refers to it. */
+export function isPendingImage({ isListed, upload, refusal }: QueuedUpload): boolean {
+  return isListed && !upload && !refusal;
+}
+
 /** Files that are usable at once under a local reference, and uploaded when the network allows. */
 export class UploadQueue {
   /** The fraction sent of each transfer in flight, by local reference. */
   readonly progressStore = createStore<Record<string, number | undefined>>(() => ({}));
+  /** Whether a transfer has failed since launch, by local reference. */
+  readonly failureStore = createStore<Record<string, boolean | undefined>>(() => ({}));
   private readonly transfers = new Map<string, Promise<UserUpload>>();
 
   private constructor(
@@ -54,7 +71,10 @@ export class UploadQueue {
   async addFile(
     bytes: Uint8Array,
     purpose: UploadPurpose,
-    { needsConversion = false } = {},
+    {
+      needsConversion = false,
+      size = null,
+    }: Partial<Pick<QueuedUpload, 'needsConversion' | 'size'>> = {},
   ): Promise<string> {
     const localRef = createLocalRef();
     await this.context.fileStorage.writeBytes(
@@ -63,7 +83,15 @@ export class UploadQueue {
     );
     await this.file.updateState(entries => [
       ...entries,
-      { localRef, purpose, needsConversion, upload: null, refusal: null },
+      {
+        localRef,
+        purpose,
+        needsConversion,
+        size,
+        isListed: purpose === 'image',
+        upload: null,
+        refusal: null,
+      },
     ]);
     return localRef;
   }
@@ -107,12 +135,18 @@ export class UploadQueue {
 
   /** Uploads the pending images. Other files are uploaded by the request that refers to them. */
   sendPendingImages(): Promise<void> {
-    return processEach(
-      this.store
-        .getState()
-        .filter(entry => entry.purpose === 'image' && !entry.upload && !entry.refusal),
-      entry => this.completeUpload(entry.localRef),
+    return processEach(this.store.getState().filter(isPendingImage), entry =>
+      this.completeUpload(entry.localRef),
     );
+  }
+
+  /** Removes an image from "My uploads". Its file stays, because a design may use it. */
+  async unlistFile(localRef: string): Promise<void> {
+    const upload = this.findEntry(localRef)?.upload;
+    if (upload) {
+      await unlistUpload(this.context.http, upload.id);
+    }
+    await this.updateEntry(localRef, { isListed: false });
   }
 
   async removeFiles(localRefs: string[]): Promise<void> {
@@ -144,6 +178,7 @@ export class UploadQueue {
     needsConversion,
   }: QueuedUpload): Promise<UserUpload> {
     const { http, rootPath, emitEvent } = this.context;
+    this.progressStore.setState({ [localRef]: 0 });
     try {
       const upload = await uploadMedia(http, purpose, {
         filePath: getLocalFilePath(rootPath, localRef),
@@ -154,10 +189,14 @@ export class UploadQueue {
         // If the copy fails, the file is downloaded when it is needed.
         await Promise.allSettled([this.media.addUploadedFile(localRef, upload.storagePath)]);
       }
+      if (purpose === 'image' && !this.findEntry(localRef)?.isListed) {
+        await unlistUpload(http, upload.id);
+      }
       await this.updateEntry(localRef, { upload });
       emitEvent({ type: 'uploadCompleted', localRef, upload });
       return upload;
     } catch (error) {
+      this.failureStore.setState({ [localRef]: true });
       if (isRefusal(error)) {
         const refusal = createRefusal(error);
         await this.updateEntry(localRef, { refusal });

@@ -11,7 +11,7 @@ import { refreshThumbnails, type ThumbnailRenderer } from './refreshThumbnails';
 import { RetryLoop } from './RetryLoop';
 import { SerialTask } from './SerialTask';
 import type { SyncContext, SyncEvent } from './syncContext';
-import { UploadQueue } from './UploadQueue';
+import { isPendingImage, UploadQueue } from './UploadQueue';
 
 const AUTOSAVE_DELAY_MS = 3000;
 
@@ -53,11 +53,7 @@ export async function openWorkspace({ userId, renderThumbnail, ...services }: Wo
   await uploads.removeFiles(
     uploads.store
       .getState()
-      .filter(
-        entry =>
-          !referencedRefs.has(entry.localRef) &&
-          (entry.purpose !== 'image' || entry.upload || entry.refusal),
-      )
+      .filter(entry => !referencedRefs.has(entry.localRef) && !isPendingImage(entry))
       .map(entry => entry.localRef),
   );
   void Promise.allSettled([media.evictFiles(referencedRefs)]);

@@ -9,6 +9,12 @@ export {
 export * from './imageCodec';
 export * from './pixels';
 export * from './resources';
+export {
+  renderRetouchedImage,
+  type BrushStroke,
+  type RetouchSources,
+} from './retouch/brushStrokes';
+export * from './retouch/RetouchPreview';
 export * from './scene/Scene';
 export * from './scene/sceneFrame';
 export { PROXY_SIDE_PX } from './scene/SceneImages';

@@ -18,6 +18,7 @@ import type {
 // The annotations make the compiler check each number against the library.
 export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
 export const ALPHA_UNPREMULTIPLIED: AlphaType.Unpremul = 3;
+export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_SOURCE_IN: BlendMode.SrcIn = 5;
 export const BLEND_DESTINATION_OUT: BlendMode.DstOut = 8;
 export const BLEND_SOURCE_ATOP: BlendMode.SrcATop = 9;

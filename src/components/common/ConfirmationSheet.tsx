@@ -17,6 +17,7 @@ interface ConfirmationSheetProps {
   loading?: boolean;
   onConfirm(): void;
   onClose(): void;
+  onDismissed?(): void;
 }
 
 export function ConfirmationSheet({

@@ -1,7 +1,7 @@
-import { MAX_UPLOAD_BYTES, type UploadPurpose } from '@surimono/contracts/uploads';
+import type { UploadPurpose } from '@surimono/contracts/uploads';
 import type { ImageSource } from '@surimono/document';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { RequestError } from '@/api/RequestError';
 import { PermissionSheet } from '@/components/common/PermissionSheet';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -14,38 +14,40 @@ export function useImageImport(purpose: UploadPurpose = 'image') {
   const { permissions, pickFile, imageCodec } = usePlatform();
   const { uploads } = useWorkspace();
   const showError = useShowError();
-  const [isImporting, setIsImporting] = useState(false);
+  const [activeSource, setActiveSource] = useState<PickerSource>();
   const [deniedKind, setDeniedKind] = useState<'readPhotos' | 'camera'>();
+  // Being always stale, this is read again when the member returns from Settings.
+  const cameraQuery = useQuery({
+    queryKey: ['isCameraDenied'],
+    queryFn: () => permissions.isDenied('camera'),
+    networkMode: 'always',
+    staleTime: 0,
+  });
 
   /** Resolves to null when the member cancels, or after showing why the import failed. */
   async function importImage(source: PickerSource): Promise<ImageSource | null> {
+    setActiveSource(source);
     try {
       const kind = source === 'camera' ? 'camera' : 'readPhotos';
       if (source !== 'files' && !(await permissions.requestAccess(kind))) {
         setDeniedKind(kind);
+        await cameraQuery.refetch();
         return null;
       }
       const file = await pickFile(source);
       if (!file) {
         return null;
       }
-      if (file.sizeBytes > MAX_UPLOAD_BYTES) {
-        throw new RequestError(
-          'file_too_large',
-          `sizeBytes ${file.sizeBytes} exceeds ${MAX_UPLOAD_BYTES}`,
-        );
-      }
-      setIsImporting(true);
-      const { bytes, size } = await prepareImageUpload(imageCodec, await file.readBytes());
+      const { bytes, size } = await prepareImageUpload(imageCodec, file);
       return {
-        imageRef: await uploads.addFile(bytes, purpose, { needsConversion: size === null }),
+        imageRef: await uploads.addFile(bytes, purpose, { size, needsConversion: size === null }),
         sourceSize: size,
       };
     } catch (error) {
       showError(error);
       return null;
     } finally {
-      setIsImporting(false);
+      setActiveSource(undefined);
     }
   }
 
@@ -56,5 +58,11 @@ export function useImageImport(purpose: UploadPurpose = 'image') {
       onClose={() => setDeniedKind(undefined)}
     />
   );
-  return { importImage, isImporting, permissionSheet };
+  return {
+    importImage,
+    activeSource,
+    isImporting: activeSource !== undefined,
+    isCameraDenied: cameraQuery.data === true,
+    permissionSheet,
+  };
 }

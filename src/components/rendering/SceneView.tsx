@@ -1,4 +1,4 @@
-import type { Viewport } from '@surimono/renderer';
+import type { Scene, Viewport } from '@surimono/renderer';
 import { useCallback, useEffect, useRef } from 'react';
 import { PixelRatio, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
@@ -10,7 +10,11 @@ import type { SceneCanvasProps } from '@/platform/PlatformServices';
 const SETTLE_DELAY_MS = 90;
 
 /** Shows `scene` across its parent. A pan or zoom moves the last frame, and is redrawn once it ends. */
-export function SceneView({ scene, viewport, activeTransform }: SceneCanvasProps) {
+export function SceneView({
+  scene,
+  viewport,
+  activeTransform,
+}: SceneCanvasProps & { scene: Scene }) {
   const { SceneCanvas } = usePlatform();
   const layoutRef = useRef<LayoutRectangle>(undefined);
   const settleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);

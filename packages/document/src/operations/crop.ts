@@ -57,3 +57,22 @@ export function setCropAspectRatio(layer: ImageLayer, aspectRatio: number): Imag
   const crop = positionCrop({ w: w / zoom, h: h / zoom }, getCenter(layer.crop));
   return centerLayer({ ...layer, ...frame, crop }, getCenter(layer));
 }
+
+/** Shrinks the frame to `bounds`, given in fractions of the crop. What remains does not move. */
+export function trimCrop(layer: ImageLayer, bounds: Rect): ImageLayer {
+  const { crop, w, h, flipX, flipY, rotation } = layer;
+  const origin = getCenter(layer);
+  const { x, y } = getCenter(bounds);
+  const center = {
+    x: origin.x + (x - 0.5) * (flipX ? -w : w),
+    y: origin.y + (y - 0.5) * (flipY ? -h : h),
+  };
+  const trimmedCrop = positionCrop(
+    { w: crop.w * bounds.w, h: crop.h * bounds.h },
+    { x: crop.x + crop.w * x, y: crop.y + crop.h * y },
+  );
+  return centerLayer(
+    { ...layer, w: w * bounds.w, h: h * bounds.h, crop: trimmedCrop },
+    rotatePoint(center, origin, rotation),
+  );
+}

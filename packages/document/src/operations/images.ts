@@ -10,6 +10,9 @@ export type ImageSource = Pick<ImageLayer, 'imageRef' | 'sourceSize'> &
 
 type FrameSize = Pick<Rect, 'w' | 'h'>;
 
+/** A smaller difference between two aspect ratios comes from rounding to whole pixels. */
+const MAX_DISTORTION = 0.005;
+
 /** Returns the largest centered crop of an image that fills `frame` without distortion. */
 export function getCoverCrop(sourceSize: SizePx | null, frame: FrameSize): Rect {
   const ratio = sourceSize ? frame.w / frame.h / (sourceSize.width / sourceSize.height) : 1;
@@ -49,12 +52,40 @@ export function replaceImage(
       ? {
           ...layer,
           imageRef,
-          sourceSize,
+          // Keeping a size makes a file that is not converted yet fill the frame once it is.
+          sourceSize: sourceSize ?? layer.sourceSize,
           assetId,
           credit,
           originalImageRef: null,
-          crop: getCoverCrop(sourceSize, layer),
+          crop: getCoverCrop(sourceSize ?? layer.sourceSize, layer),
         }
+      : layer,
+  );
+}
+
+/** Shows a cutout of the layer's image, which has the same aspect ratio, and keeps the original. */
+export function setEditedImage(
+  document: DesignDocument,
+  layerId: string,
+  { imageRef, sourceSize }: ImageSource,
+): DesignDocument {
+  return mapLayers(document, [layerId], layer =>
+    layer.type === 'image'
+      ? {
+          ...layer,
+          imageRef,
+          sourceSize,
+          originalImageRef: layer.originalImageRef ?? layer.imageRef,
+        }
+      : layer,
+  );
+}
+
+/** Shows the image that the layer had before the first `setEditedImage`. */
+export function restoreOriginalImage(document: DesignDocument, layerId: string): DesignDocument {
+  return mapLayers(document, [layerId], layer =>
+    layer.type === 'image' && layer.originalImageRef !== null
+      ? { ...layer, imageRef: layer.originalImageRef, originalImageRef: null }
       : layer,
   );
 }
@@ -72,6 +103,16 @@ function containSource(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
     h,
     crop: { x: 0, y: 0, w: 1, h: 1 },
   };
+}
+
+/** Keeps an image undistorted when its stored size turns out to have another aspect ratio. */
+function adoptSourceSize(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
+  if (!layer.sourceSize) {
+    return containSource(layer, sourceSize);
+  }
+  const { width, height } = layer.sourceSize;
+  const distortion = Math.abs((sourceSize.width / sourceSize.height) * (height / width) - 1);
+  return distortion > MAX_DISTORTION ? { ...layer, crop: getCoverCrop(sourceSize, layer) } : layer;
 }
 
 /**
@@ -95,7 +136,7 @@ export function replaceImageRef(
       return renamed;
     }
     return {
-      ...(sourceSize && !renamed.sourceSize ? containSource(renamed, sourceSize) : renamed),
+      ...(sourceSize ? adoptSourceSize(renamed, sourceSize) : renamed),
       imageRef: toRef,
       sourceSize: sourceSize ?? renamed.sourceSize,
     };

@@ -73,6 +73,8 @@ export const textLayerSchema = z.object({
   textEffectParameters: textEffectParametersSchema.prefault({}),
 });
 
+export const MIN_WHITE_POINT = 0.25;
+
 export const imageLayerSchema = z.object({
   ...commonFields,
   ...catalogFields,
@@ -95,11 +97,13 @@ export const imageLayerSchema = z.object({
     })
     .default({ x: 0, y: 0, w: 1, h: 1 }),
   cornerRadius: cornerRadiusSchema,
-  /** Makes white transparent: alpha falls to 0 as the darkest channel rises from 0.8 to 0.92. */
+  /** Makes white transparent: alpha falls to 0 as the darkest channel rises to `whitePoint`. */
   removesWhite: z.boolean().default(false),
+  /** Lower for paper that was photographed, and so looks gray. */
+  whitePoint: z.number().min(MIN_WHITE_POINT).max(1).default(0.92),
   /** Rounds alpha to 0 or 1, after `removesWhite`. */
   binarizesAlpha: z.boolean().default(false),
-  /** The image before its background was removed. */
+  /** The image before its background was removed or erased. */
   originalImageRef: z.string().min(1).max(500).nullable().default(null),
   /** The preset that `imageEffectParameters.filter` started from. */
   imageEffect: identifierSchema.nullable().default(null),

@@ -10,12 +10,13 @@ import { defineRuntimeShader } from './runtimeShaders';
 const createInkShader = defineRuntimeShader(`
 uniform shader image;
 uniform float removesWhite;
+uniform float whitePoint;
 uniform float binarizesAlpha;
 
 half4 main(float2 position) {
   float4 source = image.eval(position);
   float3 color = saturate(source.rgb / max(source.a, 0.001));
-  float whiteness = smoothstep(0.8, 0.92, min(color.r, min(color.g, color.b)));
+  float whiteness = smoothstep(whitePoint - 0.12, whitePoint, min(color.r, min(color.g, color.b)));
   float alpha = source.a * (1.0 - removesWhite * whiteness);
   alpha = mix(alpha, step(0.5, alpha), binarizesAlpha);
   return half4(color * alpha, alpha);
@@ -32,7 +33,7 @@ export function createCropShader(
   image: SkImage,
 ): SkShader {
   const { skia, trackResource } = context;
-  const { crop, removesWhite, binarizesAlpha } = layer;
+  const { crop, removesWhite, whitePoint, binarizesAlpha } = layer;
   const fullWidth = layer.w / crop.w;
   const fullHeight = layer.h / crop.h;
   const matrix = trackResource(skia.Matrix());
@@ -42,7 +43,7 @@ export function createCropShader(
     image.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_NEAREST, matrix),
   );
   return removesWhite || binarizesAlpha
-    ? createInkShader(context, shader, [Number(removesWhite), Number(binarizesAlpha)])
+    ? createInkShader(context, shader, [Number(removesWhite), whitePoint, Number(binarizesAlpha)])
     : shader;
 }
 

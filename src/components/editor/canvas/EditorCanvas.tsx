@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SceneView } from '@/components/rendering/SceneView';
 import { useEditor, useEditorScene, type ColorRequest } from '@/contexts/EditorContext';
+import { PendingLayerFrames } from '../uploads/PendingLayerFrames';
 import { CanvasBackdrop } from './CanvasBackdrop';
 import { CanvasControls } from './CanvasControls';
 import { Eyedropper } from './Eyedropper';
@@ -43,6 +44,7 @@ export function EditorCanvas({ colorRequest }: { colorRequest: ColorRequest | nu
         <View style={StyleSheet.absoluteFill}>
           <CanvasBackdrop pageRect={pageRect} viewport={viewport} />
           <SceneView scene={scene} viewport={viewport} activeTransform={feedback.activeTransform} />
+          <PendingLayerFrames feedback={feedback} viewport={viewport} />
           <SelectedLayerOutlines feedback={feedback} viewport={viewport} />
           <SnapGuides feedback={feedback} viewport={viewport} />
           <PageOutline pageRect={pageRect} viewport={viewport} />

@@ -102,7 +102,7 @@ export function createSampleLayer(layer: EffectLayer): EffectLayer {
         .join('') ?? 'Aa';
     return createLayer('text', { ...SAMPLE_FRAME, text, fontId: layer.fontId, fill: layer.fill });
   }
-  const { crop, w, h, imageRef, flipX, flipY, removesWhite } = layer;
+  const { crop, w, h, imageRef, flipX, flipY, removesWhite, whitePoint } = layer;
   const side = Math.min(w, h);
   const squareCrop = positionCrop(
     { w: crop.w * (side / w), h: crop.h * (side / h) },
@@ -114,6 +114,7 @@ export function createSampleLayer(layer: EffectLayer): EffectLayer {
     flipX,
     flipY,
     removesWhite,
+    whitePoint,
     crop: squareCrop,
   });
 }

@@ -1,4 +1,6 @@
 import Aperture from 'lucide-react-native/icons/aperture';
+import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +8,15 @@ import { Spinner } from '@/components/common/Spinner';
 import { useImageImport } from '@/components/images/useImageImport';
 import { useEditor, useEditorDesign } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/navigation/routes';
+import type { PickerSource } from '@/platform/PlatformServices';
 import { PanelAction } from '../controls/PanelAction';
 import { PanelRow } from '../controls/PanelRow';
+
+const DEVICE_SOURCES = [
+  { source: 'library', icon: Images, labelKey: 'editor.images.library' },
+  { source: 'camera', icon: Camera, labelKey: 'images.camera' },
+  { source: 'files', icon: FolderOpen, labelKey: 'images.files' },
+] as const;
 
 interface ImageSourceOptionsProps {
   /** The image layer to show the chosen image in. Without it, a layer is added. */
@@ -22,15 +31,16 @@ export function ImageSourceOptions({ replaceLayerId, onFinish }: ImageSourceOpti
   const editor = useEditor();
   const { designId } = useEditorDesign();
   const navigation = useAppNavigation();
-  const { importImage, isImporting, permissionSheet } = useImageImport();
+  const { importImage, activeSource, isImporting, isCameraDenied, permissionSheet } =
+    useImageImport();
 
   function openStockPicker(source: 'builtin' | 'provider') {
     navigation.navigate('StockPicker', { designId, source, replaceLayerId });
     onFinish();
   }
 
-  async function importFromLibrary() {
-    const image = await importImage('library');
+  async function importFromDevice(source: PickerSource) {
+    const image = await importImage(source);
     if (image && editor.placeImage(image, replaceLayerId)) {
       onFinish();
     }
@@ -39,14 +49,19 @@ export function ImageSourceOptions({ replaceLayerId, onFinish }: ImageSourceOpti
   return (
     <>
       <PanelRow>
-        <PanelAction
-          icon={isImporting ? undefined : Images}
-          label={t('editor.images.library')}
-          disabled={isImporting}
-          onPress={importFromLibrary}
-        >
-          <Spinner />
-        </PanelAction>
+        {DEVICE_SOURCES.filter(({ source }) => source !== 'camera' || !isCameraDenied).map(
+          ({ source, icon, labelKey }) => (
+            <PanelAction
+              key={source}
+              icon={source === activeSource ? undefined : icon}
+              label={t(labelKey)}
+              disabled={isImporting}
+              onPress={() => importFromDevice(source)}
+            >
+              <Spinner />
+            </PanelAction>
+          ),
+        )}
         <PanelAction
           icon={Search}
           label={t('editor.images.stock')}

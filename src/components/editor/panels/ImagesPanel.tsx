@@ -1,12 +1,15 @@
 import { useEditor } from '@/contexts/EditorContext';
-import { PanelScrollView } from '../controls/PanelScrollView';
+import { UploadLibrary } from '../uploads/UploadLibrary';
 import { ImageSourceOptions } from './ImageSourceOptions';
 
 export function ImagesPanel({ replaceLayerId }: { replaceLayerId?: string }) {
   const editor = useEditor();
   return (
-    <PanelScrollView>
-      <ImageSourceOptions replaceLayerId={replaceLayerId} onFinish={() => editor.closeTool()} />
-    </PanelScrollView>
+    <UploadLibrary
+      header={
+        <ImageSourceOptions replaceLayerId={replaceLayerId} onFinish={() => editor.closeTool()} />
+      }
+      onChoose={image => editor.placeImage(image, replaceLayerId) && editor.closeTool()}
+    />
   );
 }

@@ -20,6 +20,7 @@ export const designTools: EditorTool[] = [
     getLabel: t => t('editor.tools.images'),
     scope: 'design',
     Panel: ImagesPanel,
+    panelHeight: 'full',
   },
   {
     id: 'shapes',

@@ -27,6 +27,7 @@ export const TOOL_ORDER = [
   'effects',
   'adjust',
   'removeBackground',
+  'cleanUp',
   'mask',
   'position',
   'opacity',

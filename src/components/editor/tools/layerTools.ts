@@ -34,6 +34,7 @@ export const layerTools: EditorTool[] = [
     scope: 'selection',
     isAvailable: ({ layer }) => layer?.type === 'image',
     Panel: ReplaceImagePanel,
+    panelHeight: 'full',
   },
   {
     id: 'pattern',
