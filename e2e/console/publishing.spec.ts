@@ -81,6 +81,7 @@ test('a tote variant, a material and a template published in the console are ord
   await expect(page.getByRole('heading', { name: 'Make goods' })).toBeHidden();
   await tapButton(page, 'Blue band');
   await tapButton(page, 'Use');
+  await tapButton(page, 'Done');
   await openMaterialPicker(page, t);
   await tapButton(page, 'round crest');
   await tapButton(page, 'Order');

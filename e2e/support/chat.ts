@@ -18,9 +18,9 @@ export async function attachImage(page: Page, t: TFunction, buffer: Buffer) {
   await getButton(page, t('chat.removeAttachment')).waitFor();
 }
 
-/** Waits until the last attachment shows `color`. */
+/** Waits until the first attachment, which in the app's inverted list is the newest, shows `color`. */
 export async function expectAttachmentColor(page: Page, color: number[]) {
-  const attachment = getButton(page, 'Attached image').last();
+  const attachment = getButton(page, 'Attached image').first();
   const measureDifference = async () => {
     const pixel = await readPixel(await attachment.screenshot(), 60, 60);
     return Math.max(...color.map((value, index) => Math.abs(value - pixel[index])));

@@ -20,7 +20,7 @@ export function PrintPage({ sheet }: { sheet: PrintSheet }) {
   const title = t(`orders.print.${sheet}`);
   useDocumentTitle(`${title} · Surimono`);
   return (
-    <main>
+    <main className={classes.page}>
       <div className={classes.toolbar}>
         <Stack w="210mm" mx="auto" py="lg">
           <Group justify="space-between">

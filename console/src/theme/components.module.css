@@ -1,3 +1,11 @@
+.overlay {
+  background: var(--scrim);
+}
+
+.modalContent {
+  border: var(--border);
+}
+
 .dialogTitle {
   font-size: 1.125rem;
   font-weight: 700;

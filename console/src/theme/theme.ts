@@ -81,6 +81,7 @@ export const theme = createTheme({
     Drawer: {
       defaultProps: { position: 'right', padding: 'lg' },
       classNames: {
+        overlay: classes.overlay,
         title: classes.dialogTitle,
         header: classes.drawerHeader,
         content: classes.drawerContent,
@@ -93,7 +94,11 @@ export const theme = createTheme({
     },
     Modal: {
       defaultProps: { centered: true, radius: 'xl', padding: 'lg' },
-      classNames: { title: classes.dialogTitle },
+      classNames: {
+        overlay: classes.overlay,
+        title: classes.dialogTitle,
+        content: classes.modalContent,
+      },
     },
     NumberInput: { defaultProps: { hideControls: true, allowNegative: false } },
     Table: {

@@ -107,6 +107,7 @@ test.each([
   ['444000000000', 'tracking_rounded'],
   ['', 'tracking_missing'],
   ['#N/A', 'tracking_invalid'],
+  ['about 123456789013', 'tracking_invalid'],
   ['2027-01-08', 'tracking_invalid'],
   ['123,456,789,013', 'malformed_row'],
 ])('refuses the tracking number %j as %s', async (cell, outcome) => {

@@ -34,7 +34,7 @@ export function MessageBubble({ message }: { message: ChatMessage }) {
         />
       )}
       {body && <p>{body}</p>}
-      <Text fz={11} c="dimmed">
+      <Text component="time" dateTime={message.sentAt} fz={11} c="dimmed">
         {formatDateTime(message.sentAt)}
       </Text>
     </div>

@@ -18,6 +18,7 @@ interface ProductMockupProps {
   artworkPath?: string | null;
   /** A print render, whose bleed is cropped off. */
   renderPath?: string | null;
+  outlinesPrintArea?: boolean;
 }
 
 function renderPaths(paths: MockupPath[]) {
@@ -31,12 +32,19 @@ export function ProductMockup({
   sizePx,
   artworkPath,
   renderPath,
+  outlinesPrintArea,
 }: ProductMockupProps) {
   const { sizeMm, printArea, basePaths, shadingPaths } = createMockup(
     getProductAppearance(product, variant),
   );
   const { url, isLoading } = useMediaUrl(renderPath ?? artworkPath);
   const bleedMm = renderPath ? BLEED_MM : 0;
+  const printAreaFrame = {
+    x: printArea.x,
+    y: printArea.y,
+    width: printArea.w,
+    height: printArea.h,
+  };
   return (
     <svg
       className={classes.picture}
@@ -47,7 +55,7 @@ export function ProductMockup({
       aria-busy={isLoading}
     >
       {renderPaths(basePaths)}
-      <svg x={printArea.x} y={printArea.y} width={printArea.w} height={printArea.h}>
+      <svg {...printAreaFrame}>
         <image
           href={url}
           x={-bleedMm}
@@ -58,6 +66,7 @@ export function ProductMockup({
         />
       </svg>
       {renderPaths(shadingPaths)}
+      {outlinesPrintArea && <rect {...printAreaFrame} className={classes.printArea} />}
     </svg>
   );
 }

@@ -95,6 +95,13 @@
   object-fit: contain;
 }
 
+.printArea {
+  fill: var(--tint-accent);
+  stroke: var(--accentFill);
+  stroke-dasharray: 4 3;
+  vector-effect: non-scaling-stroke;
+}
+
 .drawerFooter {
   flex: none;
   padding: 14px var(--mantine-spacing-lg);

@@ -37,8 +37,8 @@ export function OrderItemCard({ order, item }: { order: Order; item: OrderItem }
               <Text fw={700} fz={15}>
                 {formatGoodsLabel(item, language)}
               </Text>
-              <Text fw={800} fz={20} flex="none">
-                × {item.quantity}
+              <Text fw={800} fz={17} flex="none">
+                {t('orders.pieceCount', { count: item.quantity })}
               </Text>
             </Group>
             <Text size="sm">{item.title}</Text>

@@ -58,6 +58,14 @@
   }
 }
 
+@media screen {
+  .page {
+    display: flow-root;
+    min-height: 100dvh;
+    background: var(--surfaceCard);
+  }
+}
+
 @media print {
   .toolbar {
     display: none;

@@ -61,7 +61,12 @@ export function VariantDrawer({
       onClose={onClose}
     >
       <Group align="start" gap="lg" wrap="nowrap">
-        <ProductMockup product={product} variant={{ ...drawableVariant, colourHex }} sizePx={216} />
+        <ProductMockup
+          product={product}
+          variant={{ ...drawableVariant, colourHex }}
+          sizePx={216}
+          outlinesPrintArea
+        />
         <SimpleGrid cols={2} flex={1} spacing="sm">
           <TextInput label={t('products.sizeLabel')} {...form.getInputProps('sizeLabel')} />
           <TextInput label={t('products.sizeLabelJa')} {...form.getInputProps('sizeLabelJa')} />

@@ -52,7 +52,7 @@ export const shipping = {
       tracking_missing: 'The tracking number is empty.',
       tracking_rounded:
         'A spreadsheet rounded this number. Format the column as text and enter it again.',
-      tracking_invalid: 'A tracking number has 10 to 22 digits or letters.',
+      tracking_invalid: 'Use 10 to 22 digits, or a postal number such as EJ123456789JP.',
       carrier_invalid: "The carrier's name is too long.",
     },
   },

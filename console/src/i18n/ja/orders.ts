@@ -12,7 +12,7 @@ export const orders: Translation<typeof english> = {
   selectAll: 'このページをすべて選択',
   deletedAccount: '退会済み',
   orderCount_other: '{{count, number}}件',
-  pieceCount_other: '計{{count, number}}点',
+  pieceCount_other: '{{count, number}}点',
   moreLines_other: 'ほか{{count}}品目',
   printArea: '印刷範囲 {{w}}×{{h}}mm',
   unitPrice: '単価 {{price}}',

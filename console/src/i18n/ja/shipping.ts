@@ -51,7 +51,7 @@ export const shipping: Translation<typeof english> = {
       tracking_missing: '送り状番号が空欄です。',
       tracking_rounded:
         '表計算ソフトで番号が丸められています。列の書式を「文字列」にして入力し直してください。',
-      tracking_invalid: '送り状番号は10〜22桁の英数字で入力してください。',
+      tracking_invalid: '10〜22桁の数字か、EJ123456789JPの形式で入力してください。',
       carrier_invalid: '配送業者名が長すぎます。',
     },
   },

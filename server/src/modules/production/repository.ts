@@ -8,6 +8,8 @@ import { enqueueJob } from '../../jobs/queue';
 /** A set that is not ready this long after its last attempt is queued again. */
 const RETRY_DELAY_MINUTES = 10;
 const MAX_BATCH_SIZE = 100;
+/** One at a time, so that a batch does not take every job slot from payments and mail. */
+const JOB_OPTIONS = { queueName: 'production', maxAttempts: 3 };
 
 function selectPrintableOrders(database: Database) {
   return database
@@ -54,7 +56,7 @@ export function queueMissingSets(
         transaction,
         'createProductionFiles',
         { orderId },
-        { jobKey: `production/${orderId}`, priority, maxAttempts: 3 },
+        { ...JOB_OPTIONS, jobKey: `production/${orderId}`, priority },
       );
     }
   });

@@ -11,7 +11,8 @@ import type { TrackingRecord } from './readTrackingCsv';
 
 /** Scientific notation, or what it becomes when the cell is formatted as a number again. */
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+?\d{1,2}$|^\d+0{6}$/;
-const TRACKING_NUMBER_PATTERN = /^(?=.*\d{6})[A-Z\d]{10,22}$/;
+/** A domestic carrier's digits, or a postal S10 number such as EJ123456789JP. */
+const TRACKING_NUMBER_PATTERN = /^(\d{10,22}|[A-Z]{2}\d{9}[A-Z]{2})$/;
 
 function normalizeTrackingNo(text: string): string {
   return convertToHalfWidth(text).replace(/[ -]/g, '').toUpperCase();
