@@ -1,6 +1,6 @@
 import { MAX_UPLOAD_BYTES } from '@surimono/contracts/uploads';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createHeic } from './support/heic';
 import {
   createNoise,
@@ -140,12 +140,14 @@ describe('HEIC', () => {
     expectColor(await readPixel(stored, 4, 28), colors.leftColor);
   });
 
-  test('converts Display P3 to sRGB', async () => {
+  test.each(['profile', 'code point'])('converts Display P3 given as a %s to sRGB', async form => {
     const p3Image = await createSolidImage(1, 1, '#C85040').withIccProfile('p3').png().toBuffer();
     const { icc } = await sharp(p3Image).metadata();
     const leftColor = await readPixel(p3Image, 0, 0);
     expect(leftColor[0]).toBeLessThan(190);
-    const { stored } = await uploadAndDownload(createHeic({ leftColor, icc }));
+    const { stored } = await uploadAndDownload(
+      createHeic({ leftColor, ...(form === 'profile' ? { icc } : { colorPrimaries: 12 }) }),
+    );
     expect(await sharp(stored).metadata()).toMatchObject({ format: 'jpeg', hasProfile: false });
     expectColor(await readPixel(stored, 4, 16), [200, 80, 64]);
   });
@@ -234,6 +236,17 @@ describe('refusals', () => {
     const response = await member.uploadFile(await createFile());
     expect([response.status, response.body.code]).toEqual([status, code]);
     expect(await server.listStoredFiles()).toEqual(filesBefore);
+  });
+
+  test('refuses a PDF whose conversion times out, and converts the next one', async () => {
+    const pdf = await createPdf();
+    vi.spyOn(AbortSignal, 'timeout').mockImplementationOnce(() => {
+      const controller = new AbortController();
+      queueMicrotask(() => controller.abort());
+      return controller.signal;
+    });
+    expect((await member.uploadFile(pdf)).body.code).toBe('file_too_complex');
+    expect((await member.uploadFile(pdf)).status).toBe(200);
   });
 
   test('accepts exactly 20 MB', async () => {

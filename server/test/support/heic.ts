@@ -65,6 +65,8 @@ interface HeicOptions {
   rightColor?: number[];
   /** Counterclockwise. */
   quarterTurnCount?: number;
+  /** An ITU-T H.273 code point. */
+  colorPrimaries?: number;
   icc?: Buffer;
 }
 
@@ -73,6 +75,7 @@ export function createHeic({
   leftColor = [200, 80, 64],
   rightColor = leftColor,
   quarterTurnCount = 0,
+  colorPrimaries = 1,
   icc,
 }: HeicOptions = {}): Buffer {
   const [left, right] = [convertToYcbcr(leftColor), convertToYcbcr(rightColor)];
@@ -91,7 +94,7 @@ export function createHeic({
   const properties = [
     createDecoderConfiguration(),
     createBox('ispe', version, encodeInteger(SIDE_PX), encodeInteger(SIDE_PX)),
-    createBox('colr', 'nclx', [0, 1, 0, 13, 0, 6, 0x80]),
+    createBox('colr', 'nclx', [0, colorPrimaries, 0, 13, 0, 6, 0x80]),
     ...(icc ? [createBox('colr', 'prof', icc)] : []),
     createBox('irot', [quarterTurnCount]),
   ];

@@ -7,9 +7,9 @@ export const images: Translation<typeof english> = {
   phases: {
     uploading: 'アップロード中…',
     converting: '変換中…',
-    waiting: 'オンラインになると表示されます',
-    failed: 'アップロードが中断されました。まもなく再開します。',
-    refused: 'ファイルを読み込めませんでした',
+    waiting: '接続後に表示されます',
+    failed: '再送信を待っています',
+    refused: '読み込めないファイル',
   },
   library: {
     title: 'アップロードした画像',
@@ -22,7 +22,7 @@ export const images: Translation<typeof english> = {
     removeImage: 'アップロード画像{{number}}を削除',
     removeTitle: '一覧から削除しますか？',
     removeMessage: 'この画像を使っているデザインには影響しません。',
-    failure: 'アップロードできなかった画像があります。端末には保存されています。',
+    failure: '未送信の画像があります',
     badges: { waiting: '待機中', failed: '未送信', refused: 'エラー' },
   },
   refusal: {

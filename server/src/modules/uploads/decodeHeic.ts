@@ -5,6 +5,8 @@ import { limitLongEdge } from '../media/renditions';
 
 /** The length of a PNG's signature and IHDR chunk. */
 const PNG_HEADER_BYTE_LENGTH = 33;
+/** A color box that names the Display P3 primaries (code point 12) instead of holding a profile. */
+const DISPLAY_P3_BOX = 'colrnclx\x00\x0c';
 
 /** Labels the pixels of `png` with `profile`. sharp's `withIccProfile` would convert them instead. */
 function attachProfile(png: Buffer, profile: Buffer): Buffer {
@@ -18,6 +20,14 @@ function attachProfile(png: Buffer, profile: Buffer): Buffer {
     chunk,
     png.subarray(PNG_HEADER_BYTE_LENGTH),
   ]);
+}
+
+async function findNamedProfile(bytes: Uint8Array): Promise<Buffer | undefined> {
+  if (!Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).includes(DISPLAY_P3_BOX)) {
+    return undefined;
+  }
+  const pixel = sharp({ create: { width: 1, height: 1, channels: 3, background: 'white' } });
+  return (await sharp(await pixel.withIccProfile('p3').png().toBuffer()).metadata()).icc;
 }
 
 /**
@@ -35,9 +45,10 @@ export async function decodeHeic(
   if (!hasAlpha) {
     image.removeAlpha();
   }
-  if (!icc) {
+  const profile = icc ?? (await findNamedProfile(bytes));
+  if (!profile) {
     return image;
   }
   const png = await limitLongEdge(image, maxEdgePx).png({ compressionLevel: 0 }).toBuffer();
-  return sharp(attachProfile(png, icc));
+  return sharp(attachProfile(png, profile));
 }

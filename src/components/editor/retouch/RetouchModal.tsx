@@ -59,6 +59,7 @@ export function RetouchModal({ layer, onClose }: { layer: ImageLayer; onClose():
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('images.retouch.title')}
+      aria-hidden={discardStep === 'confirming'}
       animationType="fade"
       onRequestClose={requestClose}
     >

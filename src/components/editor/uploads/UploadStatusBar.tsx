@@ -7,6 +7,8 @@ import { useUploadStatus } from '@/hooks/useUploadStatus';
 import type { QueuedUpload } from '@/sync/UploadQueue';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
+const MIN_VISIBLE_FRACTION = 0.1;
+
 /** The progress or problem of a queued file, along the bottom of its tile. */
 export function UploadStatusBar({ entry }: { entry: QueuedUpload }) {
   const { t } = useTranslation();
@@ -16,7 +18,10 @@ export function UploadStatusBar({ entry }: { entry: QueuedUpload }) {
     <View style={styles.bar}>
       {phase === 'uploading' || phase === 'converting' ? (
         <View style={styles.meter}>
-          <ProgressMeter fraction={fraction} label={t(`images.phases.${phase}`)} />
+          <ProgressMeter
+            fraction={Math.max(MIN_VISIBLE_FRACTION, fraction)}
+            label={t(`images.phases.${phase}`)}
+          />
         </View>
       ) : (
         <>
