@@ -1,3 +1,4 @@
+import { createPng } from '@surimono/server/test/support/images';
 import { expect, test } from '../support/editor';
 import {
   BACKDROP_POINT,
@@ -88,7 +89,7 @@ test('cuts out a provider photo and keeps its credit, leaving the next selected 
   member,
   openEditor,
 }) => {
-  const [photo] = (await member.get('/assets?kind=stockImage&source=provider')).items;
+  const [photo] = (await member.get('/assets?kind=stockImage&source=provider&q=puffin')).items;
   const layer = {
     type: 'image',
     y: 400,
@@ -117,4 +118,14 @@ test('cuts out a provider photo and keeps its credit, leaving the next selected 
       },
     ],
   });
+});
+
+test('keeps the photo when the model finds no subject', async ({ page, member, openEditor }) => {
+  const editor = await openEditor(await createImageDesign(member));
+  const emptyCutout = await member.uploadFile(await createPng(800, 600, '#00000000'));
+  await page.route(REMOVAL_URL, route => route.fulfill({ json: emptyCutout }));
+  await editor.tapButtons('Remove background');
+  await expect(page.getByRole('alert')).toContainText('No clear subject was found.');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  expect((await member.get('/uploads')).items).not.toContainEqual(emptyCutout);
 });

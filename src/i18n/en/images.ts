@@ -35,6 +35,7 @@ export const images = {
     running: 'Removing the background…',
     finished: 'Background removed. Your original is kept.',
     failure: "Couldn't remove background, try again",
+    noSubject: 'No clear subject was found. You can erase the background with the brush.',
     revert: 'Use original',
   },
   cleanUp: {

@@ -129,9 +129,9 @@ export const editor: Translation<typeof english> = {
   },
   pattern: { scale: '柄の大きさ' },
   images: {
-    stock: 'ストック画像',
+    stock: 'ストック',
     provider: '提供写真',
-    library: '写真ライブラリ',
+    library: 'アルバム',
   },
   mask: {
     empty:

@@ -38,6 +38,7 @@ export const images: Translation<typeof english> = {
     running: '背景を削除中…',
     finished: '背景を削除しました。元の画像は残ります。',
     failure: '背景を削除できませんでした。もう一度お試しください',
+    noSubject: '被写体が見つかりませんでした。「消去・復元」で背景を消せます。',
     revert: '元の画像に戻す',
   },
   cleanUp: {

@@ -69,13 +69,18 @@ function estimateColors(rgb: Uint8Array, coverage: Float32Array, sidePx: number)
 
 /** Describes both sides of the contour of `mask`. `rgb` is the square image that the model saw. */
 export function createMatteGuide(rgb: Uint8Array, mask: Float32Array, sidePx: number): MatteGuide {
-  const coverage = blurPlane(mask.map(Math.round), sidePx, BAND_RADIUS);
+  const binaryMask = mask.map(Math.round);
+  // Where the model is unsure over a wide area, its mask alone would leave a translucent patch.
+  const smoothedMask = blurPlane(binaryMask, sidePx, 1);
+  const coverage = blurPlane(binaryMask, sidePx, BAND_RADIUS);
   const band = coverage.map(value => Number(value > 0 && value < 1));
   const backgroundCoverage = coverage.map(value => 1 - value);
   return {
     sidePx,
     band,
-    prior: mask.map((value, index) => (band[index] ? value : coverage[index]!)),
+    prior: mask.map((value, index) =>
+      band[index] ? (value + smoothedMask[index]!) / 2 : coverage[index]!,
+    ),
     foreground: estimateColors(rgb, coverage, sidePx),
     background: estimateColors(rgb, backgroundCoverage, sidePx),
   };

@@ -49,7 +49,6 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: 60,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 2,
     paddingVertical: spacing.sm,

@@ -6,7 +6,7 @@ import { useEditor } from '@/contexts/EditorContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useDesignRenderer } from '@/hooks/useDesignRenderer';
 import { useRenderErrorMessage } from '@/hooks/useRenderErrorMessage';
-import { findContentBounds } from '@/rendering/findContentBounds';
+import { findContentBounds } from '@/rendering/imageContent';
 import { PanelAction } from '../controls/PanelAction';
 
 /** Shrinks a layer's frame to its artwork, which stays where it is. */

@@ -4,11 +4,15 @@ import { onlineManager, useMutation, useMutationState } from '@tanstack/react-qu
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, RequestError } from '@/api/RequestError';
 import { runWithTimeout } from '@/api/requestTimeout';
-import { getUploadSource, removeBackground } from '@/api/uploads';
+import { getUploadSource, removeBackground, unlistUpload } from '@/api/uploads';
 import { useEditor, useEditorDesign } from '@/contexts/EditorContext';
 import { useHttpClient } from '@/contexts/SessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useDesignRenderer } from '@/hooks/useDesignRenderer';
+import { hasSubject } from '@/rendering/imageContent';
+
+class MissingSubjectError extends Error {}
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) =>
@@ -22,10 +26,14 @@ export function useBackgroundRemoval({ id: layerId, imageRef }: ImageLayer) {
   const http = useHttpClient();
   const editor = useEditor();
   const { uploads, media } = useWorkspace();
+  const renderer = useDesignRenderer();
   const showToast = useShowToast();
   const mutationKey = ['backgroundRemoval', useEditorDesign().designId, layerId];
 
   function describeError(error: unknown) {
+    if (error instanceof MissingSubjectError) {
+      return t('images.removal.noSubject');
+    }
     const isOffline = hasErrorCode(error, 'offline') || !onlineManager.isOnline();
     return t(isOffline ? 'common.offlineTitle' : 'images.removal.failure');
   }
@@ -35,7 +43,7 @@ export function useBackgroundRemoval({ id: layerId, imageRef }: ImageLayer) {
     const cutout = await removeBackground(http, storagePath, signal);
     // With the proxy on the device, the layer changes at the moment that the wait ends.
     await media.getFileUri(cutout.storagePath, 'proxy');
-    return { sourceRefs: [imageRef, storagePath], image: getUploadSource(cutout) };
+    return { sourceRefs: [imageRef, storagePath], cutout };
   }
 
   const mutation = useMutation({
@@ -49,9 +57,17 @@ export function useBackgroundRemoval({ id: layerId, imageRef }: ImageLayer) {
         { description: 'Background removal', timeoutMs: BACKGROUND_REMOVAL_TIMEOUT_MS, signal },
         timeoutSignal => Promise.race([fetchCutout(timeoutSignal), rejectOnAbort(timeoutSignal)]),
       ).catch(error => (signal.aborted ? null : Promise.reject(error)));
+      if (result && !(await hasSubject(renderer, result.cutout.storagePath))) {
+        await unlistUpload(http, result.cutout.id);
+        throw new MissingSubjectError(`The cutout of ${imageRef} is almost fully transparent`);
+      }
       const layer = findLayer(editor.getState().document, layerId);
-      if (layer?.type === 'image' && result?.sourceRefs.includes(layer.imageRef)) {
-        editor.edit(document => setEditedImage(document, layerId, result.image));
+      if (
+        !signal.aborted &&
+        layer?.type === 'image' &&
+        result?.sourceRefs.includes(layer.imageRef)
+      ) {
+        editor.edit(document => setEditedImage(document, layerId, getUploadSource(result.cutout)));
       }
     },
     onError(error) {

@@ -8,11 +8,26 @@ import {
 import type { RgbaPixels } from '@surimono/renderer';
 import type { DesignRenderer } from './DesignRenderer';
 
-const RASTER_SIDE_PX = 800;
+const TRIM_SIDE_PX = 800;
+const COVERAGE_SIDE_PX = 128;
+const MIN_SUBJECT_COVERAGE = 0.002;
 /** Fainter pixels are paper grain or compression noise. */
 const MIN_CONTENT_ALPHA = 24;
 /** Keeps the anti-aliased edge, which the raster is too coarse to show. */
 const PADDING_PX = 2;
+
+/** Draws an image layer stretched to a square. */
+function rasterizeImage(
+  renderer: DesignRenderer,
+  fields: Pick<ImageLayer, 'imageRef'> &
+    Partial<Pick<ImageLayer, 'crop' | 'removesWhite' | 'whitePoint'>>,
+  sidePx: number,
+): Promise<RgbaPixels> {
+  const layers = [createLayer('image', { ...fields, x: 0, y: 0, w: sidePx, h: sidePx })];
+  return renderer.renderPixels(
+    createDocument({ width: sidePx, height: sidePx, background: null, layers }),
+  );
+}
 
 /** Returns fractions of the raster; null when it is empty or has no margin. */
 function findVisibleBounds({ data, width, height }: RgbaPixels): Rect | null {
@@ -39,16 +54,21 @@ function findVisibleBounds({ data, width, height }: RgbaPixels): Rect | null {
  * ones, in fractions of the crop. Null when there is nothing to trim.
  */
 export async function findContentBounds(
-  renderer: Pick<DesignRenderer, 'renderPixels'>,
+  renderer: DesignRenderer,
   { imageRef, crop, removesWhite, whitePoint }: ImageLayer,
 ): Promise<Rect | null> {
-  async function measureContent(fields: Pick<ImageLayer, 'removesWhite'>) {
-    const frame = { x: 0, y: 0, w: RASTER_SIDE_PX, h: RASTER_SIDE_PX };
-    const layers = [createLayer('image', { ...frame, ...fields, imageRef, crop, whitePoint })];
-    const document = createDocument({ width: frame.w, height: frame.h, background: null, layers });
-    return findVisibleBounds(await renderer.renderPixels(document));
-  }
+  const fields = { imageRef, crop, removesWhite, whitePoint };
+  const bounds = findVisibleBounds(await rasterizeImage(renderer, fields, TRIM_SIDE_PX));
+  return bounds || removesWhite
+    ? bounds
+    : findVisibleBounds(
+        await rasterizeImage(renderer, { ...fields, removesWhite: true }, TRIM_SIDE_PX),
+      );
+}
 
-  const bounds = await measureContent({ removesWhite });
-  return bounds ?? (removesWhite ? null : measureContent({ removesWhite: true }));
+/** Tests whether more than specks remain of a cutout. A landscape often leaves nothing else. */
+export async function hasSubject(renderer: DesignRenderer, imageRef: string): Promise<boolean> {
+  const { data } = await rasterizeImage(renderer, { imageRef }, COVERAGE_SIDE_PX);
+  const alphaSum = data.reduce((sum, value, offset) => (offset % 4 === 3 ? sum + value : sum), 0);
+  return alphaSum / 255 / COVERAGE_SIDE_PX ** 2 >= MIN_SUBJECT_COVERAGE;
 }
