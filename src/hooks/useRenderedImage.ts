@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import type { DesignRenderer } from '@/rendering/DesignRenderer';
 import { useDesignRenderer } from './useDesignRenderer';
@@ -7,23 +8,25 @@ export type ImageRender = (renderer: DesignRenderer, signal: AbortSignal) => Pro
 
 /**
  * Returns the image URI that the memoized `render` produces. The previous image stays until the
- * next is ready, and a render that has been superseded is aborted.
+ * next is ready, and a render that has been superseded is aborted. Nothing renders while the screen
+ * is covered, so a list under the editor does not redraw its design on every edit.
  */
 export function useRenderedImage(render: ImageRender | undefined) {
   const renderer = useDesignRenderer();
   const isOnline = useIsOnline();
-  const [result, setResult] = useState<{ uri?: string; error?: unknown }>({});
+  const [result, setResult] = useState<{ uri?: string; error?: unknown; source?: ImageRender }>({});
+  const needsRender = useIsFocused() && result.source !== render;
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    if (!render) {
+    if (!render || !needsRender) {
       return;
     }
     const controller = new AbortController();
     // A task of its own lets the screen paint before a row of previews is drawn.
     const timer = setTimeout(async () => {
       const outcome = await render(renderer, controller.signal).then(
-        uri => ({ uri }),
+        uri => ({ uri, source: render }),
         (error: unknown) => ({ error }),
       );
       if (!controller.signal.aborted) {
@@ -34,7 +37,7 @@ export function useRenderedImage(render: ImageRender | undefined) {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [renderer, render, attemptCount, isOnline]);
+  }, [renderer, render, needsRender, attemptCount, isOnline]);
 
   const retry = useCallback(() => {
     setResult({});

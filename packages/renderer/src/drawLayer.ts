@@ -13,7 +13,8 @@ import { drawIllustration } from './layers/drawIllustration';
 import { drawImage } from './layers/drawImage';
 import { drawShape } from './layers/drawShape';
 import { drawText } from './layers/drawText';
-import { createFillPaint, createGroupPaint, createPaint, createPath } from './paints';
+import { createFillPaint, createGroupPaint, createPaint } from './paints';
+import { getPath } from './pathCache';
 import { convertToSkRect, getLocalRect } from './rects';
 import { BLEND_SOURCE_IN, CLIP_INTERSECT } from './skiaEnums';
 import type { SkCanvas, SkImage } from './skiaTypes';
@@ -85,7 +86,7 @@ function beginMask(context: DrawContext, source: Layer, fonts: FontRegistry, bou
   if (layout?.colorLayers.length === 0) {
     // One path can be a clip, which needs no offscreen layer and skips the hidden pixels.
     applyFrameTransform(canvas, source);
-    canvas.clipPath(createPath(context, layout.pathData), CLIP_INTERSECT, true);
+    canvas.clipPath(getPath(context, layout.pathData), CLIP_INTERSECT, true);
     revertFrameTransform(canvas, source);
     return;
   }

@@ -18,5 +18,5 @@ export * from './retouch/RetouchPreview';
 export * from './scene/Scene';
 export * from './scene/sceneFrame';
 export { PROXY_SIDE_PX } from './scene/SceneImages';
-export { getImageByteCount, SurfaceAllocationError } from './surfaces';
+export { getImageByteCount, rasterizeRegion, SurfaceAllocationError } from './surfaces';
 export { getVisualBounds } from './visualBounds';

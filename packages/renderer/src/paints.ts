@@ -8,7 +8,7 @@ import {
 import { convertToSkColor } from './colors';
 import type { DrawContext } from './drawContext';
 import { STROKE_CAPS, STROKE_JOINS, STYLE_STROKE, TILE_CLAMP, TILE_DECAL } from './skiaEnums';
-import type { SkPaint, SkPath, SkShader } from './skiaTypes';
+import type { SkPaint, SkShader } from './skiaTypes';
 
 /** A Gaussian blur is negligible beyond this many standard deviations. */
 export const BLUR_EXTENT_SIGMAS = 3;
@@ -86,14 +86,4 @@ export function createFillPaint(context: DrawContext, fill: Fill, box: Rect): Sk
   return fill.type === 'solid'
     ? createColorPaint(context, fill.color)
     : createShaderPaint(context, context.trackResource(createGradientShader(context, fill, box)));
-}
-
-/** Parses SVG path data. Empty or malformed data gives an empty path, as in a browser. */
-export function createPath({ skia, trackResource }: DrawContext, pathData: string): SkPath {
-  try {
-    return trackResource(skia.Path.MakeFromSVGString(pathData) ?? skia.Path.Make());
-  } catch {
-    // Native Skia throws where CanvasKit returns null.
-    return trackResource(skia.Path.Make());
-  }
 }

@@ -6,6 +6,7 @@ import { createNodeRenderer } from '../node';
 import {
   BLUE,
   CLEAR,
+  createIllustration,
   createImage,
   createShape,
   createSolidFill,
@@ -13,6 +14,7 @@ import {
   createText,
   getMaxDifference,
   getPixel,
+  HALVES_ARTWORK,
   readImage,
   RED,
   renderer,
@@ -71,6 +73,17 @@ describe('drawDocument', () => {
       RED,
       CLEAR,
     ]);
+  });
+
+  it('draws artwork whose paths overflow the path cache', async () => {
+    const paths = HALVES_ARTWORK.paths.map(path => ({
+      ...path,
+      data: path.data.padEnd(2_500_000),
+    }));
+    const pixels = await renderLayers([
+      createIllustration({ artwork: { ...HALVES_ARTWORK, paths } }),
+    ]);
+    expect([getPixel(pixels, 150, 200), getPixel(pixels, 250, 200)]).toEqual([RED, BLUE]);
   });
 
   it('stops when its signal is aborted', async () => {

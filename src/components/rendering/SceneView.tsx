@@ -46,7 +46,6 @@ export function SceneView({
   useAnimatedReaction(
     () => viewport.get(),
     currentViewport => scheduleOnRN(scheduleRedraw, currentViewport),
-    [scheduleRedraw],
   );
   useEffect(() => () => clearTimeout(settleTimerRef.current), []);
 

@@ -9,7 +9,8 @@ import type { TextLayout } from '@surimono/typography';
 import { beginGroup } from '../beginGroup';
 import { splitAlpha } from '../colors';
 import type { DrawContext } from '../drawContext';
-import { createColorPaint, createGroupPaint, createPath, createStrokePaint } from '../paints';
+import { createColorPaint, createGroupPaint, createStrokePaint } from '../paints';
+import { getPath } from '../pathCache';
 import { convertToSkRRect, getShorterSide } from '../rects';
 import type { SkPath } from '../skiaTypes';
 import { flattenContours } from './contours';
@@ -96,7 +97,7 @@ export function drawTextLabel(
       const width = fontSize + 2 * padding;
       const cap = radius > width / 4 ? 'round' : 'square';
       const paint = createStrokePaint(context, color, { width, cap });
-      lines.forEach(line => canvas.drawPath(createPath(context, line.spine), paint));
+      lines.forEach(line => canvas.drawPath(getPath(context, line.spine), paint));
     } else {
       const paint = createColorPaint(context, color);
       lines.forEach(line =>

@@ -7,7 +7,8 @@ import {
 } from '@surimono/document';
 import { splitAlpha } from '../colors';
 import type { DrawContext } from '../drawContext';
-import { createColorPaint, createPath, createShaderPaint, createStrokePaint } from '../paints';
+import { createColorPaint, createShaderPaint, createStrokePaint } from '../paints';
+import { getPath } from '../pathCache';
 import { convertToSkRect, getLocalRect } from '../rects';
 import {
   CLIP_INTERSECT,
@@ -32,7 +33,7 @@ function createArtworkPainter(context: DrawContext, layer: IllustrationLayer): A
   const palette = resolvePalette(layer);
   const operations = artwork.paths.map(({ data, paletteIndex, opacity, evenOdd, stroke }) => {
     const color = palette[paletteIndex]!;
-    const path = createPath(context, data);
+    const path = getPath(context, data);
     const paint = stroke
       ? createStrokePaint(context, color, stroke)
       : createColorPaint(context, color);

@@ -1,6 +1,7 @@
 import { getShapePathData, type ShapeLayer } from '@surimono/document';
 import type { DrawContext } from '../drawContext';
-import { createColorPaint, createFillPaint, createPath, createStrokePaint } from '../paints';
+import { createColorPaint, createFillPaint, createStrokePaint } from '../paints';
+import { getPath } from '../pathCache';
 import { convertToSkRect, getLocalRect } from '../rects';
 
 /** Keeps the points of a star sharp. */
@@ -12,7 +13,7 @@ export function drawShape(context: DrawContext, layer: ShapeLayer): void {
   if (layer.shape === 'qrCode' && layer.qrBackgroundColor) {
     canvas.drawRect(convertToSkRect(frame), createColorPaint(context, layer.qrBackgroundColor));
   }
-  const path = createPath(context, getShapePathData(layer));
+  const path = getPath(context, getShapePathData(layer));
   if (layer.fill) {
     canvas.drawPath(path, createFillPaint(context, layer.fill, frame));
   }

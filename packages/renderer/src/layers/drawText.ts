@@ -3,7 +3,8 @@ import type { TextLayout } from '@surimono/typography';
 import { beginGroup } from '../beginGroup';
 import type { DrawContext } from '../drawContext';
 import { drawTextLabel, drawTextUnderlays } from '../effects/textEffects';
-import { createColorPaint, createFillPaint, createPaint, createPath } from '../paints';
+import { createColorPaint, createFillPaint, createPaint } from '../paints';
+import { getPath } from '../pathCache';
 import { BLEND_DESTINATION_OUT } from '../skiaEnums';
 
 /** Draws a text layer with its effects, all of which `bounds` contains. */
@@ -18,9 +19,9 @@ export function drawText(
   }
   const { canvas } = context;
   const effect = layer.textEffectParameters;
-  const glyphPath = createPath(context, layout.pathData);
+  const glyphPath = getPath(context, layout.pathData);
   const emojiParts = layout.colorLayers.map(({ pathData, color }) => ({
-    path: createPath(context, pathData),
+    path: getPath(context, pathData),
     color,
   }));
   const geometry = { layout, bounds, paths: [glyphPath, ...emojiParts.map(part => part.path)] };
