@@ -20,6 +20,7 @@ import { requestIdToken } from './requestIdToken';
 import { SkiaSceneCanvas } from './SkiaSceneCanvas';
 import { SystemWebView } from './SystemWebView';
 import { tokenStorage } from './tokenStorage';
+import { withSrgbConversion } from './withSrgbConversion';
 
 export function createNativeServices(apiUrl: string): PlatformServices {
   const files = new AtomicFiles();
@@ -49,7 +50,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     playHapticTick: () => triggerHaptic('selection'),
     requestIdToken,
     loadFontFile,
-    imageCodec: createSkiaImageCodec(Skia),
+    imageCodec: withSrgbConversion(Skia, createSkiaImageCodec(Skia)),
     SceneCanvas: SkiaSceneCanvas,
     WebView: SystemWebView,
     LinearGradient,
