@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = 'artifacts/native';
 const API_URL = process.env.SURIMONO_API_URL ?? 'https://api.example.com';
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|e2e|benchmarks|server|console|content)\/|(^|\/)(__tests__|canvaskit-wasm|react-native-web)\//;
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
+const HERMESC_PATHS: Record<string, string> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',

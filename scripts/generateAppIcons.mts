@@ -1,5 +1,6 @@
 /** Writes the icons, launch screen logos and colors of both native projects from the brand package. */
 import { palettes, createLogoSvg } from '@surimono/brand';
+import { Buffer } from 'node:buffer';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';

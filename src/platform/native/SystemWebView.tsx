@@ -4,8 +4,10 @@ import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../PlatformServices';
 
 const MAX_RESTART_COUNT = 2;
-/** `source.html` has no origin that the default list matches. */
+/** The library requires this list for `source.html`. */
 const ALL_ORIGINS = ['*'];
+/** iOS also checks frames, and a 3-D Secure challenge may use `about:srcdoc`. */
+const WEB_ORIGINS = ['https://*', 'http://*', 'about:*'];
 
 /** Loads the page again when the system ends its process; repeated exits are reported to `onError`. */
 export function SystemWebView({ ref, style, ...props }: WebViewProps) {
@@ -30,7 +32,7 @@ export function SystemWebView({ ref, style, ...props }: WebViewProps) {
       key={restartCount}
       {...props}
       ref={webViewRef}
-      originWhitelist={'html' in props.source ? ALL_ORIGINS : undefined}
+      originWhitelist={'html' in props.source ? ALL_ORIGINS : WEB_ORIGINS}
       onContentProcessDidTerminate={handleProcessExit}
       onRenderProcessGone={handleProcessExit}
       automaticallyAdjustContentInsets={false}
