@@ -80,7 +80,7 @@ export async function startDevStack(options: DevStackOptions) {
     seedAccounts(dependencies.database),
     seedDevEssentials(dependencies),
   ]);
-  const jobRunner = await startJobRunner(dependencies);
+  const jobRunner = startJobRunner(dependencies);
 
   const seedController = new AbortController();
   const seeding = seedDevContent(dependencies, {

@@ -39,6 +39,7 @@ export const storageEnvironmentSchema = z
     S3_ENDPOINT: httpUrlSchema.optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
+    S3_TIMEOUT_MS: countSchema.default(15_000),
   })
   .transform((variables, context) => {
     const { STORAGE_DIRECTORY: directory, S3_BUCKET: bucket } = variables;
@@ -52,6 +53,7 @@ export const storageEnvironmentSchema = z
         bucket,
         region: variables.S3_REGION,
         endpoint: variables.S3_ENDPOINT,
+        timeoutMs: variables.S3_TIMEOUT_MS,
         credentials: accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined,
       };
     }
@@ -99,6 +101,7 @@ const serverEnvironmentSchema = z
     OIDC_PROVIDERS: jsonSchema.pipe(z.array(identityProviderSchema)).default([]),
     IMAGE_THREAD_COUNT: countSchema.default(2),
     JOB_CONCURRENCY: countSchema.default(5),
+    JOB_LEASE_SECONDS: countSchema.default(30),
   })
   .transform(variables => ({
     host: variables.HOST,
@@ -112,6 +115,7 @@ const serverEnvironmentSchema = z
     identityProviders: variables.OIDC_PROVIDERS,
     imageThreadCount: variables.IMAGE_THREAD_COUNT,
     jobConcurrency: variables.JOB_CONCURRENCY,
+    jobLeaseSeconds: variables.JOB_LEASE_SECONDS,
   }));
 
 /** Throws a `ConfigurationError` that names every missing or invalid variable. */

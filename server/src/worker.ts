@@ -8,9 +8,9 @@ runProgram(async () => {
   const configuration = loadConfiguration(process.env);
   const dependencies = createDependencies(configuration);
   await migrateDatabase(configuration.database.url, dependencies.logger);
-  const runner = await startJobRunner(dependencies);
+  const runner = startJobRunner(dependencies);
 
-  await Promise.race([waitForShutdownSignal(), runner.promise]);
+  await waitForShutdownSignal();
   dependencies.logger.info('Draining jobs');
   await runner.stop();
   await closeDependencies(dependencies);

@@ -1,40 +1,80 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createApp } from '../src/app';
-import { startTestServer } from './support/testServer';
+import { ROUTE_CASES } from './routeCases';
+import { PASSWORD, startRouteFixture } from './routeCases/fixture';
+import { findLoggedSecrets } from './support/logSecrets';
+import { ADDRESS } from './support/ordering';
+import { requireBody } from './support/testClient';
 
-const server = await startTestServer();
-afterAll(server.stop);
-const member = await server.createUser();
-const routes = server.app.routeTable.filter(({ method }) => method !== 'HEAD');
+const PRIVATE_DATA_URLS = [
+  '/account',
+  '/addresses',
+  '/cart',
+  '/chat/messages',
+  '/chat/unread',
+  '/designs',
+  '/favourites',
+  '/orders',
+  '/uploads',
+];
 
-function callRoute(client, { method, url }) {
-  return client.request(method, url.replace(/:\w+|\*/g, randomUUID()));
-}
+const fixture = await startRouteFixture();
+afterAll(fixture.stop);
+const { server, member } = fixture;
 
-test.each(routes.filter(({ access }) => access !== 'public'))(
-  '$method $url refuses a missing or unknown token',
-  async route => {
+const readPrivateData = () =>
+  Promise.all(PRIVATE_DATA_URLS.map(url => requireBody(member.get(url))));
+
+/** What a member gets for a request that was prepared for someone else. */
+const OTHER_MEMBER_STATUSES = { member: [200, 204, 400, 409], owner: [404], staff: [403] };
+
+test('every route has exactly one case in routeCases', () => {
+  const routes = server.app.routeTable.filter(({ method }) => method !== 'HEAD');
+  expect(ROUTE_CASES.map(({ name }) => name).sort()).toEqual(
+    routes.map(({ method, url }) => `${method} ${url}`).sort(),
+  );
+});
+
+test.each(ROUTE_CASES.filter(({ rule }) => rule === 'public'))(
+  '$name needs no session, and is a read or a sign-in step',
+  async ({ name, prepareRequest }) => {
+    const { sendRequest, body = {} } = await prepareRequest(fixture);
+    const session = await requireBody(sendRequest(server.anonymous));
+    expect(name).toMatch(/^(GET |POST \/auth\/)/);
+    const secrets = [body.email, body.code, body.idToken, session?.token, PASSWORD];
+    expect(findLoggedSecrets(server.logLines.join(''), secrets.filter(Boolean))).toEqual([]);
+  },
+);
+
+test.each(ROUTE_CASES.filter(({ rule }) => rule !== 'public'))(
+  '$name enforces the $rule rule on anonymous callers and other members',
+  async ({ rule, prepareRequest }) => {
+    const { sendRequest, caller } = await prepareRequest(fixture);
+    const previousData = await readPrivateData();
     for (const client of [server.anonymous, server.createClient('unknown')]) {
-      const { status, body } = await callRoute(client, route);
+      const { status, body } = await sendRequest(client);
       expect([status, body.code]).toEqual([401, 'unauthenticated']);
     }
+    const { status, bytes } = await sendRequest(await server.createUser());
+    expect(status).toBeOneOf(OTHER_MEMBER_STATUSES[rule]);
+    expect(bytes.toString()).not.toMatch(new RegExp(`${caller.user.id}|${ADDRESS.phone}`));
+    expect(await readPrivateData()).toEqual(previousData);
+
+    await requireBody(sendRequest(caller));
+    const secrets = [caller.token, caller.user.email, PASSWORD, ...Object.values(ADDRESS)];
+    expect(findLoggedSecrets(server.logLines.splice(0).join(''), secrets)).toEqual([]);
   },
 );
 
-test.each(routes.filter(({ access, url }) => access === 'staff' || url.startsWith('/staff')))(
-  '$method $url refuses a member',
-  async route => {
-    const { status, body } = await callRoute(member, route);
-    expect([status, body.code]).toEqual([403, 'forbidden']);
-  },
-);
+test('concurrent requests are each answered as their own caller', async () => {
+  const callers = [member, server.createClient('unknown'), fixture.staff, member];
+  const responses = await Promise.all(callers.map(caller => caller.get('/account')));
+  expect(responses.map(({ body }) => body.id)).toEqual(callers.map(({ user }) => user?.id));
+});
 
-test('only sign-in routes accept a write without a session', () => {
-  const publicWrites = routes.filter(
-    ({ access, method }) => access === 'public' && method !== 'GET',
-  );
-  expect(publicWrites.filter(({ url }) => !url.startsWith('/auth/'))).toEqual([]);
+test('every route under /staff has the staff rule', () => {
+  const staffCases = ROUTE_CASES.filter(({ name }) => name.includes(' /staff'));
+  expect(new Set(staffCases.map(({ rule }) => rule))).toEqual(new Set(['staff']));
 });
 
 test('start-up fails for a route without an access rule', async () => {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { ADDRESS, startCommerceServer } from './commerce/commerceServer';
+import { ADDRESS } from './support/ordering';
+import { startCommerceServer } from './commerce/commerceServer';
 import { createImageDocument, createTextDocument, putDesign } from './support/designs';
 import { createPng } from './support/images';
 

@@ -123,7 +123,7 @@ describe('versions', () => {
 
   test('shortens a 200-character title so that its conflict copy can be saved again', async () => {
     await saveText('a', 1, { title: '𠮷'.repeat(200) });
-    const { conflictCopyId } = (await saveText('b', 2)).body;
+    const { conflictCopyId } = (await saveText('b', 2, { deviceId: 'other' })).body;
     const { body: copy } = await member.get(`/designs/${conflictCopyId}`);
     expect(copy.title).toBe(`${'𠮷'.repeat(184)} (conflict copy)`);
     expect((await putDesign(member, copy, copy.id)).status).toBe(200);

@@ -109,6 +109,16 @@ describe('outages', () => {
   });
 });
 
+test('a running API answers 503 once per connection after a migration changes its columns', async () => {
+  const upgradedServer = await startTestServer({ environment: { DATABASE_POOL_SIZE: '1' } });
+  onTestFinished(upgradedServer.stop);
+  const member = await upgradedServer.createUser();
+  const getStatus = async () => (await member.get('/account')).status;
+  expect(await getStatus()).toBe(200);
+  await sql`alter table users add nickname text`.execute(upgradedServer.database);
+  expect([await getStatus(), await getStatus()]).toEqual([503, 200]);
+});
+
 test('three processes can migrate a new database at once', async () => {
   const url = getDatabaseUrl(`surimono_test_${randomBytes(8).toString('hex')}`);
   await createDatabaseIfAbsent(url);

@@ -61,10 +61,10 @@ test('the API completes an upload that is in flight at SIGTERM, and then exits',
     headers: {
       authorization: `Bearer ${(await server.createUser()).token}`,
       'content-type': multipart.headers.get('content-type'),
+      expect: '100-continue',
     },
   });
-  upload.flushHeaders();
-  await api.waitForOutput(/"route":"\/uploads"/);
+  await once(upload, 'continue');
   api.child.kill('SIGTERM');
   await api.waitForOutput(/Draining requests/);
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
+import { allowEmptyParameter } from './queryParameters';
 
 export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 export const MAX_UPLOAD_PIXELS = 110_000_000;
@@ -18,7 +19,9 @@ export const uploadErrorStatuses = {
 export const uploadPurposeSchema = z.enum(['image', 'chatAttachment', 'thumbnail', 'printRender']);
 
 /** `POST /uploads`, with the multipart field `file`. */
-export const uploadQuerySchema = z.object({ purpose: uploadPurposeSchema.default('image') });
+export const uploadQuerySchema = z.object({
+  purpose: allowEmptyParameter(uploadPurposeSchema.default('image')),
+});
 
 /** `GET /uploads?page=` lists the caller's images; `DELETE /uploads/:id` removes one from that list. */
 export const uploadSchema = z.object({

@@ -33,7 +33,11 @@ const CONTENT_TYPES: Record<string, string> = {
   '.webp': 'image/webp',
 };
 
-const S3_TIMEOUTS = { connectionTimeout: 5000, socketTimeout: 30_000 };
+const S3_CONNECTION_TIMEOUT_MS = 5000;
+/** With the default timeout, a request to an unresponsive server fails within the shutdown period. */
+const S3_ATTEMPT_COUNT = 2;
+/** A download holds its socket until the client has read it, so slow clients would exhaust any cap. */
+const S3_AGENT_OPTIONS = { maxSockets: Infinity };
 
 /** Writes through a temporary file, so that a concurrent reader never gets a partial one. */
 class AtomicDirectoryDriver extends FSDriver {
@@ -54,7 +58,7 @@ async function createDisk(options: Configuration['storage']): Promise<Disk> {
   }
   // The AWS SDK is slow to load, so it is imported only where it is used.
   const { S3Driver } = await import('flydrive/drivers/s3');
-  const { bucket, region, endpoint, credentials } = options;
+  const { bucket, region, endpoint, credentials, timeoutMs } = options;
   return new Disk(
     new S3Driver({
       bucket,
@@ -62,7 +66,13 @@ async function createDisk(options: Configuration['storage']): Promise<Disk> {
       endpoint,
       credentials,
       forcePathStyle: endpoint !== undefined,
-      requestHandler: S3_TIMEOUTS,
+      maxAttempts: S3_ATTEMPT_COUNT,
+      requestHandler: {
+        connectionTimeout: S3_CONNECTION_TIMEOUT_MS,
+        socketTimeout: timeoutMs,
+        httpAgent: S3_AGENT_OPTIONS,
+        httpsAgent: S3_AGENT_OPTIONS,
+      },
       visibility: 'private',
       supportsACL: false,
     }),

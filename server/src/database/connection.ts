@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { createPreparingPool } from './preparedQuery';
 import type { Tables } from './tables';
 
 /** A `Transaction` is also a `Database`. Identifiers are camelCase here and snake_case in SQL. */
@@ -18,6 +19,9 @@ interface ConnectionOptions {
 }
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Releases the locks of a process whose host has vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -29,6 +33,9 @@ export function createConnectionPool({ url, poolSize }: ConnectionOptions, logge
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // Without listeners, a dropped connection would end the process.
@@ -38,7 +45,9 @@ export function createConnectionPool({ url, poolSize }: ConnectionOptions, logge
 
 export function createDatabase(options: ConnectionOptions, logger: Logger): Database {
   return new Kysely({
-    dialect: new PostgresDialect({ pool: createConnectionPool(options, logger) }),
+    dialect: new PostgresDialect({
+      pool: createPreparingPool(createConnectionPool(options, logger)),
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

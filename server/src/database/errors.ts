@@ -1,7 +1,8 @@
 import pg from 'pg';
 
 /** SQLSTATE: connection exception, too many connections, server shutdown. */
-const CONNECTION_ERROR_CODE = /^(08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+const CONNECTION_ERROR_CODE =
+  /^(08...|53300|57P0.|EAI_AGAIN|ECONN(REFUSED|RESET)|E(HOST|NET)UNREACH|ENOTFOUND|EPIPE|ETIMEDOUT)$/;
 /** node-postgres gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when)|is not queryable$/;
 
@@ -9,6 +10,11 @@ export function isConnectionError(error: Error & { code?: string }): boolean {
   return (
     CONNECTION_ERROR_CODE.test(error.code ?? '') || CONNECTION_ERROR_MESSAGE.test(error.message)
   );
+}
+
+/** A migration has changed the columns of a statement that the connection had prepared. */
+export function isStalePlanError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
 }
 
 /** PostgreSQL cannot store U+0000 in `text` or `jsonb`. */

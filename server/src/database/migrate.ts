@@ -10,6 +10,7 @@ import * as designs from './migrations/003_designs';
 import * as commerce from './migrations/004_commerce';
 import * as chat from './migrations/005_chat';
 import * as staff from './migrations/006_staff';
+import * as workerLeases from './migrations/007_workerLeases';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_commerce': commerce,
   '005_chat': chat,
   '006_staff': staff,
+  '007_workerLeases': workerLeases,
 };
 
 /** Applies pending job queue and application migrations. Concurrent callers take turns. */

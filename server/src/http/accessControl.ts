@@ -1,7 +1,7 @@
 import type { User } from '@surimono/contracts/users';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
-import { findSessionUser } from '../modules/auth/sessions';
+import { createSessionLoader } from '../modules/auth/sessions';
 import { ApiError } from './apiError';
 import type { App } from './types';
 
@@ -20,6 +20,7 @@ declare module 'fastify' {
   }
   interface FastifyInstance {
     routeTable: RouteEntry[];
+    sessionLoader: ReturnType<typeof createSessionLoader>;
   }
   interface FastifyRequest {
     /** The caller. It is not set on a `public` route. */
@@ -35,11 +36,8 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export async function authenticateRequest(
-  database: Database,
-  request: FastifyRequest,
-): Promise<User> {
-  const user = await findSessionUser(database, getBearerToken(request));
+export async function authenticateRequest(request: FastifyRequest): Promise<User> {
+  const user = await request.server.sessionLoader.load(getBearerToken(request));
   if (!user) {
     throw new ApiError('unauthenticated', 'The bearer token is expired, revoked or unknown');
   }
@@ -49,6 +47,7 @@ export async function authenticateRequest(
 /** Enforces each route's `config.access` before its body is read, and rejects a route without one. */
 export function registerAccessControl(app: App, database: Database): void {
   app.decorate('routeTable', []);
+  app.decorate('sessionLoader', createSessionLoader(database));
   app.decorateRequest('user');
 
   app.addHook('onRoute', ({ method: methods, url, config }) => {
@@ -64,7 +63,7 @@ export function registerAccessControl(app: App, database: Database): void {
     if (access === 'public' || request.is404) {
       return;
     }
-    request.user = await authenticateRequest(database, request);
+    request.user = await authenticateRequest(request);
     if (access === 'staff' && request.user.role !== 'staff') {
       throw new ApiError('forbidden', 'The route requires the staff role');
     }

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import type { JobPayloads } from '../areas/jobs';
 import type { Database } from '../database/connection';
+import { addToNow } from '../database/time';
+
+const FAILED_JOB_RETENTION_DAYS = 30;
 
 interface JobOptions {
   runAt?: Date;
@@ -34,6 +37,20 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   `.execute(database);
 }
 
-export async function cancelJob(database: Database, jobKey: string): Promise<void> {
-  await sql`select from graphile_worker.remove_job(${jobKey})`.execute(database);
+/** Returns false if the job has already been started. */
+export async function cancelJob(database: Database, jobKey: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from graphile_worker.remove_job(${jobKey}) where attempts = 0
+  `.execute(database);
+  return rows.length > 0;
+}
+
+/** Deletes the jobs whose last attempt failed more than `FAILED_JOB_RETENTION_DAYS` ago. */
+export async function deleteExhaustedJobs(database: Database): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where attempts >= max_attempts and run_at < ${addToNow(-FAILED_JOB_RETENTION_DAYS, 'days')}
+    ))
+  `.execute(database);
 }

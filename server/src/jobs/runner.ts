@@ -1,14 +1,20 @@
 import {
   parseCronItems,
   run,
-  type Runner,
   type RunnerOptions,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { AreaJobs } from '../areas/area';
 import { AREA_JOBS } from '../areas/jobs';
+import { isConnectionError } from '../database/errors';
 import type { Dependencies } from '../dependencies';
 import { createJobLogger } from './jobLogger';
+import { maintainLeases } from './leases';
+
+const RESTART_DELAY_MS = 500;
 
 // Payloads are type-checked by `enqueueJob`, the only code that writes them.
 const areaJobs = AREA_JOBS as AreaJobs<Record<string, unknown>>[];
@@ -29,16 +35,76 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     logger: createJobLogger(dependencies.logger),
     noHandleSignals: true,
     taskList,
+    // Unbatched, a job's result is not awaited at shutdown, and a failure to store it is uncaught.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
-/** Starts processing queued and scheduled jobs. `stop` waits for those in progress. */
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
-  const cronItems = areaJobs
-    .flatMap(({ schedules = {} }) => Object.entries(schedules))
-    // The next scheduled run takes the place of a retry.
-    .flatMap(([task, match]) =>
-      match ? [{ task, match, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
-    );
-  return run({ ...createRunnerOptions(dependencies), parsedCronItems: parseCronItems(cronItems) });
+function listCronItems() {
+  return parseCronItems(
+    areaJobs
+      .flatMap(({ schedules = {} }) => Object.entries(schedules))
+      // The next scheduled run takes the place of a retry.
+      .flatMap(([task, match]) =>
+        match ? [{ task, match, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
+      ),
+  );
+}
+
+/**
+ * Runs one worker pool until `signal` aborts or a queue query fails. Such a failure can leave the
+ * pool with a lock on a job that it is not running, which only the end of its lease releases.
+ */
+async function runWorkerPool(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const leaseController = new AbortController();
+  let leaseMaintenance: Promise<void> | undefined;
+  events.once('pool:create', ({ workerPool }) => {
+    leaseMaintenance = maintainLeases(dependencies, workerPool.id, leaseController.signal);
+  });
+  const stopRequest = new Promise(resolve => {
+    events.once('worker:getJob:error', resolve).once('stop', resolve);
+    signal.addEventListener('abort', resolve, { signal: leaseController.signal });
+  });
+  try {
+    const runner = await run({
+      ...createRunnerOptions(dependencies),
+      events,
+      parsedCronItems: listCronItems(),
+    });
+    await stopRequest;
+    // `stop` rejects if the runner has already stopped itself.
+    await Promise.allSettled([runner.stop(), runner.promise]);
+  } finally {
+    leaseController.abort();
+    await leaseMaintenance;
+  }
+}
+
+async function superviseWorkerPools(dependencies: Dependencies, signal: AbortSignal) {
+  const { logger } = dependencies;
+  while (!signal.aborted) {
+    await runWorkerPool(dependencies, signal).catch((error: Error) => {
+      if (!isConnectionError(error)) {
+        throw error;
+      }
+      logger.error({ err: error }, 'The job queue is unavailable');
+    });
+    if (!signal.aborted) {
+      logger.warn('Replacing the worker pool after a queue failure');
+      await sleep(RESTART_DELAY_MS);
+    }
+  }
+}
+
+/** Processes queued and scheduled jobs, across database outages. `stop` waits for those in progress. */
+export function startJobRunner(dependencies: Dependencies): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const supervision = superviseWorkerPools(dependencies, controller.signal);
+  return {
+    stop() {
+      controller.abort();
+      return supervision;
+    },
+  };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer';
-import { ADDRESS, expectError } from './commerceServer';
+import { ADDRESS } from '../support/ordering';
+import { expectError } from './commerceServer';
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { commerceArea } from '../../src/areas/commerce';
 import { createPng } from '../support/images';
-import { expectError, RENDER_SIZE, startCommerceServer } from './commerceServer';
+import { RENDER_SIZE } from '../support/ordering';
+import { expectError, startCommerceServer } from './commerceServer';
 
 const { server, variants, createCustomer, createCustomerWithCart, createVariant, updateVariant } =
   await startCommerceServer();

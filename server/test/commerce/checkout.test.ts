@@ -2,7 +2,8 @@ import { calculateDeliverySchedule } from '@surimono/contracts/deliverySchedule'
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { ApiError } from '../../src/http/apiError';
-import { ADDRESS, expectError, startCommerceServer } from './commerceServer';
+import { ADDRESS } from '../support/ordering';
+import { expectError, startCommerceServer } from './commerceServer';
 
 const { server, gateway, createCustomer, createCustomerWithCart, updateVariant } =
   await startCommerceServer();
@@ -192,6 +193,7 @@ describe('refusals', () => {
 
     expectError(await customer.postOrder(request, 'checkout'), 503, 'service_unavailable');
     expect(await listOrders(customer)).toEqual([]);
+    await server.runJobs({ includeScheduled: true });
     expect(await server.listStoredFiles()).toEqual(previousFiles);
     expect((await customer.postOrder(request, 'checkout')).status).toBe(200);
   });

@@ -1,30 +1,20 @@
 import { PRODUCTS } from '@surimono/content/essentials/products';
-import { tokenizeTestCard } from '@surimono/dev/paymentGateway/testCards';
-import { createDocument, getPrintAreaSize, getPrintRenderSize } from '@surimono/document';
+import { createDocument, getPrintAreaSize } from '@surimono/document';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, expect } from 'vitest';
 import { createCatalogService } from '../../src/modules/catalog/service';
 import { createPng } from '../support/images';
+import {
+  findSmallestVariant,
+  prepareOrderRequest,
+  PRINT_AREA_MM,
+  RENDER_SIZE,
+} from '../support/ordering';
+import { requireBody } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
-
-export const ADDRESS = {
-  name: 'サンプル サークル',
-  postalCode: '1500001',
-  prefecture: '東京都',
-  line1: '渋谷区神宮前1-2-3',
-  phone: '09000000000',
-};
-
-const PRINT_AREA_MM = { w: 50, h: 50 };
-export const RENDER_SIZE = getPrintRenderSize(PRINT_AREA_MM);
 
 export function expectError(response, status, code) {
   expect({ status: response.status, code: response.body?.code }).toEqual({ status, code });
-}
-
-function getSuccessBody(response) {
-  expect(response.status, response.body?.message).toBe(200);
-  return response.body;
 }
 
 /** Starts a test server with the products seeded, and registers its cleanup. */
@@ -41,8 +31,9 @@ export async function startCommerceServer(options = {}) {
   for (const product of PRODUCTS) {
     await catalog.addProduct(product);
   }
-  const variants = (await catalog.listProducts()).flatMap(product => product.variants);
-  const smallestVariant = variants.find(variant => variant.printAreaMm.w === PRINT_AREA_MM.w);
+  const products = await catalog.listProducts();
+  const variants = products.flatMap(product => product.variants);
+  const smallestVariant = findSmallestVariant(products);
   const staff = await server.createUser({ role: 'staff', displayName: 'Print desk' });
 
   /** Adds a variant that only the calling test uses, at 1,500 JPY by default. */
@@ -63,12 +54,12 @@ export async function startCommerceServer(options = {}) {
         updatedAt: new Date().toISOString(),
         ...changes,
       };
-      return getSuccessBody(await member.put(`/designs/${design.id}`, body));
+      return requireBody(member.put(`/designs/${design.id}`, body));
     }
 
     async function uploadRender(bytes?) {
       const file = bytes ?? (await createPng(RENDER_SIZE.width, RENDER_SIZE.height));
-      return getSuccessBody(await member.uploadFile(file, 'printRender')).storagePath;
+      return (await requireBody(member.uploadFile(file, 'printRender'))).storagePath;
     }
 
     /** Creates a design, a variant and a render, and returns the request that adds them to the cart. */
@@ -95,18 +86,15 @@ export async function startCommerceServer(options = {}) {
       return { design, variant, request };
     }
 
-    const getCart = async () => getSuccessBody(await member.get('/cart'));
-    const getOrder = async order => getSuccessBody(await member.get(`/orders/${order.id}`));
+    const getCart = async () => requireBody(member.get('/cart'));
+    const getOrder = async order => requireBody(member.get(`/orders/${order.id}`));
     const postOrder = (body, key = randomUUID()) =>
       member.post('/orders', body, { 'idempotency-key': key });
 
-    async function prepareOrder(outcome = 'approved') {
-      const { token } = await tokenizeTestCard(gateway.url, outcome);
-      return { address: ADDRESS, paymentToken: token, cartVersion: (await getCart()).cartVersion };
-    }
+    const prepareOrder = async (outcome?) =>
+      prepareOrderRequest(gateway.url, await getCart(), outcome);
 
-    const placeOrder = async (outcome?) =>
-      getSuccessBody(await postOrder(await prepareOrder(outcome)));
+    const placeOrder = async (outcome?) => requireBody(postOrder(await prepareOrder(outcome)));
 
     return {
       ...member,
@@ -124,7 +112,7 @@ export async function startCommerceServer(options = {}) {
         }),
       async addLine(lineOptions?) {
         const line = await prepareLine(lineOptions);
-        const cart = getSuccessBody(await member.post('/cart/items', line.request));
+        const cart = await requireBody(member.post('/cart/items', line.request));
         return { ...line, cart, item: cart.items.at(-1) };
       },
       /** Places an order, runs its charge and returns the result. */

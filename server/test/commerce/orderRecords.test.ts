@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createPng } from '../support/images';
-import { ADDRESS, expectError, RENDER_SIZE, startCommerceServer } from './commerceServer';
+import { ADDRESS, RENDER_SIZE } from '../support/ordering';
+import { expectError, startCommerceServer } from './commerceServer';
 
 const { server, createCustomer, createCustomerWithCart, updateVariant, setOrderStatus } =
   await startCommerceServer();

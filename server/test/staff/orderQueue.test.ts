@@ -1,6 +1,7 @@
 import { getTokyoDate } from '@surimono/contracts/deliverySchedule';
 import { expect, test } from 'vitest';
-import { ADDRESS, startCommerceServer } from '../commerce/commerceServer';
+import { ADDRESS } from '../support/ordering';
+import { startCommerceServer } from '../commerce/commerceServer';
 
 const { server, staff, createCustomerWithCart, setOrderStatus } = await startCommerceServer();
 

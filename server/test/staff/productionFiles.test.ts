@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 import { createCutContour } from '../../src/modules/production/cutContour';
 import { queueProductionFiles } from '../../src/modules/production/jobs';
 import { renderProductionFiles } from '../../src/modules/production/renderProductionFiles';
-import { expectError, RENDER_SIZE, startCommerceServer } from '../commerce/commerceServer';
+import { RENDER_SIZE } from '../support/ordering';
+import { expectError, startCommerceServer } from '../commerce/commerceServer';
 import { readPixel } from '../support/images';
 
 const { server, staff, variants, createCustomer, setOrderStatus } = await startCommerceServer();

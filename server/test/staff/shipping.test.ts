@@ -2,7 +2,8 @@ import { hasWrongCheckDigit } from '@surimono/contracts/staff/shipping';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
-import { ADDRESS, expectError, startCommerceServer } from '../commerce/commerceServer';
+import { ADDRESS } from '../support/ordering';
+import { expectError, startCommerceServer } from '../commerce/commerceServer';
 import { postFile } from './staffRequests';
 
 const { server, staff, createCustomerWithCart, setOrderStatus } = await startCommerceServer();

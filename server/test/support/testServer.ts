@@ -15,10 +15,11 @@ import { createRunnerOptions } from '../../src/jobs/runner';
 import { createLogger } from '../../src/logger';
 import { insertUser, type UserRow } from '../../src/modules/account/repository';
 import { createSession } from '../../src/modules/auth/sessions';
+import { advanceJobSchedule } from './jobs';
 import { createTestClient } from './testClient';
 import { createTestDatabase } from './testDatabase';
 
-interface TestServerOptions {
+export interface TestServerOptions {
   environment?: Environment;
   /** Replaces adapters; receives the default ones, so that a replacement can wrap them. */
   overrideDependencies?: (defaults: Dependencies) => Partial<Dependencies>;
@@ -89,11 +90,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
      */
     async runJobs({ includeScheduled = false } = {}) {
       if (includeScheduled) {
-        await sql`
-          select from graphile_worker.reschedule_jobs(
-            array(select id from graphile_worker.jobs), run_at => now()
-          )
-        `.execute(database);
+        await advanceJobSchedule(database);
       }
       await runOnce(createRunnerOptions(dependencies));
       const { rows } = await sql<{ name: string; lastError: string }>`

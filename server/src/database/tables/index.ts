@@ -4,6 +4,14 @@ import type { ChatTables } from './chat';
 import type { CommerceTables } from './commerce';
 import type { DesignTables } from './designs';
 import type { StaffTables } from './staff';
+import type { WorkerTables } from './workers';
 
 export interface Tables
-  extends AccountTables, CatalogTables, ChatTables, CommerceTables, DesignTables, StaffTables {}
+  extends
+    AccountTables,
+    CatalogTables,
+    ChatTables,
+    CommerceTables,
+    DesignTables,
+    StaffTables,
+    WorkerTables {}

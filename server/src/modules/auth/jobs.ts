@@ -1,10 +1,17 @@
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
+import { deleteExhaustedJobs } from '../../jobs/queue';
 import { selectUser } from '../account/repository';
 import { composeCodeMail } from './codeMail';
 import { type CodeOwner, generateCode } from './codes';
 
-const EXPIRING_TABLES = ['sessions', 'emailCodes', 'attemptCounters', 'idempotencyKeys'] as const;
+const EXPIRING_TABLES = [
+  'sessions',
+  'emailCodes',
+  'attemptCounters',
+  'idempotencyKeys',
+  'workerLeases',
+] as const;
 
 export async function sendCodeMail({ database, mailer }: Dependencies, owner: CodeOwner) {
   const code = await generateCode(database, owner);
@@ -24,4 +31,5 @@ export async function deleteExpiredRows({ database }: Dependencies): Promise<voi
       .where('expiresAt', '<', sql<Date>`now()`)
       .execute();
   }
+  await deleteExhaustedJobs(database);
 }

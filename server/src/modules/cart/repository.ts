@@ -1,18 +1,18 @@
 import type { CartItem } from '@surimono/contracts/cart';
 import { calculateLineTotal } from '@surimono/contracts/pricing';
 import { productVariantSchema } from '@surimono/contracts/products';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import { acquireAdvisoryLock } from '../../database/locks';
+import { prepareQuery } from '../../database/preparedQuery';
 
 /** Serializes cart edits, checkout and the removal of paid lines for one member. */
 export function lockCart(transaction: Transaction, userId: string): Promise<void> {
   return acquireAdvisoryLock(transaction, `cart:${userId}`);
 }
 
-/** Returns the member's lines in order of addition, at current prices. */
-export async function listCartItems(database: Database, userId: string): Promise<CartItem[]> {
-  const rows = await database
+const selectCartItems = prepareQuery((database, userId: RawBuilder<string>) =>
+  database
     .selectFrom('cartItems')
     .innerJoin('productVariants', 'productVariants.id', 'cartItems.variantId')
     .innerJoin('products', 'products.id', 'productVariants.productId')
@@ -36,10 +36,13 @@ export async function listCartItems(database: Database, userId: string): Promise
       'products.productionDays',
     ])
     .where('cartItems.userId', '=', userId)
-    .where('cartItems.isRemoved', '=', false)
-    .orderBy('cartItems.position')
-    .execute();
+    .where('cartItems.isRemoved', '=', sql.lit(false))
+    .orderBy('cartItems.position'),
+);
 
+/** Returns the member's lines in order of addition, at current prices. */
+export async function listCartItems(database: Database, userId: string): Promise<CartItem[]> {
+  const rows = await selectCartItems(database, userId);
   return rows.map(({ type, name, nameJa, productionDays, ...row }) => ({
     id: row.itemId,
     userId,
@@ -61,13 +64,16 @@ export async function listCartItems(database: Database, userId: string): Promise
   }));
 }
 
-export async function findPendingOrderId(database: Database, userId: string) {
-  const order = await database
+const selectPendingOrder = prepareQuery((database, userId: RawBuilder<string>) =>
+  database
     .selectFrom('orders')
     .select('id')
     .where('userId', '=', userId)
-    .where('status', '=', 'pending_payment')
-    .executeTakeFirst();
+    .where('status', '=', sql.lit('pending_payment')),
+);
+
+export async function findPendingOrderId(database: Database, userId: string) {
+  const [order] = await selectPendingOrder(database, userId);
   return order?.id ?? null;
 }
 

@@ -5,8 +5,9 @@ import type {
   SendChatMessageRequest,
 } from '@surimono/contracts/chat';
 import type { Role } from '@surimono/contracts/users';
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import type { Tables } from '../../database/tables';
 import { ApiError } from '../../http/apiError';
 import { type IdempotencyKey, runIdempotently } from '../../http/idempotency';
@@ -26,22 +27,36 @@ function toChatMessage(row: Selectable<Tables['chatMessages']>): ChatMessage {
   return { ...row, sentAt: row.sentAt.toISOString() };
 }
 
+function prepareMessageQuery(direction: 'asc' | 'desc') {
+  return prepareQuery(
+    (
+      database,
+      userId: RawBuilder<string>,
+      since: RawBuilder<Date | null>,
+      before: RawBuilder<Date | null>,
+    ) =>
+      database
+        .selectFrom('chatMessages')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('sentAt', '>', sql<Date>`coalesce(${since}::timestamptz, '-infinity')`)
+        .where('sentAt', '<', sql<Date>`coalesce(${before}::timestamptz, 'infinity')`)
+        .orderBy('sentAt', direction)
+        .limit(sql.lit(PAGE_SIZE + 1)),
+  );
+}
+
+const selectEarliestMessages = prepareMessageQuery('asc');
+const selectLatestMessages = prepareMessageQuery('desc');
+
 export async function listMessages(
   database: Database,
   { threadUserId }: Participant,
   { since, before }: ChatMessagesQuery,
 ): Promise<ChatMessages> {
-  let query = database.selectFrom('chatMessages').selectAll().where('userId', '=', threadUserId);
-  if (since) {
-    query = query.where('sentAt', '>', new Date(since));
-  }
-  if (before) {
-    query = query.where('sentAt', '<', new Date(before));
-  }
-  const rows = await query
-    .orderBy('sentAt', since ? 'asc' : 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const parseBound = (timestamp?: string) => (timestamp ? new Date(timestamp) : null);
+  const selectMessages = since ? selectEarliestMessages : selectLatestMessages;
+  const rows = await selectMessages(database, threadUserId, parseBound(since), parseBound(before));
   const items = rows.slice(0, PAGE_SIZE).map(toChatMessage);
   return { items: since ? items : items.reverse(), hasMore: rows.length > PAGE_SIZE };
 }

@@ -1,8 +1,9 @@
 import type { ChatThread } from '@surimono/contracts/chat';
 import type { Page } from '@surimono/contracts/paging';
 import type { Role, User } from '@surimono/contracts/users';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import { selectPage } from '../../database/selectPage';
 
 const PAGE_SIZE = 30;
@@ -10,21 +11,27 @@ const PAGE_SIZE = 30;
 function selectUnreadMessages(database: Database, senderRole: Role) {
   return database
     .selectFrom('chatMessages')
-    .where('senderRole', '=', senderRole)
-    .where('isRead', '=', false);
+    .where('senderRole', '=', sql.lit(senderRole))
+    .where('isRead', '=', sql.lit(false));
 }
 
+const countUnreadReplies = prepareQuery((database, userId: RawBuilder<string>) =>
+  selectUnreadMessages(database, 'staff')
+    .where('userId', '=', userId)
+    .select(({ fn }) => fn.countAll<number>().as('unreadCount')),
+);
+
 /** Counts a member's unread replies, or for staff the threads that have unread messages. */
-export function countUnread(database: Database, user: User): Promise<{ unreadCount: number }> {
-  const query =
-    user.role === 'staff'
-      ? selectUnreadMessages(database, 'member').select(({ fn }) =>
-          fn.count<number>('userId').distinct().as('unreadCount'),
-        )
-      : selectUnreadMessages(database, 'staff')
-          .where('userId', '=', user.id)
-          .select(({ fn }) => fn.countAll<number>().as('unreadCount'));
-  return query.executeTakeFirstOrThrow();
+export async function countUnread(
+  database: Database,
+  user: User,
+): Promise<{ unreadCount: number }> {
+  const [row] = await (user.role === 'staff'
+    ? selectUnreadMessages(database, 'member')
+        .select(({ fn }) => fn.count<number>('userId').distinct().as('unreadCount'))
+        .execute()
+    : countUnreadReplies(database, user.id));
+  return row!;
 }
 
 /** Marks a thread as needing no reply, unless it has a message after `sentAt`. */

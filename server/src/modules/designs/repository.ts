@@ -1,7 +1,8 @@
 import type { Design, DesignChanges } from '@surimono/contracts/designs';
 import type { Page } from '@surimono/contracts/paging';
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
 import { ApiError } from '../../http/apiError';
@@ -32,12 +33,13 @@ export function createDesignNotFoundError(id: string): ApiError {
   return new ApiError('not_found', `Design ${id} does not exist`);
 }
 
-export function findDesign(database: Database, { id, ownerId }: DesignKey) {
-  return database
-    .selectFrom('designs')
-    .selectAll()
-    .where(expression => expression.and({ id, ownerId }))
-    .executeTakeFirst();
+const selectDesign = prepareQuery((database, id: RawBuilder<string>, ownerId: RawBuilder<string>) =>
+  database.selectFrom('designs').selectAll().where('id', '=', id).where('ownerId', '=', ownerId),
+);
+
+export async function findDesign(database: Database, { id, ownerId }: DesignKey) {
+  const [row] = await selectDesign(database, id, ownerId);
+  return row;
 }
 
 export function findTombstone(database: Database, { id, ownerId }: DesignKey) {

@@ -78,7 +78,13 @@ function resolveVersions(
     // Not a new version: a new `updatedAt` would make other devices' edits look diverged.
     return { winner: { ...stored, thumbnailPath, changeNumber: incoming.changeNumber } };
   }
-  const isConflict = hasDiverged(stored, request);
+  // Clients that send no origin count as one device, or each of their saves would leave a copy.
+  const isUnidentifiedSuccessor =
+    !request.baseUpdatedAt &&
+    !request.deviceId &&
+    !stored.deviceId &&
+    incoming.updatedAt >= stored.updatedAt;
+  const isConflict = !isUnidentifiedSuccessor && hasDiverged(stored, request);
   if (isConflict && incoming.updatedAt < stored.updatedAt) {
     return { winner: stored, loser: incoming };
   }

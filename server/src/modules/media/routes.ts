@@ -18,7 +18,7 @@ const PRIVATE_CACHE_HEADERS = {
 
 export function registerMediaRoutes(app: App, dependencies: Dependencies): void {
   async function isEntitled(request: FastifyRequest, storagePath: string): Promise<boolean> {
-    const user = await authenticateRequest(dependencies.database, request);
+    const user = await authenticateRequest(request);
     return isValidFilePath(storagePath) && canReadPrivateFile(dependencies, user, storagePath);
   }
 

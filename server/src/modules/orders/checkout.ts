@@ -2,14 +2,17 @@ import type { Cart } from '@surimono/contracts/cart';
 import type { PlaceOrderRequest } from '@surimono/contracts/orders';
 import type { User } from '@surimono/contracts/users';
 import { randomUUID } from 'node:crypto';
-import type { Storage } from '../../adapters/storage';
 import type { Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
+import { findRecordedOutcome, type IdempotencyKey, runIdempotently } from '../../http/idempotency';
+import type { Stores } from '../../stores';
 import { lockCart } from '../cart/repository';
 import { calculateCartSchedule, getCart } from '../cart/service';
+import { scheduleOrphanDeletion } from '../media/orphanDeletion';
 import { enqueuePaymentJob } from '../payments/paymentQueue';
 import { recordOrderEvent } from './events';
 import { copyRenders, getOrderDirectory, getOrderRenderPath } from './orderFiles';
+import type { OrderReference } from './repository';
 
 function assertCartOrderable(
   { items, cartVersion, arrivalDate, pendingOrderId }: Cart,
@@ -65,25 +68,21 @@ async function insertOrderItems(transaction: Transaction, orderId: string, { ite
   await transaction.insertInto('orderItems').values(rows).execute();
 }
 
-/** Snapshots the cart as a `pending_payment` order, enqueues its charge and returns its id. */
-export async function placeOrder(
+/** Snapshots the cart as a `pending_payment` order, and enqueues its charge. */
+async function insertOrder(
   transaction: Transaction,
-  storage: Storage,
-  user: User,
+  { id, userId }: Required<OrderReference>,
   request: PlaceOrderRequest,
-): Promise<string> {
-  if (!user.emailVerified) {
-    throw new ApiError('email_unverified', 'Placing an order requires a verified e-mail address');
-  }
-  await lockCart(transaction, user.id);
-  const cart = await getCart(transaction, user.id);
+): Promise<void> {
+  await lockCart(transaction, userId);
+  const cart = await getCart(transaction, userId);
   assertCartOrderable(cart, request);
 
   const order = await transaction
     .insertInto('orders')
     .values({
-      id: randomUUID(),
-      userId: user.id,
+      id,
+      userId,
       subtotalJpy: cart.subtotalJpy,
       shippingJpy: cart.shippingJpy,
       totalJpy: cart.totalJpy,
@@ -93,19 +92,44 @@ export async function placeOrder(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await insertOrderItems(transaction, order.id, cart);
+  await insertOrderItems(transaction, id, cart);
   await recordOrderEvent(transaction, order, 'status_changed', { role: 'member' });
-  await enqueuePaymentJob(transaction, 'chargeOrder', order.id);
+  await enqueuePaymentJob(transaction, 'chargeOrder', id);
+}
 
-  try {
-    await copyRenders(
-      storage,
-      order.id,
-      cart.items.map(item => item.renderPath),
-    );
-  } catch (error) {
-    await storage.deleteDirectory(getOrderDirectory(order.id));
-    throw error;
+/**
+ * Returns the id of the new order, or of the one that `idempotencyKey` has placed. The renders are
+ * copied before the transaction, so that slow storage cannot exhaust the database's connections;
+ * `cartVersion` covers their paths.
+ */
+export async function placeOrder(
+  { database, storage }: Stores,
+  user: User,
+  request: PlaceOrderRequest,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<string> {
+  if (!user.emailVerified) {
+    throw new ApiError('email_unverified', 'Placing an order requires a verified e-mail address');
   }
-  return order.id;
+  // Read first: if a concurrent retry has changed the cart, its outcome is visible by then.
+  const cart = await getCart(database, user.id);
+  const outcome = idempotencyKey && (await findRecordedOutcome<string>(database, idempotencyKey));
+  if (outcome) {
+    return outcome.result;
+  }
+  assertCartOrderable(cart, request);
+
+  const id = randomUUID();
+  const directories = [getOrderDirectory(id)];
+  const cancelDeletion = await scheduleOrphanDeletion(database, { directories });
+  await copyRenders(
+    storage,
+    id,
+    cart.items.map(item => item.renderPath),
+  );
+  return runIdempotently(database, idempotencyKey, async transaction => {
+    await insertOrder(transaction, { id, userId: user.id }, request);
+    await cancelDeletion(transaction);
+    return id;
+  });
 }

@@ -20,7 +20,8 @@ import { reorderItems } from './reorder';
 import { getOrder, listMemberOrders } from './repository';
 import { changeOrderStatus } from './transitions';
 
-export function registerOrderRoutes(app: App, { database, storage }: Dependencies): void {
+export function registerOrderRoutes(app: App, dependencies: Dependencies): void {
+  const { database } = dependencies;
   const config = { access: 'member' } as const;
   const response = { 200: orderSchema };
 
@@ -35,10 +36,9 @@ export function registerOrderRoutes(app: App, { database, storage }: Dependencie
       },
     },
     async request => {
-      const id = await runIdempotently(database, getIdempotencyKey(request), transaction =>
-        placeOrder(transaction, storage, request.user, request.body),
-      );
-      return getOrder(database, { id, userId: request.user.id });
+      const { user, body } = request;
+      const id = await placeOrder(dependencies, user, body, getIdempotencyKey(request));
+      return getOrder(database, { id, userId: user.id });
     },
   );
 

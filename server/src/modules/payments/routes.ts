@@ -21,12 +21,12 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
     CARD_FORM_PATH,
     {
       config: { access: 'public' },
-      // The page's own policy has frame-ancestors, which replaces X-Frame-Options.
-      helmet: { contentSecurityPolicy: false, frameguard: false },
       schema: { description: 'The card entry page (HTML).', querystring: cardFormQuerySchema },
     },
     async ({ query }, reply) => {
       cardFormPage ??= await buildCardFormPage(tokenizationUrl, configuration.corsOrigins);
+      // The page's own policy has frame-ancestors, which replaces this header.
+      reply.raw.removeHeader('x-frame-options');
       return reply
         .type('text/html; charset=utf-8')
         .header('content-security-policy', cardFormPage.contentSecurityPolicy)

@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { selectPage } from '../../database/selectPage';
 import { ApiError } from '../../http/apiError';
-import { attachOrderItems, getOrder, type OrderRow } from '../orders/repository';
+import { getOrder, ORDER_ITEMS, type OrderRow, toOrderSummary } from '../orders/repository';
 import { quoteLexeme } from '../search/textSearchSyntax';
 
 const PAGE_SIZE = 50;
@@ -49,10 +49,6 @@ async function attachMembers<Order extends Pick<OrderRow, 'userId'>>(
     ...order,
     member: members.find(member => member.id === order.userId) ?? null,
   }));
-}
-
-async function toSummaries(database: Database, rows: OrderRow[]): Promise<StaffOrderSummary[]> {
-  return attachMembers(database, await attachOrderItems(database, rows));
 }
 
 /** Each branch has its own index. The array keeps the planner from walking every order by date instead. */
@@ -95,22 +91,23 @@ export async function listOrderQueue(
   query: StaffOrderQuery,
 ): Promise<Page<StaffOrderSummary>> {
   const { items, next } = await selectPage(
-    selectOrderQueue(database, query),
+    selectOrderQueue(database, query).select(ORDER_ITEMS),
     { page: query.page, pageSize: PAGE_SIZE },
-    row => row,
+    toOrderSummary,
   );
-  return { items: await toSummaries(database, items), next };
+  return { items: await attachMembers(database, items), next };
 }
 
 export async function findSelectedOrders(database: Database, orderIds: string[]) {
   const rows = await database
     .selectFrom('orders')
     .selectAll()
+    .select(ORDER_ITEMS)
     .where('id', 'in', orderIds)
     .orderBy('shipByDate')
     .orderBy('createdAt')
     .execute();
-  return toSummaries(database, rows);
+  return attachMembers(database, rows.map(toOrderSummary));
 }
 
 export async function getStaffOrder(database: Database, id: string): Promise<StaffOrder> {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { findRecordedOutcome, type IdempotencyKey, runIdempotently } from '../../http/idempotency';
-import { cancelJob, enqueueJob } from '../../jobs/queue';
+import { scheduleOrphanDeletion } from '../media/orphanDeletion';
 import { getUploadDirectory } from '../media/paths';
 import { writeImage } from '../media/renditions';
 import type { ProcessedUpload } from './encodeUpload';
@@ -17,7 +17,6 @@ interface UploadOptions {
   idempotencyKey: IdempotencyKey | null;
 }
 
-const ORPHAN_DELETION_DELAY_MS = 60 * 60_000;
 /** A small PDF can describe a page that takes hours to draw. */
 const CONVERSION_TIMEOUT_MS = 60_000;
 
@@ -30,14 +29,11 @@ export async function storeUpload(
   const id = randomUUID();
   const storagePath = `${getUploadDirectory(ownerId)}/${id}.${image.extension}`;
 
-  // The job is canceled by the commit of the row, so it runs only if the files are orphaned.
-  const runAt = new Date(Date.now() + ORPHAN_DELETION_DELAY_MS);
-  const jobKey = `orphanedUpload:${id}`;
-  await enqueueJob(database, 'deleteFiles', { storagePaths: [storagePath] }, { runAt, jobKey });
+  const cancelDeletion = await scheduleOrphanDeletion(database, { storagePaths: [storagePath] });
   await writeImage(storage, storagePath, image);
 
   return runIdempotently(database, idempotencyKey, async transaction => {
-    await cancelJob(transaction, jobKey);
+    await cancelDeletion(transaction);
     const row = await transaction
       .insertInto('uploads')
       .values({

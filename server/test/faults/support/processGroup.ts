@@ -1,0 +1,44 @@
+import { type ProductionProcess, startProductionProcess } from '../../support/productionProcess';
+
+const CRASH_OUTPUT_LENGTH = 2000;
+
+/** The replicas of one production script. Unlike a supervisor, it does not restart one that exits. */
+export function createProcessGroup(scriptName, environment) {
+  const startups: Promise<ProductionProcess>[] = [];
+  const allProcesses: ProductionProcess[] = [];
+  const activeProcesses: ProductionProcess[] = [];
+  let selectionCount = 0;
+
+  async function start() {
+    const startup = startProductionProcess(scriptName, environment);
+    startups.push(startup);
+    const replica = await startup;
+    allProcesses.push(replica);
+    activeProcesses.push(replica);
+  }
+
+  /** Ends the `count` oldest replicas with `method`, replaces them, and returns their exit codes. */
+  function replace(method: 'stop' | 'kill', count = activeProcesses.length) {
+    return Promise.all(
+      activeProcesses.splice(0, count).map(async replica => {
+        const exitCode = await replica[method]();
+        await start();
+        return exitCode;
+      }),
+    );
+  }
+
+  return {
+    activeProcesses,
+    start,
+    replace,
+    selectNext: () => activeProcesses[selectionCount++ % activeProcesses.length],
+    getOutput: () => allProcesses.map(replica => replica.getOutput()).join(''),
+    /** Returns the last output of each replica that exited without a signal. */
+    listCrashes: () =>
+      activeProcesses
+        .filter(replica => !replica.isRunning())
+        .map(replica => replica.getOutput().slice(-CRASH_OUTPUT_LENGTH)),
+    killAll: () => Promise.allSettled(startups.map(async startup => (await startup).kill())),
+  };
+}
