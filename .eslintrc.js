@@ -79,6 +79,7 @@ module.exports = {
       rules: {
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        'no-undef': 'off',
       },
     },
     {

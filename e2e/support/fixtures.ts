@@ -25,7 +25,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   stack: ({}, provide) => provide(JSON.parse(process.env.TEST_STACK!)),
   member: async ({ stack }, provide) => provide(await createMember(stack)),
   staff: async ({ stack }, provide) => provide(await signInStaff(stack)),

@@ -76,8 +76,8 @@ describe('templates', () => {
 
   test('groups sections by format and marks recent templates as new', async () => {
     expect((await member.get('/templates/sections')).body).toMatchObject([
-      { group: 'otherBanners', templates: [{ isNew: false }, { isNew: true, variantId: null }] },
       { group: 'tattoo', templates: [{ title: 'Goldfish', variantId: expect.any(String) }] },
+      { group: 'otherBanners', templates: [{ isNew: false }, { isNew: true, variantId: null }] },
     ]);
   });
 

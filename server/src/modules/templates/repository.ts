@@ -1,4 +1,5 @@
-import { formatGroupSchema } from '@surimono/contracts/formats';
+import { DIGITAL_FORMAT_GROUPS } from '@surimono/contracts/formats';
+import { PRODUCT_TYPES } from '@surimono/contracts/products';
 import type { Template, TemplateDetail, TemplateSection } from '@surimono/contracts/templates';
 import { type InferResult, type NotNull, sql } from 'kysely';
 import type { Database } from '../../database/connection';
@@ -8,6 +9,11 @@ import { sortByIds } from '../search/entries';
 
 const NEW_TEMPLATE_DAYS = 14;
 const SECTION_LENGTH = 10;
+/** Digital formats alternate with products, so that both are near the top of Home. */
+const SECTION_ORDER = DIGITAL_FORMAT_GROUPS.flatMap((group, index) => [
+  group,
+  ...PRODUCT_TYPES.slice(index, index + 1),
+]);
 const SIMILAR_TEMPLATE_COUNT = 10;
 /** A template of the same format group is as similar as one that shares this many tags. */
 const SAME_GROUP_SCORE = 3;
@@ -99,10 +105,8 @@ export async function listTemplateSections(
     .where('rowNumber', '<=', SECTION_LENGTH)
     .orderBy('rowNumber')
     .execute();
-  return formatGroupSchema.options
-    .map(group => ({
-      group,
-      templates: rows.filter(row => row.group === group).map(row => toTemplate(row, publicUrl)),
-    }))
-    .filter(section => section.templates.length > 0);
+  return SECTION_ORDER.map(group => ({
+    group,
+    templates: rows.filter(row => row.group === group).map(row => toTemplate(row, publicUrl)),
+  })).filter(section => section.templates.length > 0);
 }
