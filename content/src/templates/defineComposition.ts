@@ -16,7 +16,7 @@ interface VariantMetadata {
 
 interface Composition<Variant> {
   formatKey: string;
-  /** The canvas in the units that `draw` uses. It is scaled to fit the format and centered. */
+  /** In the units of `draw`. It is scaled to fit the format, and is a custom format's pixel size. */
   size: readonly [width: number, height: number];
   /** The copy, art, fonts and colors of each template, best first. */
   variants: readonly Variant[];

@@ -40,7 +40,7 @@ async function addMissingTemplates(
   }
 }
 
-/** Adds the first template of each format group. None has an image, so no stage need precede it. */
+/** Adds the first template of each format group. None searches for a provider photo. */
 export function seedCoverTemplates(context: SeedContext): Promise<void> {
   return addMissingTemplates(context, 'cover templates', COVER_TEMPLATES);
 }

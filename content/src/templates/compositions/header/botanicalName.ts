@@ -13,11 +13,11 @@ export const BOTANICAL_NAME = defineComposition({
       heading: 'Hanakago',
       lead: 'FLOWER & GREEN',
       caption: '季節の花を、一輪から。',
-      imageKey: 'image/wood-white',
+      imageKey: 'image/washi-natural',
       largeArt: 'botanical/mimosa',
       smallArt: ['botanical/eucalyptus', '#6E9B86'],
       displayFont: 'yeseva-one-400',
-      bodyFont: 'shippori-mincho-b1-400',
+      bodyFont: 'shippori-mincho-b1-800',
       textColor: '#35503C',
     },
     {

@@ -26,7 +26,7 @@ export const CHANNEL_PHOTO = defineComposition({
       heading: 'おやすみ朗読室',
       caption: '眠る前の十五分に、物語をひとつ',
       symbolKey: 'sparkle/moon',
-      photo: { query: 'moonlit cliffs', imageKey: 'image/aurora-pink', imageFocus: { y: 0.75 } },
+      photo: { imageKey: 'image/aurora-pink', imageFocus: { y: 0.75 } },
       displayFont: 'shippori-mincho-b1-400',
       bodyFont: 'kiwi-maru-400',
       shadeColor: '#050A1A26',

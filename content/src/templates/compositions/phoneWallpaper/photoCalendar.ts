@@ -25,7 +25,7 @@ export const PHOTO_CALENDAR = defineComposition({
       tags: 'calendar spring sakura カレンダー 春 桜 待ち受け',
       month: 3,
       heading: '弥生',
-      photo: { imageKey: 'image/sakura-gold' },
+      photo: { imageKey: 'image/sakura-sky', imageFocus: { x: 0 } },
       displayFont: 'yuji-syuku-400',
       bodyFont: 'shippori-mincho-b1-800',
       background: '#FFF6F4',

@@ -37,8 +37,8 @@ export const PATTERN_LABEL = defineComposition({
       labelKey: 'shape/octagon',
       displayFont: 'zen-old-mincho-900',
       archFont: 'marcellus-400',
-      labelColor: '#E6EDC8',
-      textColor: '#1F4630',
+      labelColor: '#1B3D2A',
+      textColor: '#F6EED6',
     },
     {
       key: 'bag-variety-shop',

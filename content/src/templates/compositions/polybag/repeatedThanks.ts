@@ -40,7 +40,7 @@ export const REPEATED_THANKS = defineComposition({
         effects: { ...createOutline(0.028, inkColor), hollow: true },
       });
     }
-    canvas.addText(word, [50, 390, 900, 160], displayFont, inkColor, {
+    canvas.addText(word, [50, 397, 900, 146], displayFont, inkColor, {
       effects: createOutline(0.02, inkColor),
     });
     canvas.addArt([variant.symbolKey, inkColor], [410, 905, 180, 180]);

@@ -10,7 +10,7 @@ export const MAGAZINE_COVER = defineComposition({
       key: 'magazine-mountains',
       titles: ['Hiking magazine cover', '雑誌風・山の特集'],
       tags: 'magazine hiking mountain photo 雑誌風 登山 山 写真 アウトドア',
-      masthead: 'YAMAJI',
+      masthead: 'RIDGES',
       issue: '山と暮らす人の本　2027年 6月号',
       heading: '朝いちばんの\n山へ行こう。',
       topics: 'はじめての山小屋泊／軽くなる道具えらび／下山ごはん',

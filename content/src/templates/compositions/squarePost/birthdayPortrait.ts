@@ -51,8 +51,8 @@ export const BIRTHDAY_PORTRAIT = defineComposition({
       panelColor: '#5DB9B0',
       textColor: '#1E5A63',
       motifs: [
-        ['sparkle/confetti', [20, 400, 220, 240]],
-        ['sparkle/confetti', [840, 400, 220, 240], { flipX: true }],
+        [['solid/balloon', '#E8583F'], [10, 480, 230, 230], { rotation: -14 }],
+        [['solid/balloon', '#2E9A92'], [840, 480, 230, 230], { rotation: 14 }],
       ],
     },
   ],

@@ -13,7 +13,7 @@ export const PHOTO_LETTERING = defineComposition({
       lead: 'SUMMER DIARY',
       date: '2027.08',
       caption: '予定を決めずに、水のきれいなほうへ。',
-      photo: { query: 'calm sea cape', imageKey: 'image/water-deep' },
+      photo: { query: 'islets lake', imageKey: 'image/water-deep' },
       displayFont: 'm-plus-1p-900',
       bodyFont: 'zen-kaku-gothic-new-700',
       lineHeight: 1,

@@ -80,7 +80,7 @@ export const TIPS_COVER = defineComposition({
       canvas.addRect([135, y, 810, 56], variant.highlight);
     }
     canvas.addText(variant.heading, [130, 210, 820, 380], displayFont, INK);
-    canvas.addText(variant.count, [110, 600, 290, 350], variant.numeralFont, accent, {
+    canvas.addText(variant.count, [135, 615, 265, 335], variant.numeralFont, accent, {
       fontSize: 350,
       lineHeight: 1,
       align: 'end',

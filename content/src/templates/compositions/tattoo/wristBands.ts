@@ -25,7 +25,7 @@ export const WRIST_BANDS = defineComposition({
       bands: [
         ['pattern/ichimatsu', '#1F1D22', 'TURN IT UP LOUD'],
         ['pattern/chevron', '#D6246E', 'FRONT ROW FOREVER'],
-        ['pattern/lightning', '#1749C4', 'ONE MORE SONG'],
+        ['pattern/diagonal-stripes', '#1749C4', 'ONE MORE SONG'],
         ['pattern/truchet', '#0B7A5C', 'SUMMER OF 2027'],
       ],
       tileWidth: 150,

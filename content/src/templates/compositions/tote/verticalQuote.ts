@@ -36,7 +36,7 @@ export const VERTICAL_QUOTE = defineComposition({
       tags: 'camera walk hobby text カメラ 写真 さんぽ 縦書き',
       colour: 'Natural',
       formatKey: 'tote-150x200',
-      quote: 'より道した日ほど\nよく覚えて\nいるものです。',
+      quote: 'いい写真は、\nより道の先に\n落ちている。',
       signature: 'PHOTO\nWALK',
       art: 'retro/camera',
       displayFont: 'yusei-magic-400',
@@ -49,8 +49,8 @@ export const VERTICAL_QUOTE = defineComposition({
     canvas.addVerticalText(variant.quote, [340, 50, 610, 1170], variant.displayFont, textColor, {
       lineHeight: 1.3,
     });
-    canvas.addArt(variant.art, [50, 880, 280, 215], { alignsBottom: true });
-    canvas.addText(variant.signature, [50, 1110, 290, 116], variant.signatureFont, textColor, {
+    canvas.addArt(variant.art, [55, 890, 260, 205], { alignsBottom: true });
+    canvas.addText(variant.signature, [45, 1110, 280, 116], variant.signatureFont, textColor, {
       lineHeight: 1.15,
       letterSpacing: 0.06,
     });

@@ -31,7 +31,7 @@ export const SHOP_APRON = defineComposition({
       footer: '商売繁盛　大漁満足',
       crest: ['japan/wave', '#4F9AD6', '#CFE9F7', '#FFFFFF'],
       patternKey: 'pattern/sankuzushi',
-      displayFont: 'yuji-boku-400',
+      displayFont: 'zen-old-mincho-900',
       textColor: '#FAF3E0',
     },
   ],

@@ -51,7 +51,7 @@ export const LIVE_STREAM = defineComposition({
     canvas.addArt(variant.art, [840, 195, 340, 340], { flipX: true, rotation: 5 });
     canvas.addArt(variant.ornament, [1110, 30, 140, 130]);
     canvas.addPill(variant.lead, [110, 50, 560, 84], bodyFont, variant.accent, WHITE);
-    canvas.addText(variant.heading, [55, 160, 680, 400], variant.displayFont, variant.accent, {
+    canvas.addText(variant.heading, [70, 160, 660, 400], variant.displayFont, variant.accent, {
       lineHeight: 1.15,
       rotation: -3,
       effects: createOutline(0.055, WHITE, textColor),
