@@ -1,6 +1,9 @@
 import { getButton } from '../support/authForms';
 import { createDesign } from '../support/designs';
+import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
+import { createPrintDesign } from '../support/ordering';
+import { decodePixels } from '../support/pixels';
 
 test('renames, duplicates, favourites, searches and deletes designs', async ({
   page,
@@ -39,4 +42,16 @@ test('renames, duplicates, favourites, searches and deletes designs', async ({
   await expect
     .poll(async () => (await member.get('/designs')).items)
     .toMatchObject([{ title: 'ポスター (copy)', favourite: true }]);
+});
+
+test('shares a goods design as an image from its menu', async ({ page, member, openApp }) => {
+  await createPrintDesign(member, { formatKey: 'tattoo-50x50' });
+  await openApp();
+  await page.getByRole('tab', { name: 'My Designs' }).tap();
+  await getButton(page, 'Options for Test design').tap();
+  await getButton(page, 'Export or share').tap();
+  const { bytes } = await receiveDeviceFile(page, () => getButton(page, 'Share').tap());
+  const { width, height, getPixel } = await decodePixels(bytes);
+  expect([width, height]).toEqual([591, 591]);
+  expect(getPixel(width / 2, height / 3)).toEqual([0xd4, 0x1f, 0x6b, 255]);
 });

@@ -1,5 +1,6 @@
+import sharp from 'sharp';
 import { createDesign, openDesign } from '../support/designs';
-import { expect, test } from '../support/fixtures';
+import { expect, getCanvas, test } from '../support/editor';
 import { fetchLayers, getButton, getChip, openMaterialPicker } from './pickers';
 
 test('adds an illustration, a tiled pattern and calligraphy, each found by its Japanese name', async ({
@@ -63,4 +64,28 @@ test('adds browsed and recently used artwork offline, after a restart', async ({
   await expect
     .poll(() => fetchLayers(member, design.id))
     .toMatchObject([used, browsed, used].map(({ id }) => ({ assetId: id })));
+});
+
+test('black calligraphy arrives white on a black shirt', async ({
+  page,
+  member,
+  openEditor,
+  t,
+}) => {
+  async function measureWhiteFraction() {
+    const clip = (await getCanvas(page).boundingBox())!;
+    const levels = await sharp(await page.screenshot({ clip }))
+      .greyscale()
+      .raw()
+      .toBuffer();
+    return levels.filter(level => level > 240).length / levels.length;
+  }
+  const [material] = (await member.get('/assets?kind=calligraphy')).items;
+  const editor = await openEditor({ formatKey: 'tshirt-280x330', colour: 'Black' });
+  await openMaterialPicker(page, t);
+  await page.getByRole('tab', { name: 'Calligraphy' }).tap();
+  await getButton(page, material.name).first().tap();
+  await editor.tapButtons('Deselect');
+  await editor.expectSavedDocument().toMatchObject({ layers: [{ colours: ['#FFFFFF'] }] });
+  await expect.poll(measureWhiteFraction).toBeGreaterThan(0.02);
 });

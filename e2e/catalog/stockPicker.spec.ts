@@ -80,7 +80,7 @@ test('previews a photo with its creator, licence and sharp print size, and adds 
     'Anders Jilden · Tabler',
     'CC-BY-4.0',
     'Credit required',
-    'up to 254×169 mm',
+    'up to 254 × 169 mm',
   ]) {
     await expect(page.getByRole('dialog')).toContainText(text);
   }

@@ -64,6 +64,19 @@ test('the tab counts unread replies, and earlier messages load on request', asyn
   await expect(getButton(page, 'Show earlier messages')).toBeHidden();
 });
 
+test('an unsent message is shown although the history cannot load', async ({
+  page,
+  openApp,
+  t,
+}) => {
+  await page.route(/\/chat\/messages/, route => route.abort());
+  await openApp();
+  await openChatTab(page, t);
+  await sendMessage(page, t, 'Still here');
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByText('Still here')).toBeVisible();
+});
+
 test('an unsent message survives a restart and is stored once when its response is lost', async ({
   page,
   member,

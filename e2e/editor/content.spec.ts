@@ -160,3 +160,23 @@ test('Reuse opens a copy that is refitted to another format', async ({
     .poll(async () => (await readColors({ x: 40, y: 40 }, { x: 1040, y: 1880 })).map(roundColor))
     .toEqual([RED, BLUE]);
 });
+
+test('Reuse gives a post the colour of the shirt, and not the default title “T-shirt”', async ({
+  page,
+  member,
+  openEditor,
+}) => {
+  const { tapButtons } = await openEditor({
+    formatKey: 'tshirt-280x330',
+    colour: 'Navy',
+    title: 'T-shirt',
+  });
+  const [{ variants }] = await member.get('/products');
+  const { colourHex } = variants.find(variant => variant.colour === 'Navy');
+  await tapButtons('Reuse: use on another product or format');
+  await page.getByRole('tab', { name: 'Digital' }).tap();
+  await page.getByRole('button', { name: /^Story/ }).tap();
+  await expect
+    .poll(async () => (await member.get('/designs')).items.find(design => !design.variantId))
+    .toMatchObject({ title: 'Story', documentJson: { background: { color: colourHex } } });
+});

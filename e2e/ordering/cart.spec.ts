@@ -1,5 +1,6 @@
+import { openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
-import { openCart, seedCartItem, tapButton } from '../support/ordering';
+import { createPrintDesign, openCart, seedCartItem, tapButton } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 
 const GOODS_LABEL = 'Tote bag · Natural · Flat A4';
@@ -67,4 +68,54 @@ test('requires a new proof after the design changes, and stores its render', asy
   expect(items).toMatchObject([{ quantity: 3, isRenderOutdated: false }]);
   const render = await decodePixels(await member.downloadMedia(items[0].renderPath));
   expect(render.getPixel(render.width / 2, render.height / 3)).toEqual([0x00, 0x55, 0xaa, 255]);
+});
+
+test('opens a line in the editor, where a rename needs no new proof and an edit does', async ({
+  page,
+  member,
+  openApp,
+}) => {
+  await seedCartItem(member);
+  await openApp();
+  await openCart(page);
+  await tapButton(page, `Edit design: ${GOODS_LABEL}`);
+  await tapButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Summer tote');
+  await tapButton(page, 'Back');
+  await expect(page.getByText('Summer tote').last()).toBeVisible();
+  await expect
+    .poll(() => member.get('/cart'))
+    .toMatchObject({
+      items: [{ title: 'Summer tote', isRenderOutdated: false }],
+    });
+
+  await tapButton(page, `Edit design: ${GOODS_LABEL}`);
+  await tapButton(page, 'Quick edit');
+  await page.getByRole('textbox', { name: 'Text 1' }).fill('秋祭り');
+  await tapButton(page, 'Order');
+  await expect(page.getByText('1 piece is already in your cart')).toBeVisible();
+  await tapButton(page, 'View cart');
+  await expect(page.getByText('Design changed')).toBeVisible();
+});
+
+test('lists a line that waits for the network first, and counts it in the total', async ({
+  page,
+  context,
+  member,
+  openApp,
+}) => {
+  await seedCartItem(member, { title: 'Older goods' });
+  await createPrintDesign(member, { formatKey: 'tattoo-50x50', title: 'Newer goods' });
+  await openApp();
+  await page.getByRole('tab', { name: 'Cart, 1' }).waitFor();
+  await openDesign(page, 'Newer goods');
+  await tapButton(page, 'Order');
+  await expect(page.getByRole('button', { name: 'Add to Cart' })).toBeEnabled();
+  await context.setOffline(true);
+  await tapButton(page, 'Add to Cart');
+  await expect(page.getByRole('group', { name: 'Total (incl. tax) ¥2,570' })).toBeVisible();
+  await expect(page.getByText(/er goods$/).filter({ visible: true })).toContainText([
+    'Newer goods',
+    'Older goods',
+  ]);
 });

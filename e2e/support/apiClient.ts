@@ -43,18 +43,21 @@ export function createCredentials(): { email: string; password: string } {
   return { email: `member-${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
 }
 
-/** Registers and verifies a new member. */
-export async function createMember(stack: TestStackAddresses) {
+/** Registers a new member, whose e-mail address is not verified. */
+export async function registerMember(stack: TestStackAddresses) {
   const credentials = createCredentials();
-  const { token } = await createApiClient(stack.apiUrl).post('/auth/register', {
+  const { token, user } = await createApiClient(stack.apiUrl).post('/auth/register', {
     ...credentials,
     displayName: 'Test Member',
   });
-  const api = createApiClient(stack.apiUrl, token);
-  const user = await api.post('/auth/verify-email', {
-    code: await readMailedCode(stack, credentials.email),
-  });
-  return { ...api, ...credentials, token, user };
+  return { ...createApiClient(stack.apiUrl, token), ...credentials, token, user };
+}
+
+/** Registers and verifies a new member. */
+export async function createMember(stack: TestStackAddresses) {
+  const member = await registerMember(stack);
+  const code = await readMailedCode(stack, member.email);
+  return { ...member, user: await member.post('/auth/verify-email', { code }) };
 }
 
 export type Member = Awaited<ReturnType<typeof createMember>>;

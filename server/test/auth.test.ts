@@ -128,6 +128,49 @@ describe('verification', () => {
     expect((await logIn(email, { code: newCode })).status).toBe(200);
   });
 
+  test('mails a signed-in member a new code only once the last has expired', async () => {
+    const member = await registerMember();
+    await member.post('/auth/ensure-verification-code');
+    expect(await listMailedCodes(member.email)).toHaveLength(1);
+    await setExpiry('emailCodes', member.user.id, -1000);
+    await member.post('/auth/ensure-verification-code');
+    const [, code] = await listMailedCodes(member.email);
+    expect((await member.post('/auth/verify-email', { code })).status).toBe(200);
+  });
+
+  test('verifies a corrected address only with the code that was sent to it', async () => {
+    const member = await registerMember();
+    await anonymous.post('/auth/password-reset-code', { email: member.email });
+    const [, resetCode] = await listMailedCodes(member.email);
+    const email = createEmail();
+    expect((await member.post('/auth/correct-email', { email })).body.email).toBe(email);
+    const staleResponses = [
+      await member.post('/auth/verify-email', { code: member.code }),
+      await anonymous.post('/auth/reset-password', {
+        email,
+        code: resetCode,
+        newPassword: password,
+      }),
+    ];
+    expect(staleResponses.map(({ body }) => body.code)).toEqual(['invalid_code', 'invalid_code']);
+    const [code] = await listMailedCodes(email);
+    expect((await logIn(email, { code })).body.user.id).toBe(member.user.id);
+  });
+
+  test('corrects neither a verified address nor to a registered one', async () => {
+    const [member, verifiedMember] = [await registerMember(), await registerVerifiedMember()];
+    const responses = [
+      await member.post('/auth/correct-email', { email: verifiedMember.email }),
+      await verifiedMember.post('/auth/correct-email', { email: createEmail() }),
+      await logIn(verifiedMember.email),
+    ];
+    expect(responses.map(getOutcome)).toEqual([
+      [409, 'email_taken'],
+      [403, 'forbidden'],
+      [200, undefined],
+    ]);
+  });
+
   test('checks 5 of 8 concurrent guesses, and then only a resent code', async () => {
     const member = await registerMember();
     const sendCode = code => member.post('/auth/verify-email', { code });

@@ -36,6 +36,14 @@ export function requestCode(http: HttpClient, purpose: CodePurpose, email: strin
   return http.sendRequest('POST', `/auth/${purpose}-code`, { body: { email } });
 }
 
+export function ensureVerificationCode(http: HttpClient) {
+  return http.sendRequest('POST', '/auth/ensure-verification-code');
+}
+
+export function correctEmail(http: HttpClient, email: string) {
+  return http.requestJson('POST', '/auth/correct-email', userSchema, { body: { email } });
+}
+
 export function verifyEmail(http: HttpClient, code: string) {
   return http.requestJson('POST', '/auth/verify-email', userSchema, { body: { code } });
 }

@@ -10,6 +10,7 @@ import {
 } from '@surimono/document';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useCatalogLookup } from './useCatalogLookup';
 
 export interface FormatChoice {
   format: Format;
@@ -19,6 +20,10 @@ export interface FormatChoice {
   customSize?: SizePx;
 }
 
+const PAPER_COLOR = '#FFFFFF';
+
+const createSolidFill = (color: string) => ({ type: 'solid', color }) as const;
+
 const getSize = ({ format, customSize }: FormatChoice) =>
   customSize ?? { width: format.widthPx, height: format.heightPx };
 
@@ -26,24 +31,32 @@ const getSize = ({ format, customSize }: FormatChoice) =>
 export function useDesignCreation() {
   const { t } = useTranslation();
   const { designs } = useWorkspace();
+  const { findFormat, findGoods } = useCatalogLookup();
   return {
     createBlankDesign(choice: FormatChoice) {
       const { format, title, variantId = null } = choice;
       const document = createDocument({
         ...getSize(choice),
-        background: format.kind === 'digital' ? { type: 'solid', color: '#FFFFFF' } : null,
+        background: format.kind === 'digital' ? createSolidFill(PAPER_COLOR) : null,
       });
       return designs.createDesign({ formatId: format.id, variantId, title, document });
     },
 
     async createRefittedCopy(designId: string, choice: FormatChoice) {
       const { draft, document } = await designs.readDesign(designId);
-      const bleedPx = choice.format.kind === 'product' ? convertMmToPx(BLEED_MM) : 0;
+      const isProduct = choice.format.kind === 'product';
+      const goods = findGoods(draft.variantId);
+      const category = goods?.product ?? findFormat(draft.formatId);
+      const hasDefaultTitle = [category?.name, category?.nameJa].includes(draft.title);
+      // An image has no product behind it, so white ink needs that product's color as its background.
+      const productFill =
+        goods && !isProduct ? createSolidFill(goods.variant.colourHex ?? PAPER_COLOR) : null;
+      const source = { ...document, background: document.background ?? productFill };
       return designs.createDesign({
         formatId: choice.format.id,
         variantId: choice.variantId ?? null,
-        title: draft.title,
-        document: refitDocument(document, getSize(choice), bleedPx),
+        title: hasDefaultTitle ? choice.title : draft.title,
+        document: refitDocument(source, getSize(choice), isProduct ? convertMmToPx(BLEED_MM) : 0),
       });
     },
 

@@ -2,7 +2,7 @@ import type { User } from '@surimono/contracts/users';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { deleteAccount, fetchAccount, updateAccount } from '@/api/account';
-import { logOut, verifyEmail } from '@/api/auth';
+import { correctEmail, ensureVerificationCode, logOut, verifyEmail } from '@/api/auth';
 import type { HttpClient } from '@/api/httpClient';
 import { useCurrentUser, useSession } from '@/contexts/SessionContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -30,6 +30,16 @@ export function useUpdateAccountMutation() {
 
 export function useVerifyEmailMutation() {
   return useUserMutation(verifyEmail);
+}
+
+export function useCorrectEmailMutation() {
+  return useUserMutation(correctEmail);
+}
+
+/** Has a new code mailed on mount if the last has expired. If this fails, the member can resend. */
+export function useValidVerificationCode(): void {
+  const { http } = useSession();
+  useEffect(() => void Promise.allSettled([ensureVerificationCode(http)]), [http]);
 }
 
 /** Keeps the stored user current, and the language of the member's mail equal to the app's. */

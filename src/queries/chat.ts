@@ -19,6 +19,8 @@ import { usePagedQuery } from './usePagedQuery';
 const VISIBLE_POLL_INTERVAL_MS = 3000;
 const BACKGROUND_POLL_INTERVAL_MS = 30_000;
 const INITIAL_CURSOR = new Date(0).toISOString();
+
+export const EMPTY_HISTORY: ChatHistory = { messages: [], cursor: INITIAL_CURSOR, hasOlder: false };
 const UNREAD_KEY = ['chat', 'unread'];
 
 /** Polling starts after the first load; before it, each attempt would hide the error state. */

@@ -1,15 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { isCartOrderable, type Cart, type CartItem } from '@surimono/contracts/cart';
-import { formatJpy } from '@surimono/contracts/pricing';
+import { calculateTotals, formatJpy } from '@surimono/contracts/pricing';
 import { useQueryClient } from '@tanstack/react-query';
 import Package from 'lucide-react-native/icons/package';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { ArrivalEstimate } from '@/components/cart/ArrivalEstimate';
 import { CardList } from '@/components/cart/CardList';
 import { CartItemCard } from '@/components/cart/CartItemCard';
+import { listCartRows, type CartRow } from '@/components/cart/cartRows';
 import { FreeShippingMeter } from '@/components/cart/FreeShippingMeter';
 import { GoodsListSkeleton } from '@/components/cart/GoodsListSkeleton';
 import { PurchaseBar } from '@/components/cart/PurchaseBar';
@@ -41,7 +43,26 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
   const cart = cartQuery.data;
   const newLines = queuedLines.filter(line => !line.payload.cartItemId);
   const isSending = queuedLines.some(line => !line.refusal);
-  const hasItems = cart !== undefined && cart.items.length > 0;
+  const rows = listCartRows(cart?.items ?? [], newLines);
+  const hasItems = cart !== undefined && rows.length > 0;
+  // For display only: Checkout is disabled until the server has priced the waiting lines.
+  const waitingLines = newLines.flatMap(({ refusal, payload: { variant, quantity } }) =>
+    refusal ? [] : { unitPriceJpy: variant.unitPriceJpy, quantity },
+  );
+  const totals =
+    cart && waitingLines.length === 0
+      ? cart
+      : calculateTotals([...(cart?.items.filter(item => item.isAvailable) ?? []), ...waitingLines]);
+
+  const listRef = useRef<FlatList<CartRow>>(null);
+  const newestLineId = newLines[newLines.length - 1]?.id;
+  useFocusEffect(
+    useCallback(() => {
+      if (newestLineId) {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      }
+    }, [newestLineId]),
+  );
 
   function changeQuantity({ id: itemId, ...item }: CartItem, quantity: number | null) {
     setInvalidQuantities(previous => ({ ...previous, [itemId]: quantity === null }));
@@ -104,7 +125,7 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
         hasItems && (
           <PurchaseBar
             caption={t('commerce.totals.total')}
-            amount={formatJpy(cart.totalJpy)}
+            amount={formatJpy(totals.totalJpy)}
             label={t('commerce.cart.checkout')}
             disabled={
               !isOnline ||
@@ -118,49 +139,47 @@ export function CartScreen({ navigation }: TabProps<'Cart'>) {
       }
     >
       <CardList
-        data={cart?.items}
-        renderItem={({ item }) => (
-          <CartItemCard
-            item={item}
-            queuedProof={queuedLines.find(line => line.payload.cartItemId === item.id)}
-            isQuantityInvalid={invalidQuantities[item.id] ?? false}
-            onQuantityChange={quantity => changeQuantity(item, quantity)}
-            onRemove={() => removeItem(item)}
-          />
-        )}
-        ListHeaderComponent={hasItems ? renderNotice(cart) : null}
-        ListEmptyComponent={
-          newLines.length > 0 ? null : (
-            <QueryView query={cartQuery} skeleton={<GoodsListSkeleton />}>
-              {() => (
-                <EmptyView
-                  icon={ShoppingCart}
-                  title={t('commerce.cart.emptyTitle')}
-                  message={t('commerce.cart.emptyMessage')}
-                  action={{
-                    label: t('commerce.makeGoods'),
-                    onPress: () => navigation.navigate('FormatPicker'),
-                  }}
-                />
-              )}
-            </QueryView>
+        ref={listRef}
+        data={rows}
+        renderItem={({ item }) =>
+          'payload' in item ? (
+            <QueuedLineCard line={item} />
+          ) : (
+            <CartItemCard
+              item={item}
+              queuedProof={queuedLines.find(line => line.payload.cartItemId === item.id)}
+              isQuantityInvalid={invalidQuantities[item.id] ?? false}
+              onQuantityChange={quantity => changeQuantity(item, quantity)}
+              onRemove={() => removeItem(item)}
+            />
           )
         }
+        ListHeaderComponent={hasItems ? renderNotice(cart) : null}
+        ListEmptyComponent={
+          <QueryView query={cartQuery} skeleton={<GoodsListSkeleton />}>
+            {() => (
+              <EmptyView
+                icon={ShoppingCart}
+                title={t('commerce.cart.emptyTitle')}
+                message={t('commerce.cart.emptyMessage')}
+                action={{
+                  label: t('commerce.makeGoods'),
+                  onPress: () => navigation.navigate('FormatPicker'),
+                }}
+              />
+            )}
+          </QueryView>
+        }
         ListFooterComponent={
-          <>
-            {newLines.map(line => (
-              <QueuedLineCard key={line.id} line={line} />
-            ))}
-            {cart?.arrivalDate ? (
-              <>
-                <Card>
-                  <FreeShippingMeter subtotalJpy={cart.subtotalJpy} />
-                  <TotalsTable totals={cart} />
-                </Card>
-                <ArrivalEstimate arrivalDate={cart.arrivalDate} />
-              </>
-            ) : null}
-          </>
+          cart?.arrivalDate ? (
+            <>
+              <Card>
+                <FreeShippingMeter subtotalJpy={totals.subtotalJpy} />
+                <TotalsTable totals={totals} />
+              </Card>
+              <ArrivalEstimate arrivalDate={cart.arrivalDate} />
+            </>
+          ) : null
         }
       />
     </Screen>

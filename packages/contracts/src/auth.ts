@@ -67,7 +67,10 @@ export const socialLoginRequestSchema = z.object({
 /** `POST /auth/verify-email`, while signed in. Returns the user. */
 export const verifyEmailRequestSchema = z.object({ code: codeSchema });
 
-/** `POST /auth/verification-code` and `POST /auth/password-reset-code`: 204 for any address. */
+/**
+ * `POST /auth/verification-code` and `POST /auth/password-reset-code`: 204 for any address.
+ * `POST /auth/correct-email`, while signed in and unverified: returns the user.
+ */
 export const codeRequestSchema = z.object({ email: emailSchema });
 
 /** `POST /auth/reset-password`. Returns a session and revokes every other one. */

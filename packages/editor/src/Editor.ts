@@ -185,7 +185,12 @@ export class Editor {
 
   /** Adds `layer` at the center of the canvas. */
   insertLayer(layer: Layer): boolean {
-    return this.addLayer(positionNewLayer(this.getState().document, this.fitLayer(layer)));
+    return this.addLayer(this.positionLayer(layer));
+  }
+
+  /** Returns `layer` with the frame that `insertLayer` gives it. */
+  positionLayer(layer: Layer): Layer {
+    return positionNewLayer(this.getState().document, this.fitLayer(layer));
   }
 
   addImage(image: ImageSource): boolean {

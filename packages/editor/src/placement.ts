@@ -6,6 +6,7 @@ import {
   getFrameBounds,
   getMaskSourceId,
   inflateRect,
+  intersectRects,
   mapLayers,
   reorderLayers,
   resizeCrop,
@@ -70,11 +71,33 @@ export function getCascadeOffset({ width, height }: SizePx): Point {
   return { x: distance, y: distance };
 }
 
-/** Centers `layer` on the canvas, offset where it would exactly hide a layer of the same size. */
+/** Returns `layer` on the canvas's vertical axis, nearest its center, where it covers no content. */
+function findClearPosition<Target extends Layer>(document: DesignDocument, layer: Target) {
+  const center = getCenter(getCanvasRect(document));
+  const contentBounds = document.layers
+    .filter(other => !other.hidden && !isBackdrop(other, document))
+    .map(other => getFrameBounds(other));
+  const clearance = (layer.h + getCascadeOffset(document).y) / 2;
+  const getDistance = (y: number) => Math.round(Math.abs(y - center.y));
+  return [center.y, ...contentBounds.flatMap(({ y, h }) => [y + h + clearance, y - clearance])]
+    .filter(y => y >= clearance && y <= document.height - clearance)
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .map(y => centerLayer(layer, { x: center.x, y }))
+    .find(candidate => !contentBounds.some(bounds => intersectRects(bounds, candidate)));
+}
+
+/**
+ * Centers `layer` on the canvas, offset where it would exactly hide a layer of the same size. Text
+ * goes below or above the content at the center if there is room.
+ */
 export function positionNewLayer<Target extends Layer>(
   document: DesignDocument,
   layer: Target,
 ): Target {
+  const clearLayer = layer.type === 'text' && findClearPosition(document, layer);
+  if (clearLayer) {
+    return clearLayer;
+  }
   const center = getCenter(getCanvasRect(document));
   const step = getCascadeOffset(document);
   const candidates = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) =>

@@ -127,6 +127,20 @@ describe('selection', () => {
     expect([getLayer('a').x, getLayer('b').x]).toEqual([400, 440]);
   });
 
+  it('adds text below the centered content, then above it', () => {
+    const { editor, getLayer } = createEditor([
+      createShape('a', { x: 300, y: 300, w: 400, h: 400 }),
+    ]);
+    for (const id of ['first', 'second']) {
+      editor.insertLayer({
+        ...createLayer('text', { x: 0, y: 0, w: 300, h: 60, text: 'A', fontSize: 50 }),
+        id,
+      });
+    }
+    expect(getLayer('first').y).toBeCloseTo(720);
+    expect(getLayer('second').y + getLayer('second').h).toBeCloseTo(280);
+  });
+
   it('adds a pattern above the backdrop and below the content', () => {
     const { editor } = createEditor([
       createShape('backdrop', { x: 0, y: 0, w: 1000, h: 1000 }),

@@ -86,6 +86,19 @@ describe('matching', () => {
     expect(await searchNames(q)).toEqual(expected);
   });
 
+  test.each([
+    ['cute cat', 'cat'],
+    ['かわいい猫', '猫'],
+    ['猫 かわいい', '猫'],
+    ['cat zzzzqq', 'cat'],
+    ['fluffy black cat', 'black cat'],
+    ['zzzzqq flowr', 'flower'],
+  ])('answers %s, which nothing matches in full, as %s', async (q, reducedQuery) => {
+    const expectedNames = await searchNames(reducedQuery);
+    expect(expectedNames).not.toEqual([]);
+    expect(await searchNames(q)).toEqual(expectedNames);
+  });
+
   test.each(['flowr', 'folwer', 'flowerr', 'flowrs'])('corrects %s to flower', async q => {
     expect(await searchNames(q)).toEqual(['Flower bed', '桜', 'Sunflower', '赤い花']);
   });
@@ -93,7 +106,7 @@ describe('matching', () => {
   test.each([
     ['!dog', ['Black dog']],
     ['"black" -dog:*', ['Black dog']],
-    ['dog | cat', []],
+    ['cat | dog', ['Black dog']],
     ["rock 'n' roll & r:b", ["Rock 'n' roll & R:B"]],
     ['%', []],
     ['#scope=illustration/builtin', []],

@@ -15,6 +15,7 @@ import { useGoodsForm } from '@/hooks/useGoodsForm';
 import { useLocale } from '@/i18n/useLocale';
 import type { ProductDesign } from '@/queries/productDesign';
 import { spacing } from '@/theme';
+import { InCartNotice } from './InCartNotice';
 import { ProofApproval } from './ProofApproval';
 import { SizeChartSheet } from './SizeChartSheet';
 import { SizeQuantityRow } from './SizeQuantityRow';
@@ -58,6 +59,7 @@ export function AddToCartForm({ design }: { design: ProductDesign }) {
       submitLabel={t('commerce.addToCart.submit')}
       subject={{ title: draft.title, document, product, lines, resolveDesignId }}
       variant={variant}
+      notice={<InCartNotice designId={draft.id} />}
       disabled={sizes.some(size => size.quantity === null)}
     >
       {isRefitted && <Notice message={t('commerce.addToCart.refitted')} />}

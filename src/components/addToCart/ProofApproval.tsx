@@ -1,6 +1,6 @@
 import { calculateTotals, formatJpy, sumQuantities } from '@surimono/contracts/pricing';
 import type { ProductVariant } from '@surimono/contracts/products';
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PurchaseBar } from '@/components/cart/PurchaseBar';
@@ -24,6 +24,8 @@ interface ProofApprovalProps {
   /** The variant that the proof is shown on and checked against. */
   variant: ProductVariant;
   disabled?: boolean;
+  /** Shown above the proof. */
+  notice?: ReactNode;
 }
 
 /** A screen that renders and checks a proof, and on approval queues its lines and opens the cart. */
@@ -33,6 +35,7 @@ export function ProofApproval({
   subject,
   variant,
   disabled,
+  notice,
   children,
 }: PropsWithChildren<ProofApprovalProps>) {
   const { t } = useTranslation();
@@ -100,6 +103,7 @@ export function ProofApproval({
         />
       }
     >
+      {notice}
       <ProofViewer product={product} variant={variant} render={render} />
       {failedStep ? (
         <Notice

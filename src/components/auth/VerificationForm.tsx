@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeSchema, verifyEmailRequestSchema } from '@surimono/contracts/auth';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
@@ -17,7 +18,11 @@ interface VerificationFormProps {
 }
 
 /** The code screen, for a member who is signed in or is signing in. */
-export function VerificationForm({ email, sendCode }: VerificationFormProps) {
+export function VerificationForm({
+  email,
+  sendCode,
+  children,
+}: PropsWithChildren<VerificationFormProps>) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(verifyEmailRequestSchema),
@@ -51,6 +56,7 @@ export function VerificationForm({ email, sendCode }: VerificationFormProps) {
       />
       {formError !== undefined && <Notice tone="danger" message={formError} />}
       <ResendCodeButton purpose="verification" email={email} />
+      {children}
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function ArtworkTile({
   return (
     <View style={[styles.tile, isStrip && styles.strip, { width, aspectRatio }]}>
       {goods && (
-        <ProductMockup {...goods} artworkPath={mediaRef} rendition={rendition}>
+        <ProductMockup closeUp {...goods} artworkPath={mediaRef} rendition={rendition}>
           {children}
         </ProductMockup>
       )}

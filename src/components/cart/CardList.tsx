@@ -1,8 +1,9 @@
+import type { Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 /** A column of cards with a small render window, since each card draws a mock-up. */
-export function CardList<Item>(listProps: FlatListProps<Item>) {
+export function CardList<Item>(listProps: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   return (
     <FlatList
       initialNumToRender={5}

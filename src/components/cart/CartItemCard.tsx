@@ -1,6 +1,7 @@
 import type { CartItem } from '@surimono/contracts/cart';
 import { formatGoodsLabel } from '@surimono/contracts/lineItems';
 import { formatJpy } from '@surimono/contracts/pricing';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { ThemedText } from '@/components/common/ThemedText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { QueuedLine } from '@/hooks/useQueuedLines';
 import { useLocale } from '@/i18n/useLocale';
+import { useAppNavigation } from '@/navigation/routes';
 import { GoodsRow } from './GoodsRow';
 import { OutdatedProofNotice } from './OutdatedProofNotice';
 import { QuantityError } from './QuantityError';
@@ -35,12 +37,29 @@ export function CartItemCard({
   onRemove,
 }: CartItemCardProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const { designId } = item;
   const goodsLabel = formatGoodsLabel(item, useLocale().language);
   const isProofWaiting = queuedProof?.refusal === null;
   return (
     <Card>
-      <GoodsRow item={item}>
+      <GoodsRow
+        item={item}
+        action={
+          // A reordered line has no documentHash, and keeps its render whatever the design becomes.
+          designId !== null &&
+          item.documentHash !== null && (
+            <IconButton
+              icon={Pencil}
+              iconSize={20}
+              tone="muted"
+              label={t('commerce.cart.editDesign', { goods: goodsLabel })}
+              onPress={() => navigation.navigate('Editor', { designId })}
+            />
+          )
+        }
+      >
         <ThemedText variant="footnote" tone="muted" tabular>
           {t('commerce.unitPrice', { price: formatJpy(item.unitPriceJpy) })}
         </ThemedText>
@@ -64,8 +83,8 @@ export function CartItemCard({
       {queuedProof && queuedProof.refusal?.code !== 'render_outdated' && (
         <QueuedLineStatus line={queuedProof} />
       )}
-      {item.isAvailable && item.isRenderOutdated && item.designId !== null && !isProofWaiting && (
-        <OutdatedProofNotice designId={item.designId} variantId={item.variantId} />
+      {item.isAvailable && item.isRenderOutdated && designId !== null && !isProofWaiting && (
+        <OutdatedProofNotice designId={designId} variantId={item.variantId} />
       )}
       {item.isAvailable ? (
         <View style={styles.controls}>

@@ -1,5 +1,5 @@
 import { formatGoodsLabel } from '@surimono/contracts/lineItems';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/common/ThemedText';
 import { useLocale } from '@/i18n/useLocale';
@@ -9,10 +9,17 @@ import { GoodsThumbnail, type PrintedGoods } from './GoodsThumbnail';
 interface GoodsRowProps {
   item: PrintedGoods;
   thumbnailSize?: number;
+  /** An icon button for the top right corner. */
+  action?: ReactNode;
 }
 
 /** A line's mock-up, title and variant. The children go below the variant. */
-export function GoodsRow({ item, thumbnailSize = 88, children }: PropsWithChildren<GoodsRowProps>) {
+export function GoodsRow({
+  item,
+  thumbnailSize = 88,
+  action,
+  children,
+}: PropsWithChildren<GoodsRowProps>) {
   const { language, getName } = useLocale();
   return (
     <View style={styles.row}>
@@ -26,6 +33,7 @@ export function GoodsRow({ item, thumbnailSize = 88, children }: PropsWithChildr
         </ThemedText>
         {children}
       </View>
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -33,4 +41,5 @@ export function GoodsRow({ item, thumbnailSize = 88, children }: PropsWithChildr
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', margin: -spacing.sm },
 });

@@ -18,6 +18,7 @@ export function GoodsThumbnail({ item, size }: { item: PrintedGoods; size: numbe
         size={size}
         artworkPath={item.renderPath}
         artworkHasBleed
+        closeUp
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { EmptyView } from '@/components/common/EmptyView';
 import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useChatHistoryQuery, useChatOutbox, useReadReceipt } from '@/queries/chat';
+import { EMPTY_HISTORY, useChatHistoryQuery, useChatOutbox, useReadReceipt } from '@/queries/chat';
 import { ChatComposer, type OrderLink } from './ChatComposer';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageList } from './MessageList';
@@ -29,10 +29,12 @@ export function ConversationView({
     .filter(message => message.senderRole !== conversation.role)
     .at(-1);
   useReadReceipt(conversation, isVisible ? lastReceived?.sentAt : undefined);
+  // A message that is waiting stays visible even if the history has not loaded.
+  const shownHistory = historyQuery.data ?? (outbox.entries.length > 0 ? EMPTY_HISTORY : undefined);
 
   return (
     <>
-      {!isOnline && historyQuery.data && (
+      {!isOnline && shownHistory && (
         <Notice
           tone="warning"
           icon={WifiOff}
@@ -42,7 +44,10 @@ export function ConversationView({
         />
       )}
       <View style={styles.history}>
-        <QueryView query={historyQuery} skeleton={<ConversationSkeleton />}>
+        <QueryView
+          query={{ data: shownHistory, error: historyQuery.error, refetch: historyQuery.refetch }}
+          skeleton={<ConversationSkeleton />}
+        >
           {history =>
             history.messages.length + outbox.entries.length > 0 ? (
               <MessageList conversation={conversation} history={history} outbox={outbox} />

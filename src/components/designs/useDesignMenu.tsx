@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -52,6 +53,11 @@ export function useDesignMenu() {
             label: t('browse.designs.refit'),
             icon: Shirt,
             onPress: () => navigation.navigate('FormatPicker', { sourceDesignId: draft.id }),
+          },
+          {
+            label: t('browse.designs.share'),
+            icon: Share,
+            onPress: () => navigation.navigate('Export', { designId: draft.id }),
           },
           {
             label: t(

@@ -1,21 +1,25 @@
+import type { Rect } from '@surimono/document';
+import { getCanvasRect } from '@surimono/editor';
 import { colord } from 'colord';
 import { useEditor, useEditorScene } from '@/contexts/EditorContext';
 import { useCanvasMockup } from './canvas/useCanvasMockup';
 
 const DARK_INK_COLOR = '#141316';
 export const LIGHT_INK_COLOR = '#FFFFFF';
-/** Fractions of the document's sides, around the center where new layers appear. */
+/** Fractions of the sampled area's sides. */
 const SAMPLE_POSITIONS = [0.35, 0.5, 0.65];
 
-/** Returns a function that picks black or white, whichever shows at the center of the canvas. */
-export function useInkColor(): () => string {
+/** Returns a function that picks black or white, whichever shows at the center of `area` or else of the canvas. */
+export function useInkColor(): (area?: Rect) => string {
   const editor = useEditor();
   const scene = useEditorScene();
   const surfaceColor = useCanvasMockup()?.surfaceColor ?? LIGHT_INK_COLOR;
-  return () => {
-    const { width, height } = editor.getState().document;
-    const colors = SAMPLE_POSITIONS.flatMap(x =>
-      SAMPLE_POSITIONS.map(y => scene.getColorAt({ x: x * width, y: y * height }) ?? surfaceColor),
+  return area => {
+    const { x, y, w, h } = area ?? getCanvasRect(editor.getState().document);
+    const colors = SAMPLE_POSITIONS.flatMap(column =>
+      SAMPLE_POSITIONS.map(
+        row => scene.getColorAt({ x: x + column * w, y: y + row * h }) ?? surfaceColor,
+      ),
     );
     const darkCount = colors.filter(color => colord(color).isDark()).length;
     return darkCount > colors.length / 2 ? LIGHT_INK_COLOR : DARK_INK_COLOR;

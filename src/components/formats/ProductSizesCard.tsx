@@ -37,6 +37,12 @@ export function ProductSizesCard({
   const { t } = useTranslation();
   const { language, getName, selectText } = useLocale();
   const { arrivalDate } = calculateDeliverySchedule(new Date(), product.productionDays);
+  const variants = listSizeVariants(product, { colour: preferredColour });
+  const [firstVariant] = variants;
+  const hasOtherColors = product.variants.some(
+    ({ active, colour }) => active && colour !== firstVariant?.colour,
+  );
+  const sharesFormat = variants.every(({ formatId }) => formatId === firstVariant?.formatId);
   return (
     <ListGroup>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
@@ -52,8 +58,15 @@ export function ProductSizesCard({
         </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" size={18} />
       </Touchable>
+      {isExpanded && firstVariant && hasOtherColors && (
+        <ThemedText variant="footnote" tone="muted" style={styles.note}>
+          {t(sharesFormat ? 'browse.formats.sharedFormatNote' : 'browse.formats.colorNote', {
+            color: selectText(firstVariant.colour, firstVariant.colourJa),
+          })}
+        </ThemedText>
+      )}
       {isExpanded &&
-        listSizeVariants(product, { colour: preferredColour }).map(variant => (
+        variants.map(variant => (
           <ListRow
             key={variant.id}
             label={selectText(variant.sizeLabel, variant.sizeLabelJa)}
@@ -76,4 +89,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   labels: { flex: 1 },
+  note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

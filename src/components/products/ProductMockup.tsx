@@ -1,6 +1,6 @@
 import type { Product, ProductVariant } from '@surimono/contracts/products';
 import type { Rendition } from '@surimono/contracts/uploads';
-import { BLEED_MM, inflateRect, type Rect } from '@surimono/document';
+import { BLEED_MM, getCenter, inflateRect, type Rect } from '@surimono/document';
 import { createMockup, getProductAppearance, isDarkColor } from '@surimono/mockups';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -20,6 +20,8 @@ interface ProductMockupProps {
   /** True for a print render, whose bleed is cropped off. */
   artworkHasBleed?: boolean;
   rendition?: Rendition;
+  /** Crops to a tattoo sticker, which is too small to recognize in a tile of the whole hand. */
+  closeUp?: boolean;
   /** Omit for a decorative picture. */
   label?: string;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +41,15 @@ function getRelativeFrame(
   };
 }
 
+/** The fraction of a close-up's side that the print area's longer side takes. */
+const CLOSE_UP_COVERAGE = 0.56;
+
+function getCloseUpView(printArea: Rect) {
+  const center = getCenter(printArea);
+  const sizeMm = Math.max(printArea.w, printArea.h) / CLOSE_UP_COVERAGE;
+  return { sizeMm, leftMm: center.x - sizeMm / 2, topMm: center.y - sizeMm / 2 };
+}
+
 /** A flat picture of a product, with artwork at its true position and scale. */
 export function ProductMockup({
   product,
@@ -47,6 +58,7 @@ export function ProductMockup({
   artworkPath,
   artworkHasBleed,
   rendition,
+  closeUp,
   label,
   style,
   children,
@@ -56,6 +68,11 @@ export function ProductMockup({
   const { sizeMm, printArea, surfaceColor, basePaths, shadingPaths } = createMockup(
     getProductAppearance(product, variant, skinTone),
   );
+  const view =
+    closeUp && product.type === 'tattoo'
+      ? getCloseUpView(printArea)
+      : { sizeMm, leftMm: 0, topMm: 0 };
+  const printFrame = { ...printArea, x: printArea.x - view.leftMm, y: printArea.y - view.topMm };
   const artworkRect = inflateRect({ ...printArea, x: 0, y: 0 }, artworkHasBleed ? BLEED_MM : 0);
   return (
     <View
@@ -65,8 +82,8 @@ export function ProductMockup({
       style={[styles.picture, { width: size ?? '100%' }, style]}
     >
       {isDark && isDarkColor(surfaceColor) && <MockupBacklight />}
-      <MockupPaths paths={basePaths} sizeMm={sizeMm} />
-      <View style={[styles.printArea, getRelativeFrame(printArea, sizeMm, sizeMm)]}>
+      <MockupPaths paths={basePaths} {...view} />
+      <View style={[styles.printArea, getRelativeFrame(printFrame, view.sizeMm, view.sizeMm)]}>
         {artworkPath ? (
           <MediaImage
             mediaRef={artworkPath}
@@ -78,7 +95,7 @@ export function ProductMockup({
           children
         )}
       </View>
-      <MockupPaths paths={shadingPaths} sizeMm={sizeMm} />
+      <MockupPaths paths={shadingPaths} {...view} />
     </View>
   );
 }

@@ -43,6 +43,7 @@ export const account = {
     enterCode: 'Enter code',
     message: "Your e-mail isn't verified yet.\nEnter the code that we sent to",
     submit: 'Verify',
+    correctEmail: 'Correct e-mail address',
     done: 'Your e-mail is verified.',
   },
   reset: {

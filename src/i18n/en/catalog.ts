@@ -19,7 +19,7 @@ export const catalog = {
     replace: 'Use this image',
     viewSource: 'Open the source page',
     creditRequired: 'Credit required',
-    sharpPrintSize: 'Prints sharply up to {{w}}×{{h}} mm',
+    sharpPrintSize: 'Prints sharply up to {{w}} × {{h}} mm',
   },
   filters: {
     title: 'Filters',

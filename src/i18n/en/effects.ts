@@ -1,6 +1,6 @@
 export const effects = {
   title: 'Effects',
-  empty: 'Add text or a photo first',
+  empty: 'Add text or a photo first.',
   none: 'None',
   presets: 'Styles',
   presetsOffline: 'The styles will appear when you are back online.',

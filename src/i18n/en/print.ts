@@ -60,7 +60,7 @@ export const print = {
       fix: 'Make it stand out',
     },
     matching_background: {
-      title: 'Almost the product’s colour',
+      title: "Almost the product's colour",
       message: 'A background is printed in ink, and will show as a faint rectangle.',
       fix: 'Clear the background',
     },
@@ -76,7 +76,7 @@ export const print = {
       fix: 'Thicken to {{minimumWidthMm}} mm',
     },
     missing_glyph: {
-      title: 'Characters that can’t be printed',
+      title: "Characters that can't be printed",
       message: 'No font includes “{{characters}}”, so a gap will be left there.',
       fix: 'Remove them',
     },
@@ -91,7 +91,7 @@ export const print = {
     share: 'Share image',
     addToCart: 'Add to Cart',
     refitted: 'Refitted for this size. Your original stays as it is.',
-    failedTitle: 'Couldn’t show 3D',
+    failedTitle: "Couldn't show 3D",
     failedMessage: 'You can still order from this flat preview.',
     unavailableTitle: 'No 3D preview',
     unavailableMessage: '3D previews are for T-shirts and tote bags.',

@@ -22,7 +22,7 @@ export const catalog: Translation<typeof english> = {
     replace: 'この画像に差し替え',
     viewSource: '提供元のページを開く',
     creditRequired: 'クレジット表記が必要',
-    sharpPrintSize: '{{w}}×{{h}}mmまできれいに印刷できます',
+    sharpPrintSize: '{{w}} × {{h}} mmまできれいに印刷できます',
   },
   filters: {
     title: '絞り込み',

@@ -15,7 +15,7 @@ export const chat: Translation<typeof english> = {
   notSent: '送信できませんでした',
   tooLong: 'メッセージは{{maximum}}文字以内で入力してください。',
   attach: '画像を添付',
-  library: '写真ライブラリから選ぶ',
+  library: 'アルバムから選ぶ',
   camera: '写真を撮る',
   attachment: '添付画像',
   removeAttachment: '添付を取り消す',

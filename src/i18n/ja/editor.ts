@@ -48,8 +48,8 @@ export const editor: Translation<typeof english> = {
     opacity: '不透明度',
     layers: 'レイヤー',
     quickEdit: 'かんたん編集',
-    reuse: '別アイテム',
-    reuseDescription: '別アイテムや別のサイズで使う',
+    reuse: '別のグッズ',
+    reuseDescription: '別のグッズやサイズで使う',
   },
   layerTypes: {
     text: 'テキスト',
@@ -129,7 +129,7 @@ export const editor: Translation<typeof english> = {
   },
   pattern: { scale: '柄の大きさ' },
   images: {
-    stock: 'ストック',
+    stock: '画像素材',
     provider: '提供写真',
     library: 'アルバム',
   },

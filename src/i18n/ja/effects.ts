@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const effects: Translation<typeof english> = {
   title: 'エフェクト',
-  empty: '先にテキストか写真を追加してください',
+  empty: '先に文字か写真を追加してください。',
   none: 'なし',
   presets: 'スタイル',
   presetsOffline: 'オンラインになるとスタイルが表示されます。',

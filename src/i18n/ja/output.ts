@@ -17,7 +17,7 @@ export const output: Translation<typeof english> = {
     jpeg: '透過できるのはPNGのみです。',
   },
   save: '写真に保存',
-  share: 'シェア',
+  share: '共有',
   rendering: '画像を作成しています…',
   saved: '写真に保存しました',
   credits: {

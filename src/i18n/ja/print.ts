@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const print: Translation<typeof english> = {
   product: {
-    tool: 'アイテム',
+    tool: '色・サイズ',
     name: '{{product}} / {{color}}',
     color: 'カラー',
     size: 'サイズ',
@@ -15,7 +15,7 @@ export const print: Translation<typeof english> = {
   },
   check: {
     title: '印刷チェック',
-    warningCount_other: '印刷の注意 {{count}}件',
+    warningCount_other: '印刷の注意点 {{count}}件',
     background: '背景',
     selectLayer: 'このレイヤーを選択します',
     showMore: 'さらに表示',
@@ -58,7 +58,7 @@ export const print: Translation<typeof english> = {
     },
     low_contrast: {
       title: '本体の色と似ています',
-      message: 'アイテムの色になじんで、見えにくくなります。',
+      message: '本体の色になじんで、見えにくくなります。',
       fix: '見やすくする',
     },
     matching_background: {
@@ -90,8 +90,8 @@ export const print: Translation<typeof english> = {
     hint: 'ドラッグで回転・ピンチで拡大',
     sides: { front: '正面', angle: 'ななめ', side: '側面', back: '背面' },
     save: '画像を保存',
-    share: '画像をシェア',
-    addToCart: 'カートに入れる',
+    share: '画像を共有',
+    addToCart: '数量の選択へ',
     refitted: 'このサイズに合わせて調整しました。元のデザインは変わりません。',
     failedTitle: '3Dを表示できません',
     failedMessage: '平面のプレビューで確認して、このまま注文できます。',

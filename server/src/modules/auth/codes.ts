@@ -61,9 +61,13 @@ export function findUnexpiredCode(database: Database, email: string, purpose: Co
     .executeTakeFirst();
 }
 
+export async function countCodeRequest(database: Database, subject: string): Promise<void> {
+  await countAttempt(database, 'codeRequest', subject);
+  await countAttempt(database, 'dailyCodeRequest', subject);
+}
+
 export async function requestCode(database: Database, email: string, purpose: CodePurpose) {
-  await countAttempt(database, 'codeRequest', `${purpose}:${email}`);
-  await countAttempt(database, 'dailyCodeRequest', `${purpose}:${email}`);
+  await countCodeRequest(database, `${purpose}:${email}`);
   await database.transaction().execute(async transaction => {
     const user = await selectUser(transaction, { email }).forShare().executeTakeFirst();
     await resetAttempts(transaction, 'code', `${purpose}:${email}`);

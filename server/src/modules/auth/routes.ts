@@ -15,7 +15,15 @@ import { getBearerToken } from '../../http/accessControl';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
 import { requestCode } from './codes';
-import { changePassword, logIn, registerUser, resetPassword, verifyEmail } from './service';
+import {
+  changePassword,
+  correctEmail,
+  ensureVerificationCode,
+  logIn,
+  registerUser,
+  resetPassword,
+  verifyEmail,
+} from './service';
 import { revokeSession } from './sessions';
 import { logInWithProvider } from './socialLogin';
 
@@ -83,6 +91,24 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
       },
     );
   }
+
+  app.post(
+    '/auth/ensure-verification-code',
+    { config: { access: 'member' }, schema: { response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await ensureVerificationCode(database, request.user.email);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/correct-email',
+    {
+      config: { access: 'member' },
+      schema: { body: codeRequestSchema, response: { 200: userSchema } },
+    },
+    ({ user, body }) => correctEmail(database, user.id, body.email),
+  );
 
   app.post(
     '/auth/verify-email',

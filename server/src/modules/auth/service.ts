@@ -7,11 +7,19 @@ import type {
 } from '@surimono/contracts/auth';
 import type { Database, Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
-import { insertUser, selectUser, updateUser, type UserRow } from '../account/repository';
+import { insertUser, selectUser, toUser, updateUser, type UserRow } from '../account/repository';
 import { countAttempt, resetAttempts } from './attemptLimits';
-import { findUnexpiredCode, redeemCode, requestCode, scheduleCode } from './codes';
+import {
+  countCodeRequest,
+  findUnexpiredCode,
+  redeemCode,
+  requestCode,
+  scheduleCode,
+} from './codes';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession, revokeUserSessions } from './sessions';
+
+const UNIQUE_VIOLATION_CODE = '23505';
 
 export async function registerUser(
   database: Database,
@@ -32,6 +40,35 @@ export async function verifyEmail(database: Database, email: string, code: strin
   await redeemCode(database, { email, code, purpose: 'verification' }, (transaction, userId) =>
     updateUser(transaction, userId, { emailVerified: true }),
   );
+}
+
+/** Mails a verification code, unless the last one is still valid. */
+export async function ensureVerificationCode(database: Database, email: string): Promise<void> {
+  if (!(await findUnexpiredCode(database, email, 'verification'))) {
+    await requestCode(database, email, 'verification');
+  }
+}
+
+/** Replaces an unverified address, revokes the codes sent to it and mails one to `email`. */
+export async function correctEmail(database: Database, userId: string, email: string) {
+  for (const subject of [`emailCorrection:${userId}`, `verification:${email}`]) {
+    await countCodeRequest(database, subject);
+  }
+  return database.transaction().execute(async transaction => {
+    const user = await updateUser(transaction, userId, { email }).catch(error => {
+      throw error.code === UNIQUE_VIOLATION_CODE
+        ? new ApiError('email_taken', 'email is already registered')
+        : error;
+    });
+    // Checked under the row lock that the update took; the error rolls the update back.
+    if (user.emailVerified) {
+      throw new ApiError('forbidden', 'Only an unverified email can be corrected');
+    }
+    await transaction.deleteFrom('emailCodes').where('userId', '=', userId).execute();
+    await resetAttempts(transaction, 'code', `verification:${email}`);
+    await scheduleCode(transaction, { userId, purpose: 'verification' });
+    return toUser(user);
+  });
 }
 
 async function findUserByPassword(database: Database, email: string, password: string) {
@@ -62,9 +99,7 @@ export async function logIn(
   }
   if (!user.emailVerified) {
     if (code === undefined) {
-      if (!(await findUnexpiredCode(database, email, 'verification'))) {
-        await requestCode(database, email, 'verification');
-      }
+      await ensureVerificationCode(database, email);
       throw new ApiError('email_unverified', 'Repeat the request with the code sent to email');
     }
     await verifyEmail(database, email, code);

@@ -70,7 +70,7 @@ const ja: typeof en = {
     },
   },
   trackingCorrected: {
-    topic: 'お問い合わせ番号の訂正',
+    topic: '追跡番号の訂正',
     introduction: '配送情報を下記のとおり訂正いたしました。ご迷惑をおかけし申し訳ございません。',
   },
   formatRefund: amount =>
@@ -80,7 +80,7 @@ const ja: typeof en = {
   orderNumber: '注文番号',
   arrivalDate: 'お届け予定日',
   carrier: '配送業者',
-  trackingNo: 'お問い合わせ番号',
+  trackingNo: '追跡番号',
   subtotal: '小計',
   shipping: '送料',
   total: '合計（税込）',

@@ -40,6 +40,14 @@ const STOP_WORDS = new Set(
   `).map(token => token.text),
 );
 
+/** Words for a mood, which say less about the expected result than any other word of a query. */
+const MOOD_WORDS = new Set(
+  tokenizeText(`
+    aesthetic beautiful cool cute elegant kawaii pop pretty retro simple stylish
+    おしゃれ かっこいい かわいい きれい 可愛い 綺麗 エモい シンプル ポップ レトロ 手書き 和風
+  `).map(token => token.text),
+);
+
 function createWholeWordLevel(
   getWholeWordLexeme: (token: Token) => string,
   includesSynonyms: boolean,
@@ -122,6 +130,18 @@ function groupTerms(tokens: Token[], synonymMap: SynonymMap, maxLength: number):
 /** Groups tokens into the longest known phrases and attaches their synonyms. */
 export function parseQuery(tokens: readonly Token[], synonymMap: SynonymMap): QueryTerm[] {
   return groupTerms(removeStopWords(tokens), synonymMap, tokens.length);
+}
+
+/**
+ * Returns the words and known phrases of a query, likeliest subject first. In both languages the
+ * subject follows its modifiers, except for a mood word, which is often appended: 猫 かわいい.
+ */
+export function sortTermsByImportance(terms: readonly QueryTerm[]): QueryTerm[] {
+  const isMood = ({ tokens }: QueryTerm) => tokens.every(token => MOOD_WORDS.has(token.text));
+  return terms
+    .flatMap(term => (term.tokens.length === 1 && term.parts.length > 0 ? term.parts : term))
+    .reverse()
+    .sort((first, second) => Number(isMood(first)) - Number(isMood(second)));
 }
 
 function matchLexemes(lexemes: readonly string[]): string {

@@ -6,6 +6,8 @@ import {
   EXACT_TITLE_LEVEL,
   formatTsquery,
   type MatchLevel,
+  type QueryTerm,
+  sortTermsByImportance,
   SUBSTRING_LEVEL,
   SYNONYM_LEVEL,
   SYNONYM_TITLE_LEVEL,
@@ -76,6 +78,30 @@ async function findTokens(
   return { ids: ids.slice(range.offset), matchCount: ids.length };
 }
 
+/** Finds a subset of the words: each is kept, in order of importance, if a match remains. */
+async function findSomeTokens(
+  database: Database,
+  filter: EntryFilter,
+  range: EntryRange,
+  tokens: Token[],
+): Promise<string[]> {
+  const terms = sortTermsByImportance((await parseQueries(database, [tokens])).flat());
+  if (terms.length < 2 || terms.length > MAX_TYPED_TOKEN_COUNT) {
+    return [];
+  }
+  const keptTerms: QueryTerm[] = [];
+  for (const term of terms) {
+    if (await hasEntry(database, filter, formatTsquery([...keptTerms, term], SUBSTRING_LEVEL))) {
+      keptTerms.push(term);
+    }
+  }
+  if (keptTerms.length === 0) {
+    return [];
+  }
+  const tsqueries = WORD_LEVELS.map(level => formatTsquery(keptTerms, level));
+  return (await findEntries(database, filter, range, tsqueries)).ids;
+}
+
 async function findText(database: Database, filter: EntryFilter, range: EntryRange, text: string) {
   const tokens = tokenizeQuery(text);
   if (tokens.length === 0) {
@@ -88,9 +114,13 @@ async function findText(database: Database, filter: EntryFilter, range: EntryRan
   const correctedTokens = await Promise.all(
     tokens.map(token => correctSpelling(database, filter.scopes, token)),
   );
-  return correctedTokens.some(token => !tokens.includes(token))
-    ? (await findTokens(database, filter, range, correctedTokens)).ids
-    : [];
+  if (correctedTokens.some(token => !tokens.includes(token))) {
+    const correctedMatches = await findTokens(database, filter, range, correctedTokens);
+    if (correctedMatches.matchCount > 0) {
+      return correctedMatches.ids;
+    }
+  }
+  return findSomeTokens(database, filter, range, correctedTokens);
 }
 
 /** Returns a page of the ids that match `q`, best first. An empty `q` lists every entry by rank. */

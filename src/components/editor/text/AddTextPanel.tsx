@@ -25,14 +25,15 @@ export function AddTextPanel() {
   const editor = useEditor();
   const getInkColor = useInkColor();
   const showError = useShowError();
-  // The layer is centered by its fitted frame, which needs its font.
+  // The layer is positioned by its fitted frame, which needs its font.
   const preparation = useMutation({
     async mutationFn(presetId: TextPresetId) {
       const sample = t(`text.presets.${presetId}.sample`);
       const { document } = editor.getState();
-      const layer = createPresetLayer(presetId, sample, document, getInkColor());
+      const layer = createPresetLayer(presetId, sample, document);
       await editor.fonts.prepare([layer]);
-      return layer;
+      const color = getInkColor(editor.positionLayer(layer));
+      return { ...layer, fill: { type: 'solid', color } } as const;
     },
     onError: error => showError(error),
   });

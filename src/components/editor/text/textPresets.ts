@@ -35,7 +35,6 @@ export function createPresetLayer(
   presetId: TextPresetId,
   text: string,
   { width, height }: SizePx,
-  color: string,
 ): TextLayer {
   const { relativeSize, ...fields } = TEXT_PRESETS[presetId];
   const fontSize = Math.round(Math.sqrt(width * height) * relativeSize);
@@ -47,6 +46,5 @@ export function createPresetLayer(
     h: fontSize,
     text,
     fontSize,
-    fill: { type: 'solid', color },
   });
 }

@@ -1,6 +1,7 @@
 import Image from 'lucide-react-native/icons/image';
 import Layers from 'lucide-react-native/icons/layers';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Proportions from 'lucide-react-native/icons/proportions';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -8,6 +9,7 @@ import { LayersPanel } from '../layers/LayersPanel';
 import { MultiSelectToggle } from '../layers/MultiSelectToggle';
 import { BackgroundPanel } from '../panels/BackgroundPanel';
 import { ImagesPanel } from '../panels/ImagesPanel';
+import { RenamePanel } from '../panels/RenamePanel';
 import { QuickEditPanel } from '../quickEdit/QuickEditPanel';
 import { ShapesPanel } from '../shapes/ShapesPanel';
 import type { EditorTool } from './editorTool';
@@ -44,6 +46,13 @@ export const designTools: EditorTool[] = [
     scope: 'design',
     Panel: QuickEditPanel,
     panelHeight: 'full',
+  },
+  {
+    id: 'rename',
+    icon: Pencil,
+    getLabel: t => t('browse.designs.rename'),
+    scope: 'design',
+    Panel: RenamePanel,
   },
   {
     id: 'reuse',
