@@ -25,7 +25,7 @@ export function PreferencesProvider({
   children,
 }: PropsWithChildren<{ store: StoreApi<Preferences> }>) {
   const preferences = useStore(store);
-  const { getLanguageTags } = usePlatform();
+  const { getLanguageTags, setSystemAppearance } = usePlatform();
   const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme =
     themes[preferences.appearance === 'system' ? systemAppearance : preferences.appearance];
@@ -36,6 +36,9 @@ export function PreferencesProvider({
   useEffect(() => {
     void i18n.changeLanguage(language);
   }, [i18n, language]);
+  useEffect(() => {
+    setSystemAppearance(preferences.appearance);
+  }, [setSystemAppearance, preferences.appearance]);
 
   return (
     <PreferencesContext value={store}>

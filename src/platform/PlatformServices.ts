@@ -119,6 +119,8 @@ export interface PlatformServices {
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   /** BCP 47 tags, most preferred first. */
   getLanguageTags(): string[];
+  /** Applies to the keyboard, the pickers and the system bars. */
+  setSystemAppearance(appearance: 'light' | 'dark' | 'system'): void;
   /** Resolves to null when the member cancels. */
   pickFile(source: PickerSource): Promise<PickedFile | null>;
   saveToPhotoLibrary(path: string): Promise<void>;

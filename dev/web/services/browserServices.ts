@@ -45,6 +45,8 @@ export const browserServices: PlatformServices = {
     return () => controller.abort();
   },
   getLanguageTags: () => [...navigator.languages],
+  // A page cannot restyle the browser's keyboard or pickers.
+  setSystemAppearance() {},
   pickFile,
   saveToPhotoLibrary: downloadStoredFile,
   shareFile: downloadStoredFile,

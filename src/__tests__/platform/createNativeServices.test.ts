@@ -1,5 +1,6 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance } from 'react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
 import { createNativeServices } from '@/platform/native/createNativeServices';
@@ -50,6 +51,20 @@ test('reads null from an empty keychain, and the token after writing it', async 
   expect(await services.tokenStorage.readToken()).toBeNull();
   await services.tokenStorage.writeToken('secret');
   expect(await services.tokenStorage.readToken()).toBe('secret');
+});
+
+test('reads null when the token cannot be decrypted', async () => {
+  getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
+  expect(await services.tokenStorage.readToken()).toBeNull();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('sets the appearance %s as the color scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  services.setSystemAppearance(appearance);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 test.each([

@@ -1,6 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '@/theme';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -20,6 +27,12 @@ export function FieldFrame({
   containerStyle,
   children,
 }: PropsWithChildren<FieldFrameProps>) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
   return (
     <View style={[styles.frame, containerStyle]}>
       <ThemedText variant="footnote" bold tone="muted">

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Modal, StatusBar, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +46,7 @@ export function ImageGallery<Item extends GalleryImage>({
       animationType="fade"
       onRequestClose={onClose}
     >
+      <StatusBar barStyle="light-content" />
       <ThemeContext value={themes.dark}>
         <GestureHandlerRootView
           style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}

@@ -14,6 +14,7 @@ export function ProgressMeter({ fraction, label, tone = 'accent' }: ProgressMete
   const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { createThemedStyles, MAX_CONTENT_WIDTH, spacing } from '@/theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -26,7 +27,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isTab ? 0 : insets.bottom;
+  const bottomInset = useIsKeyboardVisible() || isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

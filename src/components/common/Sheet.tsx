@@ -92,6 +92,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
           style={[styles.position, { paddingTop: insets.top + spacing.xxl }]}
         >
           <Animated.View
+            onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               layout === 'fill' && styles.fill,

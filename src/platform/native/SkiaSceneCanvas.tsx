@@ -1,7 +1,7 @@
 import { Canvas, Group, Image, type SkImage, type SkRect } from '@shopify/react-native-skia';
 import { convertDegreesToRadians } from '@surimono/document';
 import type { ScenePlane } from '@surimono/renderer';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -26,7 +26,7 @@ function takeSnapshot(plane: ScenePlane | null): PlaneSnapshot | null {
 }
 
 /** Shows a scene's planes as GPU textures, which the UI thread transforms without JavaScript. */
-export function SkiaSceneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
+function PlaneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
   const overview = usePlaneImage();
   const base = usePlaneImage();
   const active = usePlaneImage();
@@ -97,3 +97,6 @@ export function SkiaSceneCanvas({ scene, viewport, activeTransform }: SceneCanva
     </Canvas>
   );
 }
+
+/** A second render would read plane images while the UI thread disposes them. */
+export const SkiaSceneCanvas = memo(PlaneCanvas);

@@ -4,6 +4,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { Skia } from '@shopify/react-native-skia';
 import { createSkiaImageCodec } from '@surimono/renderer';
+import { Appearance } from 'react-native';
 import { trigger as triggerHaptic } from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import { getLocales } from 'react-native-localize';
@@ -39,6 +40,8 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     subscribeToConnectivity: listener =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    setSystemAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     pickFile,
     async saveToPhotoLibrary(path) {
       await CameraRoll.saveAsset(getFileUri(path), { type: 'photo' });

@@ -11,7 +11,8 @@ const service = 'app.surimono.session';
 
 export const tokenStorage: TokenStorage = {
   async readToken() {
-    const credentials = await getGenericPassword({ service });
+    // An Android device transfer copies the ciphertext without its key; the member signs in again.
+    const credentials = await getGenericPassword({ service }).catch(() => null);
     return credentials ? credentials.password : null;
   },
   async writeToken(token) {
