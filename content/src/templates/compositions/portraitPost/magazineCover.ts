@@ -60,7 +60,9 @@ export const MAGAZINE_COVER = defineComposition({
     canvas.addText(variant.issue, [70, 56, 940, 36], bodyFont, mastheadColor, {
       letterSpacing: 0.25,
     });
-    canvas.addText(variant.masthead, [60, 112, 960, 260], variant.displayFont, mastheadColor);
+    canvas.addText(variant.masthead, [60, 112, 960, 260], variant.displayFont, mastheadColor, {
+      letterSpacing: 0.03,
+    });
     canvas.addPill('特集', [70, 880, 150, 64], bodyFont, shadeColor, variant.accent);
     canvas.addLeftText(variant.heading, [66, 960, 800, 260], bodyFont, WHITE, { lineHeight: 1.25 });
     canvas.addLeftText(variant.topics, [70, 1244, 940, 38], bodyFont, variant.accent);
