@@ -43,7 +43,7 @@ export function App() {
               <ErrorState error={error} onRetry={() => window.location.reload()} />
             )}
           >
-            <BrowserRouter basename={import.meta.env.BASE_URL}>
+            <BrowserRouter basename={import.meta.env.BASE_URL} useTransitions={false}>
               {token ? <ConsoleRoutes /> : <SignInPage />}
             </BrowserRouter>
           </ErrorBoundary>

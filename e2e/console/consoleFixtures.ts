@@ -34,6 +34,12 @@ export function clickButton(scope: Pick<Page, 'getByRole'>, name: string) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
+/** Waits until the dialog has taken the focus, which would otherwise interrupt typing. */
+export async function openDialog(page: Page, buttonName: string) {
+  await clickButton(page, buttonName);
+  await getDialog(page).locator(':focus').waitFor();
+}
+
 export function createTextFile(name: string, text: string) {
   return { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
 }

@@ -1,7 +1,7 @@
 import { createSubjectPhoto } from '@surimono/server/test/support/images';
 import { randomBytes } from 'node:crypto';
 import { expect } from '../support/fixtures';
-import { clickButton, getDialog, openSection, test } from './consoleFixtures';
+import { clickButton, getDialog, openDialog, openSection, test } from './consoleFixtures';
 
 // Members see none of what these tests add, so they can share the stack.
 
@@ -13,15 +13,12 @@ test('a provider photo needs its license, and is scheduled in Japan time', async
   const drawer = getDialog(consolePage);
   await openSection(consolePage, 'Materials and photos');
   await clickButton(consolePage, 'Provider photos');
-  await consolePage.getByRole('button', { name: 'Provider photos', pressed: true }).waitFor();
-  await clickButton(consolePage, 'Add files');
-  await drawer
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: `${name}.JPG`,
-      mimeType: 'image/jpeg',
-      buffer: await createSubjectPhoto(`#${name}`, 'white'),
-    });
+  await openDialog(consolePage, 'Add files');
+  await drawer.locator('input[type=file]').setInputFiles({
+    name: `${name}.JPG`,
+    mimeType: 'image/jpeg',
+    buffer: await createSubjectPhoto(`#${name}`, 'white'),
+  });
   await drawer.getByText('Scheduled').click();
   await drawer.getByLabel('Publish at').fill('2999-01-01T09:00');
   await drawer.getByLabel('Provider', { exact: true }).fill('Sample library');
@@ -50,7 +47,7 @@ test('a text effect is built with a live sample and saved as a draft', async ({
   const name = randomBytes(8).toString('hex');
   const drawer = getDialog(consolePage);
   await openSection(consolePage, 'Effects');
-  await clickButton(consolePage, 'New effect');
+  await openDialog(consolePage, 'New effect');
   const sample = drawer.getByRole('img', { name: 'Sample with this effect' });
   const plainSampleUrl = await sample.getAttribute('src', { timeout: 0 });
   await clickButton(drawer.getByRole('region', { name: 'Outline' }), 'Add');

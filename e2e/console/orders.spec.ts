@@ -15,6 +15,14 @@ async function searchOrders(page, text, expectedCount) {
   await expect(page.getByRole('row')).toHaveCount(expectedCount + 1);
 }
 
+async function openSheet(page, name) {
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.getByRole('link', { name }).click(),
+  ]);
+  return popup;
+}
+
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([
     page.waitForEvent('download', { timeout: 0 }),
@@ -75,10 +83,7 @@ test('a selection is started, picked, downloaded, labelled and shipped from a CS
   await clickButton(consolePage.getByRole('dialog'), 'Start production');
   await expect(consolePage.getByText('2 orders updated')).toBeVisible();
 
-  const [pickList] = await Promise.all([
-    consolePage.waitForEvent('popup'),
-    consolePage.getByRole('link', { name: 'Pick list' }).click(),
-  ]);
+  const pickList = await openSheet(consolePage, 'Pick list');
   await expect(pickList.getByRole('cell')).toHaveText([
     /Tattoo/,
     'Clear',
@@ -87,6 +92,10 @@ test('a selection is started, picked, downloaded, labelled and shipped from a CS
     '25',
   ]);
   await pickList.close();
+  const tickets = await openSheet(consolePage, 'Job ticket');
+  await expect(tickets.getByRole('article')).toContainText(orders.map(order => order.orderNumber));
+  expect((await tickets.pdf()).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+  await tickets.close();
 
   const archive = await downloadFile(consolePage, 'Print files');
   expect(archive.includes(`${orders[1].orderNumber}-1_tattoo_Mini_Clear_x5.pdf`)).toBe(true);

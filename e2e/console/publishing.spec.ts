@@ -5,7 +5,13 @@ import { createDesign } from '../support/designs';
 import { expect } from '../support/fixtures';
 import { completeCheckout, tapButton } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
-import { clickButton, getDialog, isolatedTest as test, openSection } from './consoleFixtures';
+import {
+  clickButton,
+  getDialog,
+  isolatedTest as test,
+  openDialog,
+  openSection,
+} from './consoleFixtures';
 import { GRADIENT_SVG, TWO_COLOR_SVG } from './sampleArtwork';
 
 test('a tote variant, a material and a template published in the console are ordered in the app', async ({
@@ -25,14 +31,14 @@ test('a tote variant, a material and a template published in the console are ord
 
   await openSection(consolePage, 'Products');
   await clickButton(consolePage, 'Tote bag');
-  await clickButton(consolePage, 'New variant');
+  await openDialog(consolePage, 'New variant');
   const variantFields = {
     'Size (English)': 'Pochette',
     'Size (Japanese)': 'ポシェット',
     'Colour (English)': 'Cream',
     'Colour (Japanese)': 'クリーム',
     'Material colour': '#FFF4D6',
-    'Price with tax': '1650',
+    'Price with tax': '１，６５０',
   };
   for (const [label, value] of Object.entries(variantFields)) {
     await drawer.getByLabel(label).fill(value);
@@ -43,7 +49,7 @@ test('a tote variant, a material and a template published in the console are ord
   await submitDrawer('Save');
 
   await openSection(consolePage, 'Materials and photos');
-  await clickButton(consolePage, 'Add files');
+  await openDialog(consolePage, 'Add files');
   await drawer.locator('input[type=file]').setInputFiles([TWO_COLOR_SVG, GRADIENT_SVG]);
   await expect(drawer.getByRole('img', { name: '2 colours' })).toBeVisible();
   await expect(drawer.getByRole('alert')).toHaveText(
@@ -68,8 +74,9 @@ test('a tote variant, a material and a template published in the console are ord
     ],
   });
   await openSection(consolePage, 'Templates');
-  await clickButton(consolePage, 'New template');
+  await openDialog(consolePage, 'New template');
   await drawer.getByRole('button', { name: 'Pochette draft' }).click();
+  await drawer.getByLabel('Title (English)').click();
   await drawer.getByLabel('Title (English)').fill('Blue band');
   await submitDrawer('Save');
   await expect

@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { clickButton, openConsole, openSection, test } from './consoleFixtures';
+import { clickButton, openConsole, openDialog, openSection, test } from './consoleFixtures';
 
 test('only staff can sign in, and the session and preferences survive a reload', async ({
   context,
@@ -40,7 +40,7 @@ test('a failed save keeps the form, and closing it asks first', async ({
   context,
 }) => {
   await openSection(consolePage, 'Search synonyms');
-  await clickButton(consolePage, 'New group');
+  await openDialog(consolePage, 'New group');
   const drawer = consolePage.getByRole('dialog', { name: 'New group' });
   await clickButton(drawer, 'Save');
   await expect(drawer.getByText('Fill in this field')).toBeVisible();
@@ -52,7 +52,7 @@ test('a failed save keeps the form, and closing it asks first', async ({
     "Can't reach the server. Check your connection.",
   );
 
-  await clickButton(drawer, 'Cancel');
+  await drawer.getByLabel('Also finds').press('Escape');
   const confirmation = consolePage.getByRole('dialog', { name: 'Discard your changes?' });
   await confirmation.getByRole('button', { name: 'Back' }).press('Escape');
   await expect(confirmation).toBeHidden();

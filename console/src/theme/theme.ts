@@ -100,7 +100,6 @@ export const theme = createTheme({
         content: classes.modalContent,
       },
     },
-    NumberInput: { defaultProps: { hideControls: true, allowNegative: false } },
     Table: {
       defaultProps: { verticalSpacing: 'xs', horizontalSpacing: 'md' },
       classNames: { th: classes.columnHeader },

@@ -17,7 +17,12 @@ export function PaletteSwatches({
       mih={18}
     >
       {palette.slice(0, maxCount).map((color, index) => (
-        <ColorSwatch key={index} color={color} size={15} style={{ outline: 'var(--border)' }} />
+        <ColorSwatch
+          key={index}
+          color={color}
+          size={15}
+          style={{ outline: '1px solid var(--mantine-color-default-border)' }}
+        />
       ))}
       {palette.length > maxCount && `+${palette.length - maxCount}`}
     </Group>

@@ -6,6 +6,11 @@ const SEPARATORS = [',', '、', '，'];
 export function TermsInput(props: TagsInputProps) {
   const { t } = useLocale();
   return (
-    <TagsInput splitChars={SEPARATORS} placeholder={t('common.termsPlaceholder')} {...props} />
+    <TagsInput
+      splitChars={SEPARATORS}
+      dropdownOpened={false}
+      placeholder={t('common.termsPlaceholder')}
+      {...props}
+    />
   );
 }

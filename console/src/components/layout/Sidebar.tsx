@@ -49,7 +49,12 @@ export function Sidebar({ overview }: { overview: Overview | undefined }) {
         <div key={group.name}>
           <div className={classes.groupLabel}>{t(`common.navigation.${group.name}`)}</div>
           {group.links.map(({ name, path, icon: Icon }) => (
-            <NavLink key={name} to={path} className={classes.link}>
+            <NavLink
+              key={name}
+              to={path}
+              title={t(`common.navigation.${name}`)}
+              className={classes.link}
+            >
               <Icon size={18} />
               <span className={classes.wideOnly}>{t(`common.navigation.${name}`)}</span>
               {Boolean(counts[name]) && <span className={classes.count}>{counts[name]}</span>}

@@ -71,7 +71,7 @@
   min-width: 0;
 }
 
-@media (width < 62em) {
+@media (width < 78em) {
   .sidebar {
     width: 68px;
     overflow-x: hidden;

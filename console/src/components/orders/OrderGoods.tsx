@@ -14,7 +14,7 @@ export function OrderGoods({ items }: { items: OrderItem[] }) {
       <Group gap="sm" wrap="nowrap">
         <ProductMockup {...firstItem} sizePx={44} />
         <div style={{ minWidth: 0 }}>
-          <Text size="sm" lineClamp={1}>
+          <Text size="sm" lineClamp={2}>
             {formatGoodsLabel(firstItem, language)}
           </Text>
           <Text size="xs" c="dimmed" lineClamp={1}>

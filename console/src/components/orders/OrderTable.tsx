@@ -22,7 +22,7 @@ export function OrderTable({ orders, selectedIds = [], onSelect }: OrderTablePro
   const isAllSelected = selectedIds.length === orders.length;
   return (
     <Panel>
-      <Table highlightOnHover miw={900}>
+      <Table highlightOnHover miw={860}>
         <Table.Thead>
           <Table.Tr>
             {onSelect && (
@@ -78,7 +78,7 @@ export function OrderTable({ orders, selectedIds = [], onSelect }: OrderTablePro
                 <Table.Td>
                   <OrderGoods items={order.items} />
                 </Table.Td>
-                <Table.Td maw={220}>
+                <Table.Td w="20%" maw={110}>
                   <Text size="sm" truncate>
                     {order.address?.name}
                   </Text>

@@ -1,10 +1,10 @@
-import { NumberInput } from '@mantine/core';
 import type { Product } from '@surimono/contracts/products';
 import { productChangesSchema } from '@surimono/contracts/staff/products';
 import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useEditProduct } from '../../queries/products';
 import { FormDrawer } from '../common/FormDrawer';
+import { NumberField } from '../common/NumberField';
 
 export function ProductDrawer({ product, onClose }: { product: Product; onClose(): void }) {
   const { t, getName } = useLocale();
@@ -24,7 +24,7 @@ export function ProductDrawer({ product, onClose }: { product: Product; onClose(
       onClose={onClose}
     >
       {productChangesSchema.keyof().options.map(field => (
-        <NumberInput
+        <NumberField
           key={field}
           label={t(`products.settings.${field}`)}
           description={t(`products.settingHints.${field}`)}

@@ -1,4 +1,4 @@
-import { Button, Group, NumberInput, SimpleGrid, Switch, TextInput } from '@mantine/core';
+import { Button, Group, SimpleGrid, Switch, TextInput } from '@mantine/core';
 import type { Product } from '@surimono/contracts/products';
 import {
   isSameVariant,
@@ -12,6 +12,7 @@ import { useSaveVariant } from '../../queries/products';
 import { FormDrawer } from '../common/FormDrawer';
 import { HexColorField } from '../common/HexColorField';
 import { Notice } from '../common/Notice';
+import { NumberField } from '../common/NumberField';
 import { ProductMockup } from '../common/ProductMockup';
 import { Section } from '../common/Section';
 
@@ -84,25 +85,25 @@ export function VariantDrawer({
       </Group>
       <Section title={t('products.body')}>
         <SimpleGrid cols={3}>
-          <NumberInput label={t('products.width')} {...form.getInputProps('bodyMm.w')} />
-          <NumberInput label={t('products.height')} {...form.getInputProps('bodyMm.h')} />
+          <NumberField label={t('products.width')} {...form.getInputProps('bodyMm.w')} />
+          <NumberField label={t('products.height')} {...form.getInputProps('bodyMm.h')} />
           {product.type === 'tote' && (
-            <NumberInput label={t('products.depth')} {...form.getInputProps('bodyMm.d')} />
+            <NumberField label={t('products.depth')} {...form.getInputProps('bodyMm.d')} />
           )}
         </SimpleGrid>
       </Section>
       <Section title={t('products.printArea')}>
         <SimpleGrid cols={3}>
-          <NumberInput label={t('products.width')} {...form.getInputProps('printAreaMm.w')} />
-          <NumberInput label={t('products.height')} {...form.getInputProps('printAreaMm.h')} />
+          <NumberField label={t('products.width')} {...form.getInputProps('printAreaMm.w')} />
+          <NumberField label={t('products.height')} {...form.getInputProps('printAreaMm.h')} />
         </SimpleGrid>
       </Section>
       <Section title={t('products.sale')}>
         <SimpleGrid cols={3}>
-          <NumberInput
+          <NumberField
             label={t('products.price')}
             leftSection="¥"
-            thousandSeparator=","
+
             {...form.getInputProps('unitPriceJpy')}
           />
         </SimpleGrid>
