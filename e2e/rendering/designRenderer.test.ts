@@ -4,7 +4,7 @@ import { createNodeFontRegistry } from '@surimono/fonts/node';
 import { createSkiaImageCodec } from '@surimono/renderer';
 import { createNodeRenderer } from '@surimono/renderer/node';
 import sharp from 'sharp';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DesignRenderer } from '../../src/rendering/DesignRenderer';
 import { getExportFileName } from '../../src/rendering/exportFileName';
 import { ProxyImageCache } from '../../src/rendering/ProxyImageCache';
@@ -65,6 +65,22 @@ describe('DesignRenderer', () => {
     const { mimeType } = await sizedRenderer.renderPrint(createDesign(STICKER_MM), STICKER_MM);
     expect(mimeType).toBe(`image/${expectedFormat}`);
     expect(encodeImage.mock.lastCall.slice(1)).toEqual([expectedFormat, 95]);
+  });
+
+  it('holds a thumbnail during a gesture, for at most 15 s', async () => {
+    vi.useFakeTimers();
+    vi.stubGlobal('requestAnimationFrame', vi.fn());
+    onTestFinished(() => vi.useRealTimers().unstubAllGlobals());
+    const scene = renderer.createScene(0);
+    onTestFinished(scene.attach(vi.fn()));
+    scene.beginTransform([]);
+    const onRendered = vi.fn();
+    const layers = [{ id: 'square', type: 'shape', x: 0, y: 0, w: 9, h: 9 }];
+    void renderer.renderThumbnail(createDesign(STICKER_MM, { layers })).then(onRendered);
+    await vi.advanceTimersByTimeAsync(14_000);
+    expect(onRendered).not.toHaveBeenCalled();
+    await vi.advanceTimersByTimeAsync(2000);
+    expect(onRendered).toHaveBeenCalledOnce();
   });
 
   it('draws a 480 px thumbnail with alpha from a rendition', async () => {

@@ -9,6 +9,7 @@ import {
 import {
   drawDocument,
   renderDocumentPixels,
+  Scene,
   type ImageCodec,
   type ImageFormat,
   type ImageLease,
@@ -22,6 +23,8 @@ import { ProxyImageCache } from './ProxyImageCache';
 
 const THUMBNAIL_SIDE_PX = 480;
 const THUMBNAIL_QUALITY = 85;
+/** Autosave waits for the thumbnail, so continuous editing must not postpone it for ever. */
+const MAX_THUMBNAIL_DELAY_MS = 15_000;
 const OUTPUT_QUALITY = 95;
 /** The share of reported progress that drawing takes; encoding takes the rest. */
 const DRAWING_PROGRESS_SHARE = 0.8;
@@ -62,6 +65,7 @@ export class DesignRenderer {
   private readonly outputResources: RenderResources;
   private readonly imageCodec: ImageCodec;
   private readonly proxies: ProxyImageCache;
+  private scene: Scene | undefined;
 
   constructor({ skia, fonts, imageCodec, readImage }: RendererServices) {
     this.fonts = fonts;
@@ -83,6 +87,15 @@ export class DesignRenderer {
         return { image, release: () => image.dispose() };
       },
     };
+  }
+
+  createScene(bleedPx: number): Scene {
+    this.scene = new Scene({
+      resources: this.previewResources,
+      bleedPx,
+      requestFrame: callback => requestAnimationFrame(callback),
+    });
+    return this.scene;
   }
 
   /** Renders the production file: sRGB with alpha at 300 dpi, with bleed around the print area. */
@@ -113,9 +126,12 @@ export class DesignRenderer {
     return this.encodeAndDispose(image, settings.format);
   }
 
+  /** Pauses while the member is editing, so that an autosave does not interrupt a gesture. */
   async renderThumbnail(document: DesignDocument): Promise<EncodedImage> {
+    const deadlineMs = Date.now() + MAX_THUMBNAIL_DELAY_MS;
     const image = await drawDocument(this.previewResources, document, {
       maxSidePx: THUMBNAIL_SIDE_PX,
+      isPaused: () => Date.now() < deadlineMs && this.scene?.isBusy() === true,
     });
     return this.encodeAndDispose(image, 'webp', { quality: THUMBNAIL_QUALITY });
   }

@@ -25,6 +25,7 @@ import { getVisualBounds } from './visualBounds';
 const MAX_BAND_PIXEL_COUNT = 4000 * 4000;
 /** The longest time between yields to the event loop, unless one layer takes longer. */
 const TIME_SLICE_MS = 40;
+const PAUSE_POLL_INTERVAL_MS = 100;
 
 export interface RenderOptions {
   /** Output pixels per document pixel; 1 by default. */
@@ -37,6 +38,8 @@ export interface RenderOptions {
   matteColor?: string;
   /** Draws only these layers, with their masks and without the background. */
   layerIds?: readonly string[];
+  /** While this returns true, drawing waits between layers. */
+  isPaused?(): boolean;
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
 }
@@ -46,6 +49,10 @@ export class RenderAbortedError extends Error {
     super('The render was aborted');
     this.name = 'AbortError';
   }
+}
+
+function waitForTimeout(delayMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
 function getOutputSize({ w, h }: Rect, { scale = 1, maxSidePx = Infinity }: RenderOptions): SizePx {
@@ -166,9 +173,12 @@ export async function drawDocument(
 
     let sliceStartMs = Date.now();
     for (const [index, drawable] of drawables.entries()) {
+      while (options.isPaused?.() && !signal?.aborted) {
+        await waitForTimeout(PAUSE_POLL_INTERVAL_MS);
+      }
       if (Date.now() - sliceStartMs > TIME_SLICE_MS) {
         onProgress?.(index / drawables.length);
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
+        await waitForTimeout(0);
         sliceStartMs = Date.now();
       }
       if (signal?.aborted) {

@@ -14,6 +14,8 @@ import { buildSceneNodes } from './sceneNodes';
 export const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
 /** A slider has stopped when its value has been constant for this long. */
 const SCRUB_SETTLE_MS = 200;
+/** The scene counts as busy for this long after a change. */
+const BUSY_DURATION_MS = 600;
 
 export interface SceneOptions {
   resources: RenderResources;
@@ -39,6 +41,7 @@ export class Scene {
   private areNodesStale = false;
   private isFrameRequested = false;
   private isLoadingFonts = false;
+  private lastChangeTimeMs = 0;
   private scrubTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: SceneOptions) {
@@ -67,6 +70,12 @@ export class Scene {
       this.bitmaps.retainLayers([]);
       this.images.synchronize([]);
     };
+  }
+
+  /** Tests whether an edit or gesture is under way, which background drawing should not disturb. */
+  isBusy(): boolean {
+    const isChanging = Date.now() - this.lastChangeTimeMs < BUSY_DURATION_MS;
+    return this.listener !== null && (isChanging || this.transform !== null);
   }
 
   setDocument(document: DesignDocument): void {
@@ -148,6 +157,7 @@ export class Scene {
 
   private invalidate(): void {
     this.areNodesStale = true;
+    this.lastChangeTimeMs = Date.now();
     if (this.listener && !this.isFrameRequested) {
       this.isFrameRequested = true;
       this.options.requestFrame(() => {
