@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { MAX_UPLOAD_BYTES } from '@surimono/contracts/uploads';
 import Fastify from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { registerAccessControl } from './http/accessControl';
 import { registerConnectionDraining } from './http/connectionDraining';
@@ -10,6 +10,7 @@ import { handleError, handleNotFound } from './http/errorHandler';
 import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/requestLog';
+import { compileRequestValidator } from './http/requestValidator';
 import { compileResponseSerializer } from './http/responseSerializer';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import type { App } from './http/types';
@@ -28,7 +29,7 @@ export async function createApp(dependencies: Dependencies): Promise<App> {
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileRequestValidator);
   app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);

@@ -25,8 +25,10 @@ export async function readUploadedFile(request: FastifyRequest): Promise<Buffer>
   if (part?.fieldname !== 'file') {
     rejectMalformedBody();
   }
-  const bytes = await part.toBuffer().catch(rejectMalformedBody);
-  if (part.file.truncated) {
+  // Past the limit, the parser discards bytes until the body ends, which a chunked one need not do.
+  const limitEvent = new Promise<null>(resolve => part.file.once('limit', () => resolve(null)));
+  const bytes = await Promise.race([part.toBuffer(), limitEvent]).catch(rejectMalformedBody);
+  if (!bytes || part.file.truncated) {
     rejectOversizedFile();
   }
   if (bytes.length === 0) {

@@ -5,7 +5,7 @@ import { expect, test, vi } from 'vitest';
 import { advanceJobSchedule } from '../support/jobs';
 import { createIdempotencyHeaders } from '../support/ordering';
 import { requireBody } from '../support/testClient';
-import { setUpDeployment } from './support/deployment';
+import { setUpDeployment, WAIT_OPTIONS } from './support/deployment';
 
 const CHECKOUT_COUNT = Number(process.env.CHECKOUT_COUNT ?? 100);
 const SEED = process.env.FAULT_SEED ?? 'release';
@@ -13,7 +13,6 @@ const CUSTOMER_COUNT = 40;
 const GATEWAY_TIMEOUT_MS = 1500;
 const GATEWAY_FAULT_RATE = 0.2;
 const CHECKOUTS_PER_FAULT = 8;
-const WAIT_OPTIONS = { timeout: 240_000, interval: 300 };
 
 const deployment = await setUpDeployment({ PAYMENT_GATEWAY_TIMEOUT_MS: `${GATEWAY_TIMEOUT_MS}` });
 const { apis, workers, proxies, gateway, database, bucket } = deployment;

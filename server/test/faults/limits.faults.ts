@@ -79,6 +79,18 @@ test.each([
     () => putLayers([createArtworkLayer(Array(600_000).fill({}))]),
   ],
   [
+    '500 layers of 1,900 invalid paths',
+    'invalid_request',
+    'paths',
+    () => putLayers(Array(500).fill(createArtworkLayer(Array(1900).fill(0)))),
+  ],
+  [
+    'a late invalid path',
+    'invalid_request',
+    'invalid array item',
+    () => putLayers([createArtworkLayer([...Array(5000).fill({ data: '', paletteIndex: 0 }), 0])]),
+  ],
+  [
     'a text layer of 5,001 characters',
     'invalid_request',
     '5000',

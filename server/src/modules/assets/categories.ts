@@ -1,4 +1,5 @@
 import type { AssetCategory, AssetScope } from '@surimono/contracts/assets';
+import pMap, { pMapSkip } from 'p-map';
 import type { Database } from '../../database/connection';
 import type { CategoryInput } from '../catalog/inputs';
 import { matchAttributes } from '../search/entries';
@@ -8,6 +9,8 @@ import { parseQueries } from '../search/synonyms';
 import { matchAny } from '../search/textSearchSyntax';
 import { tokenizeText } from '../search/tokenizer';
 import { listSearchScopes, listStoredKinds } from './scopes';
+
+const LOOKUP_CONCURRENCY = 4;
 
 export async function insertCategories(
   database: Database,
@@ -50,11 +53,13 @@ export async function matchCategory(database: Database, scope: AssetScope, key: 
 /** Lists the categories that have a published asset in `scope`. */
 export async function listCategories(database: Database, scope: AssetScope) {
   const filter = { scopes: listSearchScopes(scope) };
-  const categories = new Map<string, AssetCategory>();
-  for (const { key, name, nameJa, keywords } of await selectCategories(database, scope).execute()) {
-    if (await hasEntry(database, filter, await buildCondition(database, key, keywords))) {
-      categories.set(key, { key, name, nameJa });
-    }
-  }
-  return [...categories.values()];
+  const entries = await pMap(
+    await selectCategories(database, scope).execute(),
+    async ({ key, name, nameJa, keywords }): Promise<[string, AssetCategory] | typeof pMapSkip> =>
+      (await hasEntry(database, filter, await buildCondition(database, key, keywords)))
+        ? [key, { key, name, nameJa }]
+        : pMapSkip,
+    { concurrency: LOOKUP_CONCURRENCY },
+  );
+  return [...new Map(entries).values()];
 }

@@ -11,6 +11,14 @@ export function lockCart(transaction: Transaction, userId: string): Promise<void
   return acquireAdvisoryLock(transaction, `cart:${userId}`);
 }
 
+function buildPendingOrderQuery(database: Database, userId: RawBuilder<string>) {
+  return database
+    .selectFrom('orders')
+    .select('orders.id')
+    .where('orders.userId', '=', userId)
+    .where('status', '=', sql.lit('pending_payment'));
+}
+
 const selectCartItems = prepareQuery((database, userId: RawBuilder<string>) =>
   database
     .selectFrom('cartItems')
@@ -34,23 +42,33 @@ const selectCartItems = prepareQuery((database, userId: RawBuilder<string>) =>
       'products.name',
       'products.nameJa',
       'products.productionDays',
+      buildPendingOrderQuery(database, userId).as('pendingOrderId'),
     ])
     .where('cartItems.userId', '=', userId)
     .where('cartItems.isRemoved', '=', sql.lit(false))
     .orderBy('cartItems.position'),
 );
 
-/** Returns the member's lines in order of addition, at current prices. */
-export async function listCartItems(database: Database, userId: string): Promise<CartItem[]> {
+/**
+ * Returns the member's lines in order of addition, at current prices, and the pending order of the
+ * same snapshot: if there is none, the lines of every paid order are already removed.
+ */
+export async function readCart(database: Database, userId: string) {
   const rows = await selectCartItems(database, userId);
-  return rows.map(({ type, name, nameJa, productionDays, ...row }) => ({
+  const items = rows.map((row): CartItem => ({
     id: row.itemId,
     userId,
     designId: row.designId,
     title: row.designTitle ?? row.title,
     variantId: row.id,
     variant: productVariantSchema.parse(row),
-    product: { id: row.productId, type, name, nameJa, productionDays },
+    product: {
+      id: row.productId,
+      type: row.type,
+      name: row.name,
+      nameJa: row.nameJa,
+      productionDays: row.productionDays,
+    },
     quantity: row.quantity,
     unitPriceJpy: row.unitPriceJpy,
     lineTotalJpy: calculateLineTotal(row),
@@ -62,15 +80,13 @@ export async function listCartItems(database: Database, userId: string): Promise
     isAvailable: row.active && row.formatId === row.renderFormatId,
     isRenderOutdated: row.documentHash !== null && row.documentHash !== row.designHash,
   }));
+  const pendingOrderId = rows[0]
+    ? rows[0].pendingOrderId
+    : await findPendingOrderId(database, userId);
+  return { items, pendingOrderId };
 }
 
-const selectPendingOrder = prepareQuery((database, userId: RawBuilder<string>) =>
-  database
-    .selectFrom('orders')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '=', sql.lit('pending_payment')),
-);
+const selectPendingOrder = prepareQuery(buildPendingOrderQuery);
 
 export async function findPendingOrderId(database: Database, userId: string) {
   const [order] = await selectPendingOrder(database, userId);

@@ -13,7 +13,7 @@ import type { Tables } from '../../database/tables';
 import { computeDigest } from '../../digest';
 import { ApiError } from '../../http/apiError';
 import { validateRender } from './renderValidation';
-import { findPendingOrderId, listCartItems, lockCart } from './repository';
+import { lockCart, readCart } from './repository';
 
 type NewCartItem = Insertable<Tables['cartItems']>;
 
@@ -35,9 +35,7 @@ export function calculateCartSchedule(items: CartItem[]) {
 }
 
 export async function getCart(database: Database, userId: string): Promise<Cart> {
-  // Read first: if no order is pending, the lines of every paid order are already removed.
-  const pendingOrderId = await findPendingOrderId(database, userId);
-  const items = await listCartItems(database, userId);
+  const { items, pendingOrderId } = await readCart(database, userId);
   const availableItems = items.filter(item => item.isAvailable);
   return {
     items,
@@ -106,7 +104,7 @@ export async function addCartItem(
 
 async function lockCartItem(transaction: Transaction, userId: string, itemId: string) {
   await lockCart(transaction, userId);
-  const item = (await listCartItems(transaction, userId)).find(({ id }) => id === itemId);
+  const item = (await readCart(transaction, userId)).items.find(({ id }) => id === itemId);
   if (!item) {
     throw new ApiError('not_found', `Cart item ${itemId} does not exist`);
   }

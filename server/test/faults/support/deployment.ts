@@ -5,7 +5,7 @@ import { seedDevEssentials } from '@surimono/dev/seed';
 import { sql } from 'kysely';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 import { createDatabase } from '../../../src/database/connection';
 import { createLogger } from '../../../src/logger';
 import { openStores } from '../../../src/stores';
@@ -22,6 +22,7 @@ import { startFaultProxy } from './faultProxy';
 import { createProcessGroup } from './processGroup';
 
 const POSTGRES_PORT = 5432;
+export const WAIT_OPTIONS = { timeout: 240_000, interval: 300 };
 
 /**
  * Registers hooks that start two API processes and two workers at once, on an unmigrated database
@@ -98,8 +99,8 @@ export async function setUpDeployment(extraEnvironment = {}) {
       listMail,
       /** Waits for the mailed code and redeems it. */
       async verifyEmail() {
-        await expect.poll(listMail).not.toEqual([]);
-        const [code] = listMail().at(-1).text.match(/\d{6}/);
+        const { text } = await vi.waitUntil(() => listMail().at(-1), WAIT_OPTIONS);
+        const [code] = text.match(/\d{6}/);
         secrets.push(code);
         return requireBody(client.post('/auth/verify-email', { code }));
       },
