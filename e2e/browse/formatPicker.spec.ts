@@ -16,7 +16,7 @@ test('acceptance 2: Custom 1200×600 opens a canvas of that size, and 99×600 is
   await page.getByLabel('Width (px)').fill('99');
   await page.getByLabel('Height (px)').fill('６００');
   await getButton(page, 'Create').tap();
-  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 100 to 8000');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 100 to 8000.');
 
   await page.getByLabel('Width (px)').fill('1200');
   await getButton(page, 'Create').tap();

@@ -54,4 +54,5 @@ test('shares a goods design as an image from its menu', async ({ page, member, o
   const { width, height, getPixel } = await decodePixels(bytes);
   expect([width, height]).toEqual([591, 591]);
   expect(getPixel(width / 2, height / 3)).toEqual([0xd4, 0x1f, 0x6b, 255]);
+  expect(getPixel(2, 2), 'the skin tone').not.toEqual([255, 255, 255, 255]);
 });

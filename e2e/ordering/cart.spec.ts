@@ -93,7 +93,7 @@ test('opens a line in the editor, where a rename needs no new proof and an edit 
   await tapButton(page, 'Quick edit');
   await page.getByRole('textbox', { name: 'Text 1' }).fill('秋祭り');
   await tapButton(page, 'Order');
-  await expect(page.getByText('1 piece is already in your cart')).toBeVisible();
+  await expect(page.getByText('1 piece in your cart')).toBeVisible();
   await tapButton(page, 'View cart');
   await expect(page.getByText('Design changed')).toBeVisible();
 });

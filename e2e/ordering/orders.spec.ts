@@ -52,6 +52,7 @@ test('saves the receipt, cancels with a refund and reorders the stored render', 
   await expect(page.getByText('¥3,770 has been refunded.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Order again' }).tap();
+  await expect(page.getByText('Same print file as last time')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Checkout' })).toBeEnabled();
   expect((await member.get('/cart')).items).toMatchObject([
     { quantity: 10, renderPath: order.items[0].renderPath },

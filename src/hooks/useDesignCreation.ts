@@ -11,6 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useCatalogLookup } from './useCatalogLookup';
+import { fillEmptyBackground, useProductColor } from './useProductColor';
 
 export interface FormatChoice {
   format: Format;
@@ -20,10 +21,6 @@ export interface FormatChoice {
   customSize?: SizePx;
 }
 
-const PAPER_COLOR = '#FFFFFF';
-
-const createSolidFill = (color: string) => ({ type: 'solid', color }) as const;
-
 const getSize = ({ format, customSize }: FormatChoice) =>
   customSize ?? { width: format.widthPx, height: format.heightPx };
 
@@ -32,12 +29,13 @@ export function useDesignCreation() {
   const { t } = useTranslation();
   const { designs } = useWorkspace();
   const { findFormat, findGoods } = useCatalogLookup();
+  const getProductColor = useProductColor();
   return {
     createBlankDesign(choice: FormatChoice) {
       const { format, title, variantId = null } = choice;
       const document = createDocument({
         ...getSize(choice),
-        background: format.kind === 'digital' ? createSolidFill(PAPER_COLOR) : null,
+        background: format.kind === 'digital' ? { type: 'solid', color: '#FFFFFF' } : null,
       });
       return designs.createDesign({ formatId: format.id, variantId, title, document });
     },
@@ -45,13 +43,11 @@ export function useDesignCreation() {
     async createRefittedCopy(designId: string, choice: FormatChoice) {
       const { draft, document } = await designs.readDesign(designId);
       const isProduct = choice.format.kind === 'product';
-      const goods = findGoods(draft.variantId);
-      const category = goods?.product ?? findFormat(draft.formatId);
+      const category = findGoods(draft.variantId)?.product ?? findFormat(draft.formatId);
       const hasDefaultTitle = [category?.name, category?.nameJa].includes(draft.title);
-      // An image has no product behind it, so white ink needs that product's color as its background.
-      const productFill =
-        goods && !isProduct ? createSolidFill(goods.variant.colourHex ?? PAPER_COLOR) : null;
-      const source = { ...document, background: document.background ?? productFill };
+      const source = isProduct
+        ? document
+        : fillEmptyBackground(document, getProductColor(draft.variantId));
       return designs.createDesign({
         formatId: choice.format.id,
         variantId: choice.variantId ?? null,

@@ -27,9 +27,9 @@ const queuedUploadSchema = z.object({
   /** The device cannot decode the file, so only the server's conversion can be drawn. */
   needsConversion: z.boolean(),
   /** Upright; null when unknown. */
-  size: imageLayerSchema.shape.sourceSize,
+  size: imageLayerSchema.shape.sourceSize.default(null),
   /** The file is shown in "My uploads". */
-  isListed: z.boolean(),
+  isListed: z.boolean().default(false),
   upload: uploadSchema.nullable(),
   refusal: refusalSchema.nullable(),
 });

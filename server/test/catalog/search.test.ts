@@ -146,6 +146,12 @@ describe('order', () => {
     expect(await searchNames('京都')).toEqual(['京都府', '京都の紅葉', 'Kyoto at night', '東京都']);
   });
 
+  test('lists the items that have a mood word before the others of that subject', async () => {
+    await addMaterials(['Plain kettle', 'Retro kettle', 'Retro radio']);
+    expect(await searchNames('retro kettle')).toEqual(['Retro kettle', 'Plain kettle']);
+    expect(await searchNames('retro zzzzqq')).toEqual([]);
+  });
+
   test('lists a word before a prefix match', async () => {
     expect(await searchNames('sun')).toEqual(['Sun', 'Sunflower']);
   });

@@ -40,6 +40,8 @@ export function CartItemCard({
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { designId } = item;
+  // A reordered line keeps its render whatever the design becomes.
+  const isReordered = item.documentHash === null;
   const goodsLabel = formatGoodsLabel(item, useLocale().language);
   const isProofWaiting = queuedProof?.refusal === null;
   return (
@@ -47,9 +49,8 @@ export function CartItemCard({
       <GoodsRow
         item={item}
         action={
-          // A reordered line has no documentHash, and keeps its render whatever the design becomes.
           designId !== null &&
-          item.documentHash !== null && (
+          !isReordered && (
             <IconButton
               icon={Pencil}
               iconSize={20}
@@ -63,6 +64,11 @@ export function CartItemCard({
         <ThemedText variant="footnote" tone="muted" tabular>
           {t('commerce.unitPrice', { price: formatJpy(item.unitPriceJpy) })}
         </ThemedText>
+        {isReordered && (
+          <ThemedText variant="footnote" tone="muted">
+            {t('commerce.cart.reordered')}
+          </ThemedText>
+        )}
       </GoodsRow>
       {!item.isAvailable && (
         <Notice

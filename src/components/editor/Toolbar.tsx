@@ -1,6 +1,6 @@
 import { listSelectedLayers } from '@surimono/editor';
 import Check from 'lucide-react-native/icons/check';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/common/IconButton';
 import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
 import { createThemedStyles, spacing } from '@/theme';
+import { OverflowCue } from './OverflowCue';
 import { ToolButton } from './ToolButton';
 import type { EditorTool } from './tools/editorTool';
 import { listPermanentTools, listSelectionTools } from './tools/toolRegistry';
@@ -34,6 +35,9 @@ export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
   const renderTool = (tool: EditorTool) => <ToolButton key={tool.id} tool={tool} />;
   const scrollRef = useRef<ScrollView>(null);
   const scrolledKeyRef = useRef(selectionKey);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useLayoutEffect(() => {
     if (!isCollapsed && scrolledKeyRef.current !== selectionKey) {
@@ -48,16 +52,23 @@ export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
       aria-label={t('editor.tools.label')}
       style={[styles.bar, { paddingBottom: insets.bottom }, isCollapsed && styles.collapsed]}
     >
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tools}
-      >
-        {selectionTools.map(renderTool)}
-        {selectionTools.length > 0 && <View style={styles.separator} />}
-        {otherTools.map(renderTool)}
-      </ScrollView>
+      <View style={styles.scrollArea}>
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={100}
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.x > spacing.sm)}
+          onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={width => setContentWidth(width)}
+          contentContainerStyle={styles.tools}
+        >
+          {selectionTools.map(renderTool)}
+          {selectionTools.length > 0 && <View style={styles.separator} />}
+          {otherTools.map(renderTool)}
+        </ScrollView>
+        {!isScrolled && contentWidth > visibleWidth + 1 && <OverflowCue />}
+      </View>
       {(selectionKey !== '' || isMultiSelecting) && (
         <IconButton
           icon={Check}
@@ -73,6 +84,7 @@ export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
 
 const useStyles = createThemedStyles(colors => ({
   bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surfaceCard },
+  scrollArea: { flex: 1 },
   collapsed: { display: 'none' },
   tools: {
     flexGrow: 1,

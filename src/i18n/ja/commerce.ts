@@ -72,6 +72,7 @@ export const commerce: Translation<typeof english> = {
     emptyMessage: 'Tシャツやトートバッグなどのグッズを1点からつくれます。',
     checkout: '購入手続きへ',
     editDesign: 'デザインを編集：{{goods}}',
+    reordered: '前回と同じ入稿データで印刷',
     removeGoods: '削除：{{goods}}',
     remove: '削除',
     removed: 'カートから削除しました',

@@ -48,6 +48,8 @@ const MOOD_WORDS = new Set(
   `).map(token => token.text),
 );
 
+const isMoodWord = (token: Token) => MOOD_WORDS.has(token.text);
+
 function createWholeWordLevel(
   getWholeWordLexeme: (token: Token) => string,
   includesSynonyms: boolean,
@@ -65,6 +67,16 @@ export const SUBSTRING_LEVEL: MatchLevel = { ...SYNONYM_LEVEL, getLexemes: getSu
 export function removeStopWords(tokens: readonly Token[]): Token[] {
   const contentTokens = tokens.filter(token => !STOP_WORDS.has(token.text));
   return contentTokens.length > 0 ? contentTokens : [...tokens];
+}
+
+/** Returns `tokens` without their mood words, or undefined if they have none or nothing else. */
+export function removeMoodWords(tokens: readonly Token[]): Token[] | undefined {
+  const words = tokens.flatMap(token => {
+    const parts = splitIntoWords(token);
+    return parts.some(isMoodWord) ? parts : token;
+  });
+  const subjectWords = words.filter(word => !isMoodWord(word) && !STOP_WORDS.has(word.text));
+  return subjectWords.length > 0 && words.some(isMoodWord) ? subjectWords : undefined;
 }
 
 /** Returns the words of a Japanese run, or none if a stray kana shows that it split badly. */
@@ -132,16 +144,11 @@ export function parseQuery(tokens: readonly Token[], synonymMap: SynonymMap): Qu
   return groupTerms(removeStopWords(tokens), synonymMap, tokens.length);
 }
 
-/**
- * Returns the words and known phrases of a query, likeliest subject first. In both languages the
- * subject follows its modifiers, except for a mood word, which is often appended: 猫 かわいい.
- */
+/** Returns the words and known phrases of a query, last first: a subject follows its modifiers. */
 export function sortTermsByImportance(terms: readonly QueryTerm[]): QueryTerm[] {
-  const isMood = ({ tokens }: QueryTerm) => tokens.every(token => MOOD_WORDS.has(token.text));
   return terms
     .flatMap(term => (term.tokens.length === 1 && term.parts.length > 0 ? term.parts : term))
-    .reverse()
-    .sort((first, second) => Number(isMood(first)) - Number(isMood(second)));
+    .reverse();
 }
 
 function matchLexemes(lexemes: readonly string[]): string {

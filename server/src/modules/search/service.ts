@@ -7,6 +7,7 @@ import {
   formatTsquery,
   type MatchLevel,
   type QueryTerm,
+  removeMoodWords,
   sortTermsByImportance,
   SUBSTRING_LEVEL,
   SYNONYM_LEVEL,
@@ -41,6 +42,19 @@ async function buildTsqueries(
   return levels.map(level => matchAny(parsedQueries.map(terms => formatTsquery(terms, level))));
 }
 
+/** Returns the levels of `tokens`, then those without their mood words, which few items are tagged with. */
+async function buildWordTsqueries(database: Database, tokens: Token[]): Promise<string[]> {
+  const tsqueries = await buildTsqueries(database, [tokens], WORD_LEVELS);
+  const subjectTokens = removeMoodWords(tokens);
+  const subjectTsqueries = subjectTokens
+    ? await buildTsqueries(database, [subjectTokens], WORD_LEVELS)
+    : [];
+  return [
+    ...tsqueries,
+    ...subjectTsqueries.map(tsquery => matchAny([...tsqueries.slice(-1), tsquery])),
+  ];
+}
+
 /** Returns the queries that result from completing the last token. */
 async function completeQuery(database: Database, { scopes }: EntryFilter, tokens: Token[]) {
   const prefix = tokens.at(-1);
@@ -58,7 +72,7 @@ async function findTokens(
   range: EntryRange,
   tokens: Token[],
 ): Promise<EntryMatches> {
-  const tsqueries = await buildTsqueries(database, [tokens], WORD_LEVELS);
+  const tsqueries = await buildWordTsqueries(database, tokens);
   const matches = await findEntries(database, filter, range, tsqueries);
   const completions =
     matches.matchCount < SEARCH_PAGE_SIZE ? await completeQuery(database, filter, tokens) : [];
@@ -120,7 +134,12 @@ async function findText(database: Database, filter: EntryFilter, range: EntryRan
       return correctedMatches.ids;
     }
   }
-  return findSomeTokens(database, filter, range, correctedTokens);
+  return findSomeTokens(
+    database,
+    filter,
+    range,
+    removeMoodWords(correctedTokens) ?? correctedTokens,
+  );
 }
 
 /** Returns a page of the ids that match `q`, best first. An empty `q` lists every entry by rank. */
