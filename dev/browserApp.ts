@@ -1,7 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, createServer, mergeConfig, preview } from 'vite';
+import { build, mergeConfig, preview } from 'vite';
+import { startChildProcess } from './childProcess';
 import { createViteConfig } from './vite/createViteConfig';
 
 const HOST = '127.0.0.1';
@@ -11,14 +12,13 @@ interface BrowserAppOptions {
   port: number;
 }
 
-/** Serves the phone app to a browser, with hot reloading. */
-export async function startBrowserApp({ apiUrl, port }: BrowserAppOptions) {
-  const server = await createServer({
-    ...createViteConfig('development', apiUrl),
-    server: { host: HOST, port, strictPort: true },
-  });
-  await server.listen();
-  return { url: `http://${HOST}:${port}`, stop: () => server.close() };
+/** Serves the phone app to a browser. Vite has its own process, so that it never stalls the API. */
+export function startBrowserApp({ apiUrl, port }: BrowserAppOptions) {
+  return startChildProcess<{ url: string }>(new URL('browserAppProcess.ts', import.meta.url), [
+    apiUrl,
+    HOST,
+    String(port),
+  ]);
 }
 
 /** Builds and serves the phone app in production mode, for tests and benchmarks. */

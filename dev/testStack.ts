@@ -1,7 +1,6 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import { startChildProcess } from './childProcess';
 
 export interface TestStackAddresses {
   appUrl: string;
@@ -32,22 +31,10 @@ async function waitForSeedJobs({ databaseUrl }: TestStackAddresses) {
  * With `appUrl`, the API accepts the app that is served there, and none is built.
  */
 export async function startTestStack({ appUrl }: { appUrl?: string } = {}) {
-  const child = fork(new URL('testStackProcess.ts', import.meta.url), appUrl ? [appUrl] : [], {
-    execArgv: ['--import', 'tsx'],
-  });
-  const exit = once(child, 'exit');
-  const [addresses] = await Promise.race([
-    once(child, 'message'),
-    exit.then(([code]) => Promise.reject(new Error(`the test stack exited with code ${code}`))),
-  ]);
-  await waitForSeedJobs(addresses);
-  return {
-    ...(addresses as TestStackAddresses),
-    async stop() {
-      if (child.connected) {
-        child.disconnect();
-      }
-      await exit;
-    },
-  };
+  const stack = await startChildProcess<TestStackAddresses>(
+    new URL('testStackProcess.ts', import.meta.url),
+    appUrl ? [appUrl] : [],
+  );
+  await waitForSeedJobs(stack);
+  return stack;
 }
