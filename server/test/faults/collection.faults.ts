@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { enqueueJob } from '../../src/jobs/queue';
 import { createImageDocument, putDesign } from '../support/designs';
@@ -77,7 +78,8 @@ test('a reference that races with the collector is either refused or keeps its f
     await expireUploads();
     const [, ...responses] = await Promise.all([
       runCollection(),
-      ...uploads.map(upload => upload.addReference()),
+      // The delay sweeps the requests across the collector's transaction.
+      ...uploads.map(upload => sleep(round * 2).then(upload.addReference)),
     ]);
     expect(await countStoredFiles(uploads)).toEqual(
       responses.map(({ body }) => (body.code === 'upload_not_found' ? 0 : 3)),

@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       password_hash text,
       created_at timestamptz not null default now()
     );
+    create index on users (id) where role = 'staff';
 
     create table social_identities (
       provider text not null,

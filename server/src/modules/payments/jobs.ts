@@ -104,7 +104,7 @@ export async function refundOrder(
 
 /**
  * Enqueues every unsettled charge and refund again. This caps their retry delay at the schedule's
- * period, outlasts the queue's attempt limit, and replaces jobs that a killed worker left locked.
+ * period, and outlasts the queue's attempt limit.
  */
 export async function reconcilePayments({ database }: Dependencies): Promise<void> {
   const orders = await database

@@ -1,13 +1,16 @@
+import { vi } from 'vitest';
 import { type ProductionProcess, startProductionProcess } from '../../support/productionProcess';
 
 const CRASH_OUTPUT_LENGTH = 2000;
+const STARTUP_TIMEOUT_MS = 120_000;
 
-/** The replicas of one production script. Unlike a supervisor, it does not restart one that exits. */
+/** The replicas of one production script. One that crashes is reported, not restarted. */
 export function createProcessGroup(scriptName, environment) {
   const startups: Promise<ProductionProcess>[] = [];
   const allProcesses: ProductionProcess[] = [];
   const activeProcesses: ProductionProcess[] = [];
   let selectionCount = 0;
+  let isClosed = false;
 
   async function start() {
     const startup = startProductionProcess(scriptName, environment);
@@ -22,7 +25,8 @@ export function createProcessGroup(scriptName, environment) {
     return Promise.all(
       activeProcesses.splice(0, count).map(async replica => {
         const exitCode = await replica[method]();
-        await start();
+        // A process exits if the database fails during its start-up.
+        await vi.waitFor(() => isClosed || start(), { timeout: STARTUP_TIMEOUT_MS });
         return exitCode;
       }),
     );
@@ -39,6 +43,9 @@ export function createProcessGroup(scriptName, environment) {
       activeProcesses
         .filter(replica => !replica.isRunning())
         .map(replica => replica.getOutput().slice(-CRASH_OUTPUT_LENGTH)),
-    killAll: () => Promise.allSettled(startups.map(async startup => (await startup).kill())),
+    killAll() {
+      isClosed = true;
+      return Promise.allSettled(startups.map(async startup => (await startup).kill()));
+    },
   };
 }
