@@ -81,7 +81,7 @@ test('a selection is started, picked, downloaded, labelled and shipped from a CS
   await consolePage.getByLabel('Select all on this page').check();
   await clickButton(consolePage, 'Start production');
   await clickButton(consolePage.getByRole('dialog'), 'Start production');
-  await expect(consolePage.getByText('2 orders updated')).toBeVisible();
+  await expect(consolePage.getByRole('cell', { name: 'In production' })).toHaveCount(2);
 
   const pickList = await openSheet(consolePage, 'Pick list');
   await expect(pickList.getByRole('cell')).toHaveText([
@@ -117,7 +117,7 @@ test('a selection is started, picked, downloaded, labelled and shipped from a CS
     'A spreadsheet rounded this number',
   );
   await clickButton(consolePage, 'Update 1 order');
-  await expect(consolePage.getByText('1 order updated')).toBeVisible();
+  await expect(consolePage.getByRole('dialog')).toBeHidden();
   expect((await member.get('/orders')).items).toMatchObject([
     { status: 'in_production', trackingNo: null },
     { status: 'shipped', trackingNo: '123456789013', carrier: 'yamato' },
