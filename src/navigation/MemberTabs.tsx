@@ -12,7 +12,7 @@ import type { TabList, TabRoutes } from './routes';
 import { TabBarItem } from './TabBarItem';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
-const tabs: TabList = { ...browseTabs, ...commerceTabs, ...accountTabs };
+const tabs: TabList<keyof TabRoutes> = { ...browseTabs, ...commerceTabs, ...accountTabs };
 const tabNames = Object.keys(tabs) as (keyof TabRoutes)[];
 
 export function MemberTabs() {
@@ -30,7 +30,7 @@ export function MemberTabs() {
               key={name}
               name={name}
               isSelected={index === state.index}
-              useBadgeCount={tabs[name]?.useBadgeCount}
+              useBadgeCount={tabs[name].useBadgeCount}
               onPress={() => navigation.navigate(name)}
             />
           ))}
@@ -38,7 +38,7 @@ export function MemberTabs() {
       )}
     >
       {tabNames.map(name => (
-        <Tabs.Screen key={name} name={name} component={tabs[name]?.component as ComponentType} />
+        <Tabs.Screen key={name} name={name} component={tabs[name].component as ComponentType} />
       ))}
     </Tabs.Navigator>
   );

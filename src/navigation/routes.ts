@@ -44,14 +44,14 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 >;
 
 export type ScreenList<Routes> = {
-  [Name in keyof Routes & keyof StackRoutes]?: {
+  [Name in keyof Routes & keyof StackRoutes]: {
     component: ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
 };
 
-export type TabList = {
-  [Name in keyof TabRoutes]?: {
+export type TabList<Names extends keyof TabRoutes> = {
+  [Name in Names]: {
     component: ComponentType<TabProps<Name>>;
     useBadgeCount?(): number;
   };

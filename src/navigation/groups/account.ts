@@ -28,7 +28,7 @@ export const accountScreens: ScreenList<AccountRoutes> = {
   ChatThread: { component: ChatThreadScreen },
 };
 
-export const accountTabs: TabList = {
+export const accountTabs: TabList<'Chat' | 'Account'> = {
   Chat: { component: ChatScreen, useBadgeCount: useUnreadChatCount },
   Account: { component: AccountScreen },
 };

@@ -14,7 +14,7 @@ export const browseScreens: ScreenList<BrowseRoutes> = {
   TemplateDetail: { component: TemplateDetailScreen },
 };
 
-export const browseTabs: TabList = {
+export const browseTabs: TabList<'Home' | 'MyDesigns'> = {
   Home: { component: HomeScreen },
   MyDesigns: { component: MyDesignsScreen },
 };

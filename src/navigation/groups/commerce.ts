@@ -34,6 +34,6 @@ export const commerceScreens: ScreenList<CommerceRoutes> = {
   SellerNotice: { component: SellerNoticeScreen },
 };
 
-export const commerceTabs: TabList = {
+export const commerceTabs: TabList<'Cart'> = {
   Cart: { component: CartScreen, useBadgeCount: useCartBadgeCount },
 };
