@@ -1,8 +1,8 @@
+import { createLogoSvg } from '@surimono/brand';
 import { withPremultipliedSurfaces } from '@surimono/renderer/canvaskit';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { AppRegistry } from 'react-native';
-import { createLogoSvg } from '@/theme/logo';
 import { palettes } from '@/theme/tokens';
 import { enableMouseScrolling } from './mouseScrolling';
 

@@ -1,4 +1,5 @@
-import { getButton, getField, submitSignIn } from '../support/authForms';
+import { submitSignIn } from '../support/authForms';
+import { getButton, getField } from '../support/controls';
 import { createDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
 

@@ -1,6 +1,7 @@
 import { createInMemoryAccounts } from '@surimono/dev/inMemoryAccounts';
 import { createApiClient, createCredentials } from '../support/apiClient';
-import { getButton, getField, submitRegistration, submitSignIn } from '../support/authForms';
+import { submitRegistration, submitSignIn } from '../support/authForms';
+import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { readMailedCode } from '../support/inbox';
 

@@ -1,5 +1,5 @@
 import { createLayer } from '@surimono/document';
-import { getButton } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { createDesign } from '../support/designs';
 import { getCanvas } from '../support/editor';
 import { expect, test } from '../support/fixtures';

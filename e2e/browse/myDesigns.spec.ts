@@ -1,4 +1,4 @@
-import { getButton } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { createDesign } from '../support/designs';
 import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';

@@ -1,4 +1,4 @@
-import { getButton } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { openDesign } from '../support/designs';
 import { createEditorDriver } from '../support/editor';
 import { expect, test } from '../support/fixtures';

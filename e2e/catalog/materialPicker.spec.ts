@@ -1,7 +1,8 @@
 import sharp from 'sharp';
+import { getButton, getChip } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, getCanvas, test } from '../support/editor';
-import { fetchLayers, getButton, getChip, openMaterialPicker } from './pickers';
+import { fetchLayers, openMaterialPicker } from './pickers';
 
 test('adds an illustration, a tiled pattern and calligraphy, each found by its Japanese name', async ({
   page,

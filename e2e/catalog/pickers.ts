@@ -1,17 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Member } from '../support/apiClient';
+import { getButton } from '../support/controls';
 import { dragTouch, getCenterPoint } from '../support/touch';
 
 export const isAssetSearch = (url: URL) => url.pathname === '/assets';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getChip(page: Page | Locator, name: string) {
-  return page.getByRole('checkbox', { name, exact: true });
-}
 
 /** Opens the Stock Picker's Provider tab from the editor. */
 export async function openProviderPhotos(page: Page, t: TFunction) {

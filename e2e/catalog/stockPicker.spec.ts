@@ -1,13 +1,7 @@
+import { getButton, getChip } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test as base } from '../support/fixtures';
-import {
-  fetchLayers,
-  getButton,
-  getChip,
-  isAssetSearch,
-  openProviderPhotos,
-  previewPhoto,
-} from './pickers';
+import { fetchLayers, isAssetSearch, openProviderPhotos, previewPhoto } from './pickers';
 
 const PAVILION = 'Golden Pavilion and pond';
 const FAWN = 'Fawn grazing';

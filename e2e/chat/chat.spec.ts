@@ -1,6 +1,5 @@
 import { createPng } from '@surimono/server/test/support/images';
 import { randomUUID } from 'node:crypto';
-import { getButton, getField } from '../support/authForms';
 import {
   askAboutOrder,
   attachImage,
@@ -8,6 +7,7 @@ import {
   openChatTab,
   sendMessage,
 } from '../support/chat';
+import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';

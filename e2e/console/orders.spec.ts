@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { tapButton } from '../support/controls';
 import { expect } from '../support/fixtures';
-import { openCart, seedCartItem, seedOrder, tapButton } from '../support/ordering';
+import { openCart, seedCartItem, seedOrder } from '../support/ordering';
 import { clickButton, createTextFile, openSection, test } from './consoleFixtures';
 
 async function seedStickerOrder(stack, member, quantity = 1) {

@@ -1,9 +1,10 @@
 import { createLayer } from '@surimono/document';
 import { createPng } from '@surimono/server/test/support/images';
 import { openMaterialPicker } from '../catalog/pickers';
+import { tapButton } from '../support/controls';
 import { createDesign } from '../support/designs';
 import { expect } from '../support/fixtures';
-import { completeCheckout, tapButton } from '../support/ordering';
+import { completeCheckout } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 import {
   clickButton,

@@ -1,6 +1,8 @@
+import { createSolidFill } from '@surimono/document';
+import { getButton } from '../support/controls';
 import { expect, getCanvas, test } from '../support/editor';
 import { dragTouch, getCenterPoint, moveTouches, pinchTouches } from '../support/touch';
-import { BLUE, createSolidFill, createSquare, RED, WHITE } from './layerFixtures';
+import { BLUE, createSquare, RED, WHITE } from './layerFixtures';
 
 const background = createSolidFill(WHITE);
 /** Within 5 document pixels, which is under 2 points on screen. */
@@ -209,7 +211,7 @@ test('leaving directly after an edit saves it', async ({ page, openEditor }) => 
   });
   await dragCanvas({ x: 220, y: 220 }, { x: 820, y: 220 });
   await tapButtons('Back', 'Test design', 'Back');
-  await expect(page.getByRole('button', { name: 'Test design', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Test design')).toBeVisible();
   await expectSavedDocument().toMatchObject({ layers: [{ x: approximately(700) }] });
 });
 

@@ -1,9 +1,9 @@
+import { createSolidFill } from '@surimono/document';
 import { expect, test } from '../support/editor';
 import { dragTouch, getCenterPoint } from '../support/touch';
 import {
   BLUE,
   createPhoto,
-  createSolidFill,
   createSquare,
   createStripes,
   GREEN,

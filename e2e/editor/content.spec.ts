@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { createSolidFill } from '@surimono/document';
 import { createEditorDriver, expect, getCanvas, test } from '../support/editor';
 import {
   BLUE,
   createPhoto,
-  createSolidFill,
   createTwoColorPng,
   GREEN,
   RED,

@@ -1,3 +1,4 @@
+import { createSolidFill } from '@surimono/document';
 import sharp from 'sharp';
 import type { Member } from '../support/apiClient';
 
@@ -15,8 +16,6 @@ export function roundColor(color: string): string {
     );
   return [RED, BLUE, GREEN].find(isClose) ?? color;
 }
-
-export const createSolidFill = (color: string) => ({ type: 'solid', color }) as const;
 
 export const createSquare = (id: string, x: number, y: number, fields = {}) =>
   ({ id, type: 'shape', x, y, w: 240, h: 240, fill: createSolidFill(RED), ...fields }) as const;

@@ -1,6 +1,7 @@
+import { createSolidFill } from '@surimono/document';
 import { expect, test } from '../support/editor';
 import { dragTouch, getCenterPoint } from '../support/touch';
-import { BLUE, createSolidFill, createSquare, RED } from './layerFixtures';
+import { BLUE, createSquare, RED } from './layerFixtures';
 
 const CENTER = { x: 540, y: 540 };
 

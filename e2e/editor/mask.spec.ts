@@ -1,8 +1,8 @@
+import { createSolidFill } from '@surimono/document';
 import { expect, test } from '../support/editor';
 import {
   BLUE,
   createPhoto,
-  createSolidFill,
   createSquare,
   createStripes,
   GREEN,

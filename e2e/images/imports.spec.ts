@@ -8,14 +8,13 @@ import {
 } from '@surimono/server/test/support/images';
 import { createPdf } from '@surimono/server/test/support/pdf';
 import { BLUE, RED } from '../editor/layerFixtures';
+import { getButton, tapButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { chooseDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/editor';
-import { tapButton } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 import { SUBJECT_POINT } from './imageFixtures';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const expectUploads = member => expect.poll(async () => (await member.get('/uploads')).items);
 
 async function importFile(page: Page, sourceLabel: string, bytes: Buffer) {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { createApiClient, createCredentials } from '../support/apiClient';
-import { getButton, submitRegistration } from '../support/authForms';
+import { submitRegistration } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { chooseDeviceFile } from '../support/deviceFiles';
 import { createEditorDriver, getCanvas } from '../support/editor';
 import { expect, test } from '../support/fixtures';

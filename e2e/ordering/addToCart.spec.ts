@@ -1,14 +1,9 @@
 import { createHash } from 'node:crypto';
+import { getButton, tapButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { getCanvas } from '../support/editor';
 import { expect, test } from '../support/fixtures';
-import {
-  completeCheckout,
-  createPrintDesign,
-  openAddToCart,
-  openCart,
-  tapButton,
-} from '../support/ordering';
+import { completeCheckout, createPrintDesign, openAddToCart, openCart } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 
 const waitForCart = page => expect(page.getByRole('button', { name: 'Checkout' })).toBeEnabled();
@@ -129,7 +124,7 @@ test('refuses a blank design and leads back to the editor', async ({ page, membe
   await expect(page.getByRole('alert')).toContainText('Nothing to print');
   await expect(page.getByRole('button', { name: 'Add to Cart' })).toBeDisabled();
   await tapButton(page, 'Edit design');
-  await expect(page.getByRole('button', { name: 'Order', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Order')).toBeVisible();
 });
 
 test.describe('a line approved while offline', () => {
@@ -165,7 +160,7 @@ test.describe('a line approved while offline', () => {
     await openDesign(page);
     await expect(async () => {
       await getCanvas(page).tap({ force: true });
-      await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible({
+      await expect(getButton(page, 'Delete')).toBeVisible({
         timeout: 5000,
       });
     }).toPass();

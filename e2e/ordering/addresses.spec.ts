@@ -1,5 +1,7 @@
+import { ADDRESS } from '@surimono/server/test/support/ordering';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { fillAddressForm, tapButton, TEST_ADDRESS } from '../support/ordering';
+import { fillAddressForm } from '../support/ordering';
 
 test('adds, validates, reorders and deletes saved addresses', async ({ page, member, openApp }) => {
   await openApp();
@@ -10,7 +12,7 @@ test('adds, validates, reorders and deletes saved addresses', async ({ page, mem
   await page.getByLabel('City and street address').fill('渋谷区神宮前');
   await tapButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('block and house number');
-  await page.getByLabel('City and street address').fill(TEST_ADDRESS.line1);
+  await page.getByLabel('City and street address').fill(ADDRESS.line1);
   await tapButton(page, 'Back');
   await tapButton(page, 'Keep editing');
   await tapButton(page, 'Save');
@@ -30,14 +32,11 @@ test('adds, validates, reorders and deletes saved addresses', async ({ page, mem
   await tapButton(page, 'Make default');
   await expect
     .poll(() => member.get('/addresses'))
-    .toMatchObject([
-      { prefecture: '北海道', postalCode: '0608588', isDefault: true },
-      TEST_ADDRESS,
-    ]);
+    .toMatchObject([{ prefecture: '北海道', postalCode: '0608588', isDefault: true }, ADDRESS]);
 
   await tapButton(page, 'Options for Event hall');
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete address');
   await expect(page.getByText('Event hall')).toBeHidden();
-  expect(await member.get('/addresses')).toMatchObject([{ ...TEST_ADDRESS, isDefault: true }]);
+  expect(await member.get('/addresses')).toMatchObject([{ ...ADDRESS, isDefault: true }]);
 });

@@ -1,6 +1,7 @@
+import { tapButton } from '../support/controls';
 import { openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
-import { createPrintDesign, openCart, seedCartItem, tapButton } from '../support/ordering';
+import { createPrintDesign, openCart, seedCartItem } from '../support/ordering';
 import { decodePixels } from '../support/pixels';
 
 const GOODS_LABEL = 'Tote bag · Natural · Flat A4';

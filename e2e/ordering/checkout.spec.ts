@@ -1,5 +1,7 @@
 import { getTestCardNumber } from '@surimono/dev/paymentGateway/testCards';
 import { randomUUID } from 'node:crypto';
+import { ADDRESS } from '@surimono/server/test/support/ordering';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { listMail } from '../support/inbox';
 import {
@@ -9,8 +11,6 @@ import {
   openCart,
   seedCartItem,
   submitCard,
-  tapButton,
-  TEST_ADDRESS,
 } from '../support/ordering';
 
 const getConfirmation = page => page.getByRole('heading', { name: 'Thank you for your order' });
@@ -39,7 +39,7 @@ test('acceptance 9: a declined card fails the order and keeps the cart', async (
   await expect(getConfirmation(page)).toBeVisible();
   const { items: orders } = await member.get('/orders');
   expect(orders).toMatchObject([
-    { status: 'paid', address: TEST_ADDRESS },
+    { status: 'paid', address: ADDRESS },
     { status: 'payment_failed' },
   ]);
   await expect
@@ -52,7 +52,7 @@ test('acceptance 9: a declined card fails the order and keeps the cart', async (
 
 test.describe('with a saved address', () => {
   test.beforeEach(async ({ page, member }) => {
-    await member.put(`/addresses/${randomUUID()}`, TEST_ADDRESS);
+    await member.put(`/addresses/${randomUUID()}`, ADDRESS);
     await tapButton(page, 'Checkout');
   });
 

@@ -1,6 +1,7 @@
+import { tapButton } from '../support/controls';
 import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
-import { openCart, seedCartItem, seedOrder, tapButton } from '../support/ordering';
+import { openCart, seedCartItem, seedOrder } from '../support/ordering';
 
 let order;
 

@@ -1,7 +1,8 @@
 import { registerMember } from '../support/apiClient';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { readMailedCode } from '../support/inbox';
-import { completeCheckout, openCart, seedCartItem, tapButton } from '../support/ordering';
+import { completeCheckout, openCart, seedCartItem } from '../support/ordering';
 
 test.use({ member: async ({ stack }, provide) => provide(await registerMember(stack)) });
 

@@ -1,3 +1,4 @@
+import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/fixtures';
@@ -31,9 +32,9 @@ test('acceptance 7: the T-shirt model rotates with the design, and a tattoo stic
   await createDesign(member, { formatKey: 'tattoo-50x50', title: 'Sticker' });
   await openApp();
   await openDesign(page, 'Sticker');
-  await expect(page.getByRole('button', { name: 'Product', exact: true })).toBeAttached();
+  await expect(getButton(page, 'Product')).toBeAttached();
   await expect(page.getByRole('button', { name: 'Preview 3D' })).toHaveCount(0);
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
 
   await openPreview(page, t);
   await expect.poll(() => measureModel(page, isEmblem)).toBeGreaterThan(0.01);

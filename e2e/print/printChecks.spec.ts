@@ -1,3 +1,4 @@
+import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
 import { createScanLayer, createTitle, SHIRT_FORMAT_KEY } from './printDesigns';
@@ -43,7 +44,7 @@ test('checks again for the chosen product color, and names the layer', async ({
   await expect(page.getByText('Ready to print')).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).tap();
 
-  await page.getByRole('button', { name: 'Product', exact: true }).tap();
+  await getButton(page, 'Product').tap();
   await page.getByRole('radio', { name: 'Black' }).tap();
   await page.getByRole('button', { name: '1 print warning' }).tap();
   await expect(page.getByRole('listitem')).toContainText('夏祭りHard to see on this colour');

@@ -1,5 +1,6 @@
 import { createCredentials } from '../support/apiClient';
-import { getButton, submitRegistration, submitSignIn } from '../support/authForms';
+import { submitRegistration, submitSignIn } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 test('signed out', async ({ page, stack, t, captureScreen }) => {

@@ -1,3 +1,4 @@
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createPrintDesign } from '../support/ordering';
 
@@ -18,12 +19,12 @@ test('Home, template search and Template Detail', async ({
     const [template] = sections.find(section => section.group === group).templates;
     await page.getByRole('checkbox', { name: t(`browse.groups.${group}`) }).tap();
     await captureScreen(`home-grid-${group}`);
-    await page.getByRole('button', { name: getTitle(template), exact: true }).tap();
+    await getButton(page, getTitle(template)).tap();
     await page.getByRole('button', { name: t('browse.template.addFavourite') }).tap();
     await captureScreen(`template-${group}`);
-    await page.getByRole('button', { name: t('browse.template.use'), exact: true }).tap();
+    await getButton(page, t('browse.template.use')).tap();
     await page.getByRole('button', { name: t('common.done') }).tap();
-    await page.getByRole('button', { name: t('common.back'), exact: true }).tap();
+    await getButton(page, t('common.back')).tap();
   }
   await page.getByRole('searchbox').fill('zzzzqq');
   await page.getByText(t('browse.home.noResultsTitle')).waitFor();
@@ -47,7 +48,7 @@ test('Format Picker', async ({ page, openApp, t, captureScreen }) => {
   await page.getByRole('button', { name: /8000 px/ }).tap();
   await page.getByLabel(t('browse.formats.width')).fill('99');
   await page.getByLabel(t('browse.formats.height')).fill('600');
-  await page.getByRole('button', { name: t('browse.formats.create'), exact: true }).tap();
+  await getButton(page, t('browse.formats.create')).tap();
   await captureScreen('format-custom-error');
 });
 

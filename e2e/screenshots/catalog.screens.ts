@@ -1,11 +1,10 @@
 import {
-  getButton,
-  getChip,
   isAssetSearch,
   openMaterialPicker,
   openProviderPhotos,
   previewPhoto,
 } from '../catalog/pickers';
+import { getButton, getChip } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
 

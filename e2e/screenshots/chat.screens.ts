@@ -1,5 +1,5 @@
-import { getButton, getField } from '../support/authForms';
 import { askAboutOrder, attachImage, openChatTab, sendMessage } from '../support/chat';
+import { getButton, getField } from '../support/controls';
 import { test } from '../support/fixtures';
 import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';

@@ -1,4 +1,5 @@
-import { createPhoto, createSolidFill, createStripes } from '../editor/layerFixtures';
+import { createSolidFill } from '@surimono/document';
+import { createPhoto, createStripes } from '../editor/layerFixtures';
 import { test } from '../support/editor';
 
 const NAVY = '#223A70';

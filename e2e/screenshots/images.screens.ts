@@ -1,10 +1,10 @@
 import { createPng } from '@surimono/server/test/support/images';
 import { createJapanesePdf } from '@surimono/server/test/support/pdf';
 import { REMOVAL_URL } from '../images/imageFixtures';
+import { tapButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { chooseDeviceFile } from '../support/deviceFiles';
 import { expect, test } from '../support/editor';
-import { tapButton } from '../support/ordering';
 import { dragTouch, getCenterPoint } from '../support/touch';
 
 const LIST_URL = '**/uploads?page=*';

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { ADDRESS } from '@surimono/server/test/support/ordering';
+import { tapButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   confirmOrder,
@@ -10,8 +12,6 @@ import {
   seedCartItem,
   seedOrder,
   submitCard,
-  tapButton,
-  TEST_ADDRESS,
 } from '../support/ordering';
 
 const SHIRT = { formatKey: 'tshirt-280x330', title: '夏祭り 2027', sizeLabel: 'M' };
@@ -191,9 +191,9 @@ test('empty, loading, error and offline states, addresses and seller notice', as
   await captureScreen('orders-empty');
   await tapButton(page, t('common.back'));
 
-  await member.put(`/addresses/${randomUUID()}`, TEST_ADDRESS);
+  await member.put(`/addresses/${randomUUID()}`, ADDRESS);
   await member.put(`/addresses/${randomUUID()}`, {
-    ...TEST_ADDRESS,
+    ...ADDRESS,
     name: 'Studio',
     line2: 'サンプルビル 502',
   });

@@ -5,6 +5,7 @@ import {
   openPreview,
   SHIRT_FORMAT_KEY,
 } from '../print/printDesigns';
+import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
 
@@ -43,7 +44,7 @@ test('print warnings and product colors', async ({ page, member, openApp, t, cap
   await createDesign(member, { formatKey: SHIRT_FORMAT_KEY, colour: 'Navy', layers });
   await openApp();
   await openDesign(page);
-  await page.getByRole('button', { name: t('print.product.tool'), exact: true }).tap();
+  await getButton(page, t('print.product.tool')).tap();
   const pill = page.getByRole('button', { name: t('print.check.warningCount', { count: 3 }) });
   await expect(pill).toBeVisible();
   await captureScreen('editor-product');
@@ -56,7 +57,7 @@ test('tattoo sticker skin tones', async ({ page, member, openApp, t, captureScre
   await createDesign(member, { formatKey: 'tattoo-148x210', layers: createEmblem(1748) });
   await openApp();
   await openDesign(page);
-  await page.getByRole('button', { name: t('print.product.tool'), exact: true }).tap();
+  await getButton(page, t('print.product.tool')).tap();
   await page.getByRole('radio', { name: t('print.product.skinToneOption', { number: 4 }) }).tap();
   await captureScreen('editor-skin-tone');
 });

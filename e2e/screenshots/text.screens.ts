@@ -1,4 +1,4 @@
-import { createSolidFill } from '../editor/layerFixtures';
+import { createSolidFill } from '@surimono/document';
 import { expect, test } from '../support/editor';
 import { createText } from '../text/textFixtures';
 

@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { getButton, getField } from './controls';
 
 interface Credentials {
   email: string;
   password: string;
-}
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function fillCredentials(page: Page, t: TFunction, { email, password }: Credentials) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readPixel } from '@surimono/server/test/support/images';
 import type { TFunction } from 'i18next';
-import { getButton, getField } from './authForms';
+import { getButton, getField } from './controls';
 import { openCart } from './ordering';
 
 export function openChatTab(page: Page, t: TFunction) {

@@ -4,6 +4,7 @@ import type { Product } from '@surimono/contracts/products';
 import { createDocument, type DesignDocumentInput } from '@surimono/document';
 import { randomUUID } from 'node:crypto';
 import type { Member } from './apiClient';
+import { getButton } from './controls';
 
 interface DesignOptions extends Partial<DesignDocumentInput> {
   formatKey?: string;
@@ -50,5 +51,5 @@ export async function createDesign(
 /** Opens a design from My Designs, in either language. */
 export async function openDesign(page: Page, title = 'Test design') {
   await page.getByRole('tab', { name: /^(My Designs|マイデザイン)$/ }).tap();
-  await page.getByRole('button', { name: title, exact: true }).tap();
+  await getButton(page, title).tap();
 }

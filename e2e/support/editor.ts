@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Point, SizePx } from '@surimono/document';
+import { getButton } from './controls';
 import { createDesign, openDesign } from './designs';
 import { test as base, expect } from './fixtures';
 import { decodePixels } from './pixels';
@@ -33,7 +34,7 @@ export function createEditorDriver(page: Page, documentSize: SizePx) {
     },
     async tapButtons(...names: string[]) {
       for (const name of names) {
-        await page.getByRole('button', { name, exact: true }).tap();
+        await getButton(page, name).tap();
       }
     },
     /** Drags a slider from its middle to `fraction` of its range. */

@@ -8,20 +8,14 @@ import {
 import type { TestStackAddresses } from '@surimono/dev/testStack';
 import { createLayer, getPrintAreaSize, getPrintRenderSize } from '@surimono/document';
 import { createRequire } from 'node:module';
+import { ADDRESS } from '@surimono/server/test/support/ordering';
 import sharp from 'sharp';
 import type { Member } from './apiClient';
+import { tapButton } from './controls';
 import { createDesign, openDesign } from './designs';
 
 const { createI18n } = createRequire(import.meta.url)('../../src/i18n/createI18n');
 const { t: translateToEnglish } = createI18n('en');
-
-export const TEST_ADDRESS = {
-  name: 'サンプル サークル',
-  postalCode: '1500001',
-  prefecture: '東京都',
-  line1: '渋谷区神宮前1-2-3',
-  phone: '09000000000',
-};
 
 interface GoodsOptions {
   formatKey?: string;
@@ -98,28 +92,24 @@ export async function seedOrder(
 ) {
   const { cartVersion } = await member.get('/cart');
   const { token: paymentToken } = await tokenizeTestCard(stack.gatewayUrl, outcome);
-  const { id } = await member.post('/orders', { address: TEST_ADDRESS, paymentToken, cartVersion });
+  const { id } = await member.post('/orders', { address: ADDRESS, paymentToken, cartVersion });
   await expect
     .poll(async () => (await member.get(`/orders/${id}`)).status)
     .not.toBe('pending_payment');
   return member.get(`/orders/${id}`);
 }
 
-export function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
 export function openCart(page: Page, t = translateToEnglish) {
   return page.getByRole('tab', { name: t('common.tabs.Cart') }).tap();
 }
 
-/** Types `TEST_ADDRESS` in full-width digits, letting the postal code fill in the city. */
+/** Types `ADDRESS` in full-width digits, letting the postal code fill in the city. */
 export async function fillAddressForm(page: Page, t = translateToEnglish) {
-  await page.getByLabel(t('commerce.address.name')).fill(TEST_ADDRESS.name);
+  await page.getByLabel(t('commerce.address.name')).fill(ADDRESS.name);
   await page.getByLabel(t('commerce.address.postalCode')).fill('１５０ー０００１');
   const streetField = page.getByLabel(t('commerce.address.line1'));
   await expect(streetField).toHaveValue('渋谷区神宮前');
-  await streetField.fill(TEST_ADDRESS.line1);
+  await streetField.fill(ADDRESS.line1);
   await page.getByLabel(t('commerce.address.phone')).fill('０９０－００００－００００');
 }
 

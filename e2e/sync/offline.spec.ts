@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { getButton } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { chooseDeviceFile, receiveDeviceFile } from '../support/deviceFiles';
 import { createEditorDriver } from '../support/editor';

@@ -1,5 +1,6 @@
 import { createMember } from '../support/apiClient';
-import { getButton, submitSignIn } from '../support/authForms';
+import { submitSignIn } from '../support/authForms';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/editor';
 
 test('a 401 in the editor returns to Welcome, hides the draft from the next member and syncs it for its owner', async ({

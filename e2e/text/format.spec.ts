@@ -1,4 +1,5 @@
-import { createSolidFill, WHITE } from '../editor/layerFixtures';
+import { createSolidFill } from '@surimono/document';
+import { WHITE } from '../editor/layerFixtures';
 import { expect, test } from '../support/editor';
 import { createText, FIRST_CHARACTER_CENTER, INK } from './textFixtures';
 

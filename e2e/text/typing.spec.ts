@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createSolidFill, WHITE } from '../editor/layerFixtures';
+import { createSolidFill } from '@surimono/document';
+import { WHITE } from '../editor/layerFixtures';
 import { expect, test } from '../support/editor';
 import { decodePixels } from '../support/pixels';
 import {

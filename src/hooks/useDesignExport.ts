@@ -1,12 +1,12 @@
 import type { DesignDocument } from '@surimono/document';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { ExportSettings } from '@/rendering/DesignRenderer';
 import { getExportFileName } from '@/rendering/exportFileName';
 import { getWorkspacePath } from '@/sync/workspace';
-import { useDesignRenderer } from './useDesignRenderer';
 
 export type ExportDestination = 'photoLibrary' | 'shareSheet';
 

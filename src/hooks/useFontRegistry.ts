@@ -1,5 +1,5 @@
 import type { FontRegistry } from '@surimono/typography';
-import { useDesignRenderer } from './useDesignRenderer';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 
 export function useFontRegistry(): FontRegistry {
   return useDesignRenderer().fonts;

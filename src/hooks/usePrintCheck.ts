@@ -8,8 +8,8 @@ import {
   type TimeSlicerOptions,
 } from '@surimono/preflight';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { getPrintChecker } from '@/rendering/getPrintChecker';
-import { useDesignRenderer } from './useDesignRenderer';
 
 interface PrintCheckOptions extends Pick<TimeSlicerOptions, 'isPaused'> {
   document: DesignDocument | undefined;

@@ -1,7 +1,7 @@
 import type { DesignDocument, SizeMm } from '@surimono/document';
 import { useCallback, useEffect, useState } from 'react';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useDesignRenderer } from './useDesignRenderer';
 
 interface RenderState {
   document: DesignDocument;

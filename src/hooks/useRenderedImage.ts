@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import type { DesignRenderer } from '@/rendering/DesignRenderer';
-import { useDesignRenderer } from './useDesignRenderer';
 import { useIsOnline } from './useIsOnline';
 
 export type ImageRender = (renderer: DesignRenderer, signal: AbortSignal) => Promise<string>;

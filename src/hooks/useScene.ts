@@ -1,6 +1,6 @@
 import type { Scene } from '@surimono/renderer';
 import { useMemo } from 'react';
-import { useDesignRenderer } from './useDesignRenderer';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 
 /** Returns the editor's scene. It holds memory only while a `SceneView` shows it. */
 export function useScene({ bleedPx }: { bleedPx: number }): Scene {

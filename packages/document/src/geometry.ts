@@ -3,6 +3,11 @@ export interface Point {
   y: number;
 }
 
+export interface SizePx {
+  width: number;
+  height: number;
+}
+
 export interface Rect extends Point {
   w: number;
   h: number;
@@ -102,4 +107,16 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
 export function normalizeDegrees(degrees: number): number {
   'worklet';
   return 180 - ((((180 - degrees) % 360) + 360) % 360);
+}
+
+/** Returns the rectangle of a document, extended by `bleedPx` on each side. */
+export function getDocumentRect({ width, height }: SizePx, bleedPx = 0): Rect {
+  return inflateRect({ x: 0, y: 0, w: width, h: height }, bleedPx);
+}
+
+/** Returns true if `point` lies within `margin` of the rotated `frame`. */
+export function isPointInFrame(point: Point, frame: Frame, margin = 0): boolean {
+  const { x, y, w, h } = inflateRect(frame, margin);
+  const local = rotatePoint(point, getCenter(frame), -frame.rotation);
+  return local.x >= x && local.x <= x + w && local.y >= y && local.y <= y + h;
 }

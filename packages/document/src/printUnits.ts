@@ -1,3 +1,5 @@
+import type { SizePx } from './geometry';
+
 export const PRINT_DPI = 300;
 export const BLEED_MM = 3;
 export const MM_PER_INCH = 25.4;
@@ -5,11 +7,6 @@ export const MM_PER_INCH = 25.4;
 export interface SizeMm {
   w: number;
   h: number;
-}
-
-export interface SizePx {
-  width: number;
-  height: number;
 }
 
 /** Converts millimeters to unrounded pixels of a product document. */

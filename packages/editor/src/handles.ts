@@ -1,5 +1,11 @@
-import { getCenter, rotatePoint, type Frame, type Layer, type Point } from '@surimono/document';
-import { isPointInFrame } from './hitTesting';
+import {
+  getCenter,
+  isPointInFrame,
+  rotatePoint,
+  type Frame,
+  type Layer,
+  type Point,
+} from '@surimono/document';
 
 /** Each handle's direction from the center of the unrotated frame. */
 export const HANDLE_DIRECTIONS = {

@@ -1,12 +1,4 @@
-import {
-  getCenter,
-  inflateRect,
-  rotatePoint,
-  type DesignDocument,
-  type Frame,
-  type Layer,
-  type Point,
-} from '@surimono/document';
+import { isPointInFrame, type DesignDocument, type Layer, type Point } from '@surimono/document';
 
 /** Returns the largest alpha, 0 to 1, that a layer draws within `radius` of a document point. */
 export type AlphaSampler = (layerId: string, point: Point, radius: number) => number;
@@ -16,12 +8,6 @@ const MIN_ALPHA = 0.1;
 const OPAQUE_ALPHA = 0.9;
 /** The gaps within and between glyphs count as text; in multiples of the font size. */
 const TEXT_HIT_RADIUS = 0.25;
-
-export function isPointInFrame(point: Point, frame: Frame, margin = 0): boolean {
-  const { x, y, w, h } = inflateRect(frame, margin);
-  const local = rotatePoint(point, getCenter(frame), -frame.rotation);
-  return local.x >= x && local.x <= x + w && local.y >= y && local.y <= y + h;
-}
 
 /** Returns the topmost layer with a visible pixel within `radius` of `point`. */
 export function findLayerAtPoint(

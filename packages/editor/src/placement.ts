@@ -3,9 +3,9 @@ import {
   clampNumber,
   createLayer,
   getCenter,
+  getDocumentRect,
   getFrameBounds,
   getMaskSourceId,
-  inflateRect,
   intersectRects,
   mapLayers,
   reorderLayers,
@@ -55,11 +55,6 @@ export interface ArtworkSource extends Partial<
   isPattern?: boolean;
 }
 
-/** Returns the document's rectangle, extended by `bleedPx` on every side. */
-export function getCanvasRect({ width, height }: SizePx, bleedPx = 0): Rect {
-  return inflateRect({ x: 0, y: 0, w: width, h: height }, bleedPx);
-}
-
 /** Returns the longest side that a layer may be given. */
 export function getMaxLayerSide({ width, height }: SizePx): number {
   return Math.max(width, height) * MAX_LAYER_SCALE;
@@ -73,7 +68,7 @@ export function getCascadeOffset({ width, height }: SizePx): Point {
 
 /** Returns `layer` on the canvas's vertical axis, nearest its center, where it covers no content. */
 function findClearPosition<Target extends Layer>(document: DesignDocument, layer: Target) {
-  const center = getCenter(getCanvasRect(document));
+  const center = getCenter(getDocumentRect(document));
   const contentBounds = document.layers
     .filter(other => !other.hidden && !isBackdrop(other, document))
     .map(other => getFrameBounds(other));
@@ -98,7 +93,7 @@ export function positionNewLayer<Target extends Layer>(
   if (clearLayer) {
     return clearLayer;
   }
-  const center = getCenter(getCanvasRect(document));
+  const center = getCenter(getDocumentRect(document));
   const step = getCascadeOffset(document);
   const candidates = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) =>
     centerLayer(layer, { x: center.x + step.x * index, y: center.y + step.y * index }),
@@ -155,7 +150,7 @@ export function createArtworkLayer(
     const tileWidth = Math.min(size.width, size.height) * PATTERN_TILE_WIDTH;
     return createLayer('illustration', {
       ...fields,
-      ...getCanvasRect(size, bleedPx),
+      ...getDocumentRect(size, bleedPx),
       tiling: { tileWidth },
     });
   }
@@ -208,7 +203,7 @@ export function convertToBackdrop(
   layerId: string,
   bleedPx: number,
 ): DesignDocument {
-  const frame = { ...getCanvasRect(document, bleedPx), rotation: 0 };
+  const frame = { ...getDocumentRect(document, bleedPx), rotation: 0 };
   const otherLayers = document.layers.filter(layer => layer.id !== layerId);
   const resized = mapLayers(document, [layerId], layer =>
     layer.type === 'image'

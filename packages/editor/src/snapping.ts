@@ -1,10 +1,10 @@
 import {
+  getDocumentRect,
   getFrameBounds,
   getMaskSourceId,
   type DesignDocument,
   type Rect,
 } from '@surimono/document';
-import { getCanvasRect } from './placement';
 
 export const SNAP_DISTANCE_DP = 6;
 const ANGLE_STEP_DEGREES = 45;
@@ -41,7 +41,7 @@ export function collectSnapLines(
     .filter(layer => !layer.hidden && !excludedIds.has(layer.id) && !getMaskSourceId(layer))
     .slice(-MAX_TARGET_LAYER_COUNT)
     .map(getFrameBounds);
-  const lines = [getCanvasRect(document), getCanvasRect(document, bleedPx), ...layerRects].map(
+  const lines = [getDocumentRect(document), getDocumentRect(document, bleedPx), ...layerRects].map(
     getRectLines,
   );
   return { x: lines.flatMap(({ x }) => x), y: lines.flatMap(({ y }) => y) };

@@ -1,13 +1,7 @@
-import { createDocument, createLayer } from '@surimono/document';
+import { createDocument, createLayer, getDocumentRect } from '@surimono/document';
 import { createNodeFontRegistry } from '@surimono/fonts/node';
 import { vi } from 'vitest';
-import {
-  createPointers,
-  Editor,
-  GestureController,
-  getCanvasRect,
-  getViewportLimits,
-} from '../src';
+import { createPointers, Editor, GestureController, getViewportLimits } from '../src';
 
 export const createShape = (id, fields = {}) =>
   createLayer('shape', { id, x: 100, y: 100, w: 200, h: 200, ...fields });
@@ -25,7 +19,7 @@ export function createTouchDriver(editor, { scale = 1, getLayerAlpha = () => 1 }
   const host = {
     getViewport: () => ({ scale, x: 0, y: 0 }),
     getViewportLimits: () =>
-      getViewportLimits(getCanvasRect(editor.getState().document), { width: 1040, height: 1040 }),
+      getViewportLimits(getDocumentRect(editor.getState().document), { width: 1040, height: 1040 }),
     getLayerAlpha,
     isCropping: vi.fn(() => false),
     startGesture: vi.fn(),

@@ -1,6 +1,7 @@
 import {
   convertMmToPx,
   getCenter,
+  getDocumentRect,
   inflateRect,
   intersectRects,
   rotatePoint,
@@ -49,10 +50,6 @@ export interface LayerAnalysis {
   hasInkOutside: boolean;
   /** False when the raster's partial alpha is only fine, opaque detail averaged together. */
   hasTranslucentAreas: boolean;
-}
-
-export function getPrintArea({ width, height }: DesignDocument): Rect {
-  return { x: 0, y: 0, w: width, h: height };
 }
 
 function isTranslucent({ isSmooth, alpha }: InkSample): boolean {
@@ -140,7 +137,7 @@ export async function analyzeLayer(
   const ink = createInkMap(pixels, region);
 
   // The first raster is too coarse to decide at an edge, so each side of it is rendered again.
-  const printArea = getPrintArea(document);
+  const printArea = getDocumentRect(document);
   const toleratedArea = inflateRect(printArea, convertMmToPx(CLIP_TOLERANCE_MM));
   const overhangs = ink ? listOverhangs(ink.bounds, toleratedArea) : [];
   const insideBounds = ink && intersectRects(ink.bounds, printArea);

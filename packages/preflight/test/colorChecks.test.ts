@@ -1,4 +1,4 @@
-import { createLayer } from '@surimono/document';
+import { createLayer, createSolidFill } from '@surimono/document';
 import { describe, expect, test } from 'vitest';
 import {
   BLACK_SHIRT,
@@ -7,7 +7,6 @@ import {
   createFrameMm,
   createImage,
   createShape,
-  createSolidFill,
   createText,
   dependencies,
   expectFixableWarning,

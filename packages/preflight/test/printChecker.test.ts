@@ -1,4 +1,4 @@
-import { createLayer, updateLayer } from '@surimono/document';
+import { createLayer, createSolidFill, updateLayer } from '@surimono/document';
 import { expect, test, vi } from 'vitest';
 import { createPrintChecker } from '../src';
 import {
@@ -8,7 +8,6 @@ import {
   createFrameMm,
   createImage,
   createShape,
-  createSolidFill,
   createText,
   dependencies,
   listWarningCodes,

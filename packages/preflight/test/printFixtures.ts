@@ -2,6 +2,7 @@ import {
   convertMmToPx,
   createDocument,
   createLayer,
+  createSolidFill,
   getPrintAreaSize,
   parseDocument,
 } from '@surimono/document';
@@ -42,10 +43,6 @@ const checker = createPrintChecker(dependencies);
 
 export function createFrameMm(x, y, w, h) {
   return { x: convertMmToPx(x), y: convertMmToPx(y), w: convertMmToPx(w), h: convertMmToPx(h) };
-}
-
-export function createSolidFill(color) {
-  return { type: 'solid', color };
 }
 
 export function createShape(fields = {}) {

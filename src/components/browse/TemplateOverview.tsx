@@ -1,3 +1,4 @@
+import { containsJapanese } from '@surimono/contracts/kana';
 import { formatJpy } from '@surimono/contracts/pricing';
 import type { TemplateDetail } from '@surimono/contracts/templates';
 import Heart from 'lucide-react-native/icons/heart';
@@ -22,7 +23,6 @@ import { TemplateCard } from './TemplateCard';
 import { getRowTileWidth, TileRow } from './TileRow';
 
 const PREVIEW_HEIGHT_FRACTION = 0.52;
-const JAPANESE_PATTERN = /[\u3040-\u9fff]/;
 
 export function TemplateOverview({ template }: { template: TemplateDetail }) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function TemplateOverview({ template }: { template: TemplateDetail }) {
   const format = findFormat(template.formatId);
   const goods = findGoods(template.variantId);
   const isFavourite = favourites.templates.some(({ id }) => id === template.id);
-  const tags = template.tags.filter(tag => JAPANESE_PATTERN.test(tag) === (language === 'ja'));
+  const tags = template.tags.filter(tag => containsJapanese(tag) === (language === 'ja'));
   const previewWidth = Math.min(
     width - 2 * spacing.lg,
     maxPreviewHeight * getTileAspectRatio(template),

@@ -10,13 +10,12 @@ interface ChipProps {
   label: string;
   /** A chip with this property is a checkbox; one without it is a button. */
   selected?: boolean;
-  disabled?: boolean;
   icon?: LucideIcon;
   leading?: ReactNode;
   onPress(): void;
 }
 
-export function Chip({ label, selected, disabled, icon, leading, onPress }: ChipProps) {
+export function Chip({ label, selected, icon, leading, onPress }: ChipProps) {
   const styles = useStyles();
   const tone = selected ? 'accent' : 'primary';
   return (
@@ -24,7 +23,6 @@ export function Chip({ label, selected, disabled, icon, leading, onPress }: Chip
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >

@@ -1,4 +1,4 @@
-import { foldKatakana } from '@surimono/contracts/kana';
+import { foldSearchText } from '@surimono/contracts/kana';
 import type { Template } from '@surimono/contracts/templates';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -10,7 +10,6 @@ import { EmptyView } from '@/components/common/EmptyView';
 import type { Draft } from '@/sync/draft';
 import { DesignCard } from './DesignCard';
 
-const foldSearchText = (text: string) => foldKatakana(text.normalize('NFKC').toLowerCase());
 const isTemplate = (item: Draft | Template) => 'previewPath' in item;
 
 export interface CardGridProps {

@@ -1,5 +1,4 @@
-import type { Rect } from '@surimono/document';
-import { getCanvasRect } from '@surimono/editor';
+import { getDocumentRect, type Rect } from '@surimono/document';
 import { colord } from 'colord';
 import { useEditor, useEditorScene } from '@/contexts/EditorContext';
 import { useCanvasMockup } from './canvas/useCanvasMockup';
@@ -15,7 +14,7 @@ export function useInkColor(): (area?: Rect) => string {
   const scene = useEditorScene();
   const surfaceColor = useCanvasMockup()?.surfaceColor ?? LIGHT_INK_COLOR;
   return area => {
-    const { x, y, w, h } = area ?? getCanvasRect(editor.getState().document);
+    const { x, y, w, h } = area ?? getDocumentRect(editor.getState().document);
     const colors = SAMPLE_POSITIONS.flatMap(column =>
       SAMPLE_POSITIONS.map(
         row => scene.getColorAt({ x: x + column * w, y: y + row * h }) ?? surfaceColor,

@@ -1,9 +1,9 @@
 import type { ProductVariant } from '@surimono/contracts/products';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ColorSwatch } from '@/components/common/ColorSwatch';
 import { useLocale } from '@/i18n/useLocale';
 import { spacing } from '@/theme';
-import { ProductSwatch } from './ProductSwatch';
 
 interface ProductColorPickerProps {
   /** One variant per color. */
@@ -22,7 +22,7 @@ export function ProductColorPicker({
   return (
     <View role="radiogroup" aria-label={t('print.product.color')} style={styles.row}>
       {variants.map(variant => (
-        <ProductSwatch
+        <ColorSwatch
           key={variant.colour}
           color={variant.colourHex}
           label={selectText(variant.colour, variant.colourJa)}

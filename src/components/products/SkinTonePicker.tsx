@@ -1,9 +1,9 @@
 import { SKIN_TONES } from '@surimono/mockups';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ColorSwatch } from '@/components/common/ColorSwatch';
 import { useSkinTone } from '@/hooks/useSkinTone';
 import { spacing } from '@/theme';
-import { ProductSwatch } from './ProductSwatch';
 
 /** Chooses the skin tone of every tattoo sticker mock-up. */
 export function SkinTonePicker() {
@@ -12,7 +12,7 @@ export function SkinTonePicker() {
   return (
     <View role="radiogroup" aria-label={t('print.product.skinTone')} style={styles.row}>
       {SKIN_TONES.map((tone, index) => (
-        <ProductSwatch
+        <ColorSwatch
           key={tone}
           color={tone}
           label={t('print.product.skinToneOption', { number: index + 1 })}

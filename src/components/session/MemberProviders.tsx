@@ -1,11 +1,11 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
+import { DesignRendererContext } from '@/contexts/DesignRendererContext';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useCurrentUser, useHttpClient } from '@/contexts/SessionContext';
 import { WorkspaceContext } from '@/contexts/WorkspaceContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { DesignRendererContext } from '@/hooks/useDesignRenderer';
 import { loadQueryClient } from '@/queries/queryClient';
 import { createDesignRenderer } from '@/rendering/createDesignRenderer';
 import { openWorkspace } from '@/sync/workspace';

@@ -1,5 +1,6 @@
 import {
   createLayer,
+  createSolidFill,
   type Fill,
   type Gradient,
   type Layer,
@@ -35,7 +36,7 @@ function createGradient(colors: readonly string[], angle = 90): Gradient {
 }
 
 function createFill(paint: Paint): Fill {
-  return typeof paint === 'string' ? { type: 'solid', color: paint } : createGradient(paint);
+  return typeof paint === 'string' ? createSolidFill(paint) : createGradient(paint);
 }
 
 function getCircleBox([centerX, centerY, radius]: Circle): Box {

@@ -1,4 +1,4 @@
-import { getFrameBounds, type Point, type Rect } from '../geometry';
+import { getDocumentRect, getFrameBounds, type Point, type Rect } from '../geometry';
 import { getMaskSourceId } from '../masks';
 import { getLayersBounds, listLayers } from '../queries';
 import type { DesignDocument } from '../schema/document';
@@ -51,11 +51,7 @@ export function alignLayers(
     const { start, length } = getSpan(rect, axis);
     return start + length * fraction;
   };
-  const anchor = getAnchor(
-    layers.length > 1
-      ? getLayersBounds(layers)
-      : { x: 0, y: 0, w: document.width, h: document.height },
-  );
+  const anchor = getAnchor(layers.length > 1 ? getLayersBounds(layers) : getDocumentRect(document));
   return layers.reduce(
     (result, layer) =>
       moveAlongAxis(result, layer, axis, anchor - getAnchor(getFrameBounds(layer))),

@@ -1,5 +1,11 @@
-import { clampNumber, getCenter, rotatePoint, type Point, type Rect } from '../geometry';
-import type { SizePx } from '../printUnits';
+import {
+  clampNumber,
+  getCenter,
+  rotatePoint,
+  type Point,
+  type Rect,
+  type SizePx,
+} from '../geometry';
 import type { ImageLayer } from '../schema/layer';
 import { getCoverCrop } from './images';
 import { centerLayer } from './transform';

@@ -1,5 +1,4 @@
-import { clampNumber, type Point, type Rect } from '../geometry';
-import type { SizePx } from '../printUnits';
+import { clampNumber, type Point, type Rect, type SizePx } from '../geometry';
 import type { DesignDocument } from '../schema/document';
 import type { ImageLayer } from '../schema/layer';
 import { mapLayers } from './layers';

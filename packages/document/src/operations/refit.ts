@@ -1,6 +1,5 @@
-import type { Rect } from '../geometry';
+import type { Rect, SizePx } from '../geometry';
 import { getMaskSourceId } from '../masks';
-import type { SizePx } from '../printUnits';
 import type { DesignDocument } from '../schema/document';
 import type { Layer } from '../schema/layer';
 import { resizeCrop } from './images';

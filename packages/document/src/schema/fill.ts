@@ -46,3 +46,8 @@ export const fillSchema = z.discriminatedUnion('type', [
 export type GradientStop = z.infer<typeof gradientStopSchema>;
 export type Gradient = z.infer<typeof gradientSchema>;
 export type Fill = z.infer<typeof fillSchema>;
+
+/** Returns a fill of one color. */
+export function createSolidFill(color: string): z.infer<typeof solidFillSchema> {
+  return { type: 'solid', color };
+}

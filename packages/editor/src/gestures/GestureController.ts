@@ -1,6 +1,7 @@
 import {
   findLayer,
   getMaskSourceId,
+  isPointInFrame,
   listGroupMembers,
   type DesignDocument,
   type Layer,
@@ -8,7 +9,7 @@ import {
 } from '@surimono/document';
 import type { Editor } from '../Editor';
 import { findHandleAtPoint, listHandles, type HandleId } from '../handles';
-import { findLayerAtPoint, isPointInFrame, type AlphaSampler } from '../hitTesting';
+import { findLayerAtPoint, type AlphaSampler } from '../hitTesting';
 import { isBackdrop } from '../placement';
 import { getSelectionFrame, listSelectedLayers } from '../selection';
 import {

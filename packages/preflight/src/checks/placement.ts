@@ -5,18 +5,19 @@ import {
   convertMmToPx,
   getCenter,
   getCoverCrop,
+  getDocumentRect,
   getFrameBounds,
   getFrameCorners,
   inflateRect,
+  isPointInFrame,
   mapLayers,
-  rotatePoint,
   scaleLayer,
   transformLayers,
   translateLayer,
   type Layer,
   type Rect,
 } from '@surimono/document';
-import { getPrintArea, type LayerAnalysis } from '../analyzeLayer';
+import type { LayerAnalysis } from '../analyzeLayer';
 import type { LayerCheck } from './checkContext';
 
 /** A background that ends this close to an edge of the print area is meant to reach it. */
@@ -43,12 +44,7 @@ function fillsFrame({ layer, outlineLayer, ink }: LayerAnalysis): boolean {
 }
 
 function containsRect(layer: Layer, rect: Rect): boolean {
-  const center = getCenter(layer);
-  return getFrameCorners({ ...rect, rotation: 0 })
-    .map(corner => rotatePoint(corner, center, -layer.rotation))
-    .every(
-      ({ x, y }) => Math.abs(x - center.x) <= layer.w / 2 && Math.abs(y - center.y) <= layer.h / 2,
-    );
+  return getFrameCorners({ ...rect, rotation: 0 }).every(corner => isPointInFrame(corner, layer));
 }
 
 /** Compares an interval with one axis of the print area, which runs from 0 to `areaLength`. */
@@ -105,7 +101,7 @@ function fitLayer(layer: Layer, inkBounds: Rect, area: Rect): Layer {
  */
 export const checkPlacement: LayerCheck = (analysis, context) => {
   const { layer, outlineLayer, ink, hasInkInside, hasInkOutside } = analysis;
-  const printArea = getPrintArea(context.document);
+  const printArea = getDocumentRect(context.document);
 
   if (hasInkInside && fillsFrame(analysis)) {
     if (containsRect(layer, inflateRect(printArea, BLEED_PX - BLEED_TOLERANCE_PX))) {

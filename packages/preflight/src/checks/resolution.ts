@@ -1,12 +1,12 @@
 import {
   getCenter,
+  getDocumentRect,
   getFrameBounds,
   intersectRects,
   PRINT_DPI,
   scaleLayer,
   transformLayers,
 } from '@surimono/document';
-import { getPrintArea } from '../analyzeLayer';
 import { THRESHOLD_EPSILON, type LayerCheck } from './checkContext';
 
 /** The lowest resolution at which an image prints sharply. */
@@ -28,7 +28,7 @@ export const checkResolution: LayerCheck = ({ layer, outlineLayer }, context) =>
     return null;
   }
   const origin = getCenter(
-    intersectRects(getFrameBounds(outlineLayer), getPrintArea(context.document)) ?? outlineLayer,
+    intersectRects(getFrameBounds(outlineLayer), getDocumentRect(context.document)) ?? outlineLayer,
   );
   return {
     code: 'low_resolution',

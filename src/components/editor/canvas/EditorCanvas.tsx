@@ -1,4 +1,4 @@
-import { getCanvasRect } from '@surimono/editor';
+import { getDocumentRect } from '@surimono/document';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -25,7 +25,7 @@ export function EditorCanvas({ colorRequest }: { colorRequest: ColorRequest | nu
   const { pageRect, fittedRect } = useMemo(() => {
     const { document } = editor.getState();
     const margin = editor.bleedPx > 0 ? editor.bleedPx + document.width * PRODUCT_MARGIN : 0;
-    return { pageRect: getCanvasRect(document), fittedRect: getCanvasRect(document, margin) };
+    return { pageRect: getDocumentRect(document), fittedRect: getDocumentRect(document, margin) };
   }, [editor]);
   const scene = useEditorScene();
   const view = useCanvasViewport(fittedRect);

@@ -1,9 +1,14 @@
-import { getLayersBounds, intersectRects, type Rect, type SizePx } from '@surimono/document';
+import {
+  getDocumentRect,
+  getLayersBounds,
+  intersectRects,
+  type Rect,
+  type SizePx,
+} from '@surimono/document';
 import {
   clampViewport,
   convertToViewRect,
   fitViewport,
-  getCanvasRect,
   getViewportLimits,
   listSelectedLayers,
   revealRect,
@@ -82,7 +87,7 @@ export function useCanvasViewport(content: Rect) {
         if (
           bounds &&
           size.width > 0 &&
-          !intersectRects(convertToViewRect(bounds, viewport.get()), getCanvasRect(size))
+          !intersectRects(convertToViewRect(bounds, viewport.get()), getDocumentRect(size))
         ) {
           revealSelection();
         }

@@ -1,4 +1,4 @@
-import type { Fill } from '@surimono/document';
+import { createSolidFill, type Fill } from '@surimono/document';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +44,7 @@ export function FillEditor({ fill, allowSolid = true, onChange, onClear }: FillE
     onChange(
       gradient
         ? { ...gradient, stops: updateStop(gradient.stops, stopIndex, { color: nextColor }) }
-        : { type: 'solid', color: nextColor },
+        : createSolidFill(nextColor),
     );
   }
 

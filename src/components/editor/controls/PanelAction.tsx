@@ -3,14 +3,12 @@ import type { PropsWithChildren } from 'react';
 import { Icon } from '@/components/common/Icon';
 import { ThemedText } from '@/components/common/ThemedText';
 import { Touchable } from '@/components/common/Touchable';
-import { createThemedStyles, getToneTint, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme';
+import { createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 
 interface PanelActionProps {
   /** Omit it to show `children` instead. */
   icon?: LucideIcon;
   label: string;
-  /** An action with this property is a checkbox; one without it is a button. */
-  isSelected?: boolean;
   disabled?: boolean;
   onPress(): void;
 }
@@ -19,24 +17,15 @@ interface PanelActionProps {
 export function PanelAction({
   icon,
   label,
-  isSelected,
   disabled,
   onPress,
   children,
 }: PropsWithChildren<PanelActionProps>) {
   const styles = useStyles();
-  const tone = isSelected ? 'accent' : 'primary';
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.tile, isSelected && styles.selected]}
-    >
-      {icon ? <Icon icon={icon} tone={tone} size={22} /> : children}
-      <ThemedText variant="caption" tone={tone} centered numberOfLines={2}>
+    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.tile}>
+      {icon ? <Icon icon={icon} size={22} /> : children}
+      <ThemedText variant="caption" centered numberOfLines={2}>
         {label}
       </ThemedText>
     </Touchable>
@@ -57,5 +46,4 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.surfaceControl,
     backgroundColor: colors.surfaceControl,
   },
-  selected: { borderColor: colors.accentFill, backgroundColor: getToneTint(colors, 'accent') },
 }));

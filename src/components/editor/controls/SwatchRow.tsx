@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { ColorSwatch } from '@/components/common/ColorSwatch';
 import { spacing } from '@/theme';
-import { ColorSwatch } from './ColorSwatch';
 
 interface SwatchRowProps {
   label: string;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode, RequestError } from '@/api/RequestError';
 import { runWithTimeout } from '@/api/requestTimeout';
 import { getUploadSource, removeBackground, unlistUpload } from '@/api/uploads';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { useEditor, useEditorDesign } from '@/contexts/EditorContext';
 import { useHttpClient } from '@/contexts/SessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useDesignRenderer } from '@/hooks/useDesignRenderer';
 import { hasSubject } from '@/rendering/imageContent';
 
 class MissingSubjectError extends Error {}

@@ -1,8 +1,8 @@
+import { IMAGE_ADJUSTMENTS } from '@surimono/document';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PanelScrollView } from '../controls/PanelScrollView';
 import { PanelSlider } from '../controls/PanelSlider';
-import { ADJUSTMENTS } from './adjustments';
 import { useImageEffect } from './useImageEffect';
 
 export function AdjustPanel() {
@@ -11,7 +11,7 @@ export function AdjustPanel() {
   return (
     <PanelScrollView>
       <View>
-        {ADJUSTMENTS.map(({ field, minimum }) => (
+        {IMAGE_ADJUSTMENTS.map(({ field, minimum }) => (
           <PanelSlider
             key={field}
             label={t(`effects.fields.${field}`)}

@@ -1,7 +1,7 @@
+import { IMAGE_ADJUSTMENTS } from '@surimono/document';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { ADJUSTMENTS } from './adjustments';
 import { useImageEffect } from './useImageEffect';
 
 export function ResetAdjustmentsButton() {
@@ -12,9 +12,9 @@ export function ResetAdjustmentsButton() {
       icon={RotateCcw}
       iconSize={20}
       label={t('effects.adjust.reset')}
-      disabled={ADJUSTMENTS.every(({ field }) => !parameters?.[field])}
+      disabled={IMAGE_ADJUSTMENTS.every(({ field }) => !parameters?.[field])}
       onPress={() =>
-        changeParameters(Object.fromEntries(ADJUSTMENTS.map(({ field }) => [field, 0])))
+        changeParameters(Object.fromEntries(IMAGE_ADJUSTMENTS.map(({ field }) => [field, 0])))
       }
     />
   );

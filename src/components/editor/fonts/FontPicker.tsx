@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { containsJapanese } from '@surimono/contracts/kana';
 import type { Layer, TextLayer } from '@surimono/document';
 import { getFontFace, type FontFace, type FontFamily } from '@surimono/fonts';
 import { findNearestFace } from '@surimono/typography';
@@ -9,7 +10,7 @@ import { useFontPreviewsQuery } from '@/queries/fontPreviews';
 import { FontFamilyRow } from './FontFamilyRow';
 import { FontFilterBar } from './FontFilterBar';
 import { FontListEmptyView } from './FontListEmptyView';
-import { containsJapanese, EMPTY_FONT_FILTER, filterFamilies, orderFamilies } from './fontSearch';
+import { EMPTY_FONT_FILTER, filterFamilies, orderFamilies } from './fontSearch';
 import { FontWeightChips } from './FontWeightChips';
 import { useSavedFonts } from './useSavedFonts';
 

@@ -1,4 +1,4 @@
-import { foldKatakana } from '@surimono/contracts/kana';
+import { containsJapanese, foldSearchText } from '@surimono/contracts/kana';
 import { FONT_FAMILIES, getFontFamily, type FontCategory, type FontFamily } from '@surimono/fonts';
 
 export type FontGroup = FontCategory | 'recent' | 'starred';
@@ -39,14 +39,8 @@ const FEATURED_FAMILY_IDS = [
   'caveat',
 ];
 
-const JAPANESE_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f]/;
-
-export function containsJapanese(text: string): boolean {
-  return JAPANESE_PATTERN.test(text);
-}
-
 function normalizeSearchText(text: string): string {
-  return foldKatakana(text.normalize('NFKC').toLowerCase()).replace(/sans[\s-]?serif/g, 'sans');
+  return foldSearchText(text).replace(/sans[\s-]?serif/g, 'sans');
 }
 
 function matchesTerms(

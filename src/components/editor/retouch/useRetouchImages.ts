@@ -8,10 +8,10 @@ import {
 } from '@surimono/renderer';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useReducer, useState } from 'react';
+import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { useEditor } from '@/contexts/EditorContext';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useDesignRenderer } from '@/hooks/useDesignRenderer';
 import { encodeWithAlpha } from '@/rendering/prepareImageUpload';
 
 const PREVIEW_SIDE_PX = 2048;

@@ -1,4 +1,4 @@
-import { listFillColors, type Layer, type ShapeLayer } from '@surimono/document';
+import { createSolidFill, listFillColors, type Layer, type ShapeLayer } from '@surimono/document';
 import { createGradientLayer, createShapeLayer } from '@surimono/editor';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
@@ -14,7 +14,7 @@ import { QrCodeForm } from './QrCodeForm';
 import { PREVIEW_SIZE, ShapeTile } from './ShapeTile';
 
 /** A mid-tone, which shows on light and dark products and behind black or white text. */
-const NEW_SHAPE_FILL = { type: 'solid', color: '#12A5C9' } as const;
+const NEW_SHAPE_FILL = createSolidFill('#12A5C9');
 
 export function ShapesPanel() {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { createSolidFill } from '@surimono/document';
 import Heading from 'lucide-react-native/icons/heading';
 import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
 import Rainbow from 'lucide-react-native/icons/rainbow';
@@ -33,7 +34,7 @@ export function AddTextPanel() {
       const layer = createPresetLayer(presetId, sample, document);
       await editor.fonts.prepare([layer]);
       const color = getInkColor(editor.positionLayer(layer));
-      return { ...layer, fill: { type: 'solid', color } } as const;
+      return { ...layer, fill: createSolidFill(color) };
     },
     onError: error => showError(error),
   });

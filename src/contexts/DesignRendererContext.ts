@@ -1,5 +1,5 @@
-import { createRequiredContext } from '@/contexts/createRequiredContext';
 import type { DesignRenderer } from '@/rendering/DesignRenderer';
+import { createRequiredContext } from './createRequiredContext';
 
 export const [DesignRendererContext, useDesignRenderer] =
   createRequiredContext<DesignRenderer>('DesignRendererContext');

@@ -2,14 +2,15 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
 import { createThemedStyles, radii, TOUCH_TARGET_SIZE } from '@/theme';
 
-interface ProductSwatchProps {
+interface ColorSwatchProps {
   color: string;
-  label: string;
+  /** Defaults to the color's code. */
+  label?: string;
   isSelected: boolean;
   onPress(): void;
 }
 
-export function ProductSwatch({ color, label, isSelected, onPress }: ProductSwatchProps) {
+export function ColorSwatch({ color, label = color, isSelected, onPress }: ColorSwatchProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -19,7 +20,7 @@ export function ProductSwatch({ color, label, isSelected, onPress }: ProductSwat
       onPress={() => onPress()}
       style={[styles.ring, isSelected && styles.selected]}
     >
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.color, { backgroundColor: color }]} />
     </Touchable>
   );
 }
@@ -34,7 +35,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.accentText },
-  swatch: {
+  color: {
     flex: 1,
     borderRadius: radii.pill,
     borderWidth: 1,

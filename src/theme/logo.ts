@@ -1,1 +1,0 @@
-export { createLogoSvg } from '@surimono/brand';
