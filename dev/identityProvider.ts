@@ -5,7 +5,7 @@ const HOST = '127.0.0.1';
 const CLIENT_ID = 'surimono-dev';
 
 /** Every sign-in through the local provider is this person. */
-export const SOCIAL_ACCOUNT_CLAIMS = {
+const SOCIAL_ACCOUNT_CLAIMS = {
   sub: 'social-member',
   email: 'social@example.com',
   email_verified: true,

@@ -3,7 +3,7 @@ import { type ErrorCode, errorStatuses } from '@surimono/contracts/errors';
 import type { User } from '@surimono/contracts/users';
 import { randomUUID } from 'node:crypto';
 
-export type AccountsMode = 'normal' | 401 | 403 | 'timeout';
+type AccountsMode = 'normal' | 401 | 403 | 'timeout';
 
 interface AccountsResponse {
   status: number;

@@ -15,7 +15,7 @@ import { startIdentityProvider } from './identityProvider';
 import { startInbox } from './inbox/inbox';
 import { type DevSeedOptions, seedDevContent, seedDevEssentials } from './seed';
 
-export interface DevStackOptions {
+interface DevStackOptions {
   /** The database is created if it does not exist. */
   databaseUrl: string;
   storageDirectory: string;
@@ -108,5 +108,3 @@ export async function startDevStack(options: DevStackOptions) {
     },
   };
 }
-
-export type DevStack = Awaited<ReturnType<typeof startDevStack>>;

@@ -9,22 +9,22 @@ import {
 import Fastify, { type FastifyReply } from 'fastify';
 import { registerTokenRoutes, type TokenRecord } from './tokenRoutes';
 
-export type GatewayOperation = 'createCharge' | 'findCharge' | 'createRefund';
+type GatewayOperation = 'createCharge' | 'findCharge' | 'createRefund';
 
 /**
  * `unavailable` answers 503 without applying the request. The other faults apply it first:
  * `connection_reset` then closes the socket, `timeout` never answers, and `pending` reports the
  * status as pending.
  */
-export type GatewayFault = 'unavailable' | 'connection_reset' | 'timeout' | 'pending';
+type GatewayFault = 'unavailable' | 'connection_reset' | 'timeout' | 'pending';
 
 /** Runs before each request is applied. It may delay the request and may select a fault. */
-export type GatewayInterceptor = (request: {
+type GatewayInterceptor = (request: {
   operation: GatewayOperation;
   orderId: string;
 }) => GatewayFault | undefined | Promise<GatewayFault | undefined>;
 
-export interface FakePaymentGateway {
+interface FakePaymentGateway {
   url: string;
   apiKey: string;
   /** Charges and refunds by order id. */

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useIsOnline } from './useIsOnline';
 
-export type SaveStatus = 'saved' | 'saving' | 'savedOnDevice' | 'notSaved';
+type SaveStatus = 'saved' | 'saving' | 'savedOnDevice' | 'notSaved';
 
 export function useSaveStatus(designId: string): SaveStatus {
   const { designs, statusStore } = useWorkspace();

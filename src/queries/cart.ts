@@ -7,10 +7,10 @@ import { useHttpClient } from '@/contexts/SessionContext';
 import { useShowError } from '@/hooks/useShowError';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 
-export const CART_KEY = ['cart'];
+const CART_KEY = ['cart'];
 const PENDING_ORDER_POLL_MS = 2000;
 
-export type CartEdit =
+type CartEdit =
   | { type: 'setQuantity'; itemId: string; quantity: number }
   | { type: 'remove' | 'restore'; itemId: string };
 

@@ -65,7 +65,7 @@ export function getPolarPoint(radius: number, radians: number): Point {
   return [radius * Math.sin(radians), -radius * Math.cos(radians)];
 }
 
-export interface PathSample {
+interface PathSample {
   /** Returns the point `distance` away from the path along its normal. */
   getPoint(distance?: number): Point;
   /** The rotation that turns an upright shape to face along the path. */

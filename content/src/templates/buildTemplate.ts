@@ -10,7 +10,7 @@ import type { TemplateInput } from '@surimono/server/modules/catalog/inputs';
 import type { TemplateResources } from './canvas/canvasTypes';
 import type { TemplateDefinition } from './defineComposition';
 
-export type TemplateFormat = Pick<Format, 'key' | 'kind' | 'widthPx' | 'heightPx'>;
+type TemplateFormat = Pick<Format, 'key' | 'kind' | 'widthPx' | 'heightPx'>;
 
 /** Old enough that a template is not marked "New". */
 const STARTER_PUBLICATION_DATE = new Date('2025-01-01T00:00:00+09:00');

@@ -38,7 +38,6 @@ export const addressInputSchema = addressSchema.extend({
     'Expected a Japanese phone number of 10 or 11 digits',
   ),
 });
-export type AddressInput = z.input<typeof addressInputSchema>;
 
 export const savedAddressSchema = addressSchema.extend({ id: idSchema, isDefault: z.boolean() });
 export type SavedAddress = z.infer<typeof savedAddressSchema>;

@@ -70,7 +70,7 @@ export const fontAssetSchema = z.object({
   fontId: z.string(),
 });
 
-export const assetSchema = z.discriminatedUnion('kind', [
+const assetSchema = z.discriminatedUnion('kind', [
   photoAssetSchema,
   materialAssetSchema,
   fontAssetSchema,
@@ -117,7 +117,6 @@ export type ColorFamily = z.infer<typeof colorFamilySchema>;
 export type PhotoAsset = z.infer<typeof photoAssetSchema>;
 export type MaterialAsset = z.infer<typeof materialAssetSchema>;
 export type FontAsset = z.infer<typeof fontAssetSchema>;
-export type Asset = z.infer<typeof assetSchema>;
 export type AssetScope = z.infer<typeof assetScopeSchema>;
 export type AssetQuery = z.infer<typeof assetQuerySchema>;
 export type AssetCategory = z.infer<typeof assetCategorySchema>;

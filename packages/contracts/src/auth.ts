@@ -33,7 +33,7 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, { message: 'is not an e-mail address', abort: true })
   .regex(/\.[^.@]{2,}$/, 'has no top-level domain');
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 const existingPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 export const codeSchema = z

@@ -1,6 +1,6 @@
 import type { Language } from './fields';
 
-export interface Carrier {
+interface Carrier {
   key: string;
   name: string;
   nameJa: string;

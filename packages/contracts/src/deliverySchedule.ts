@@ -9,7 +9,7 @@ const DAY_MS = 24 * HOUR_MS;
 const TOKYO_OFFSET_MS = 9 * HOUR_MS;
 
 /** Calendar dates in Asia/Tokyo, as YYYY-MM-DD. */
-export interface DeliverySchedule {
+interface DeliverySchedule {
   shipByDate: string;
   arrivalDate: string;
 }

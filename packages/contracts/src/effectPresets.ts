@@ -28,7 +28,5 @@ export const effectPresetSchema = z.discriminatedUnion('kind', [
 /** `GET /effect-presets`, in display order. */
 export const effectPresetListSchema = z.array(effectPresetSchema);
 
-export type TextEffectPreset = z.infer<typeof textEffectPresetSchema>;
-export type ImageEffectPreset = z.infer<typeof imageEffectPresetSchema>;
 export type EffectPreset = z.infer<typeof effectPresetSchema>;
 export type EffectPresetInput = z.input<typeof effectPresetSchema>;

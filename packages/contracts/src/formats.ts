@@ -45,7 +45,6 @@ const customSideSchema = createIntegerInputSchema(MIN_CUSTOM_SIDE_PX, MAX_CUSTOM
 /** The custom size form: typed text in, pixels out. */
 export const customSizeSchema = z.object({ width: customSideSchema, height: customSideSchema });
 
-export type CustomSizeInput = z.input<typeof customSizeSchema>;
 export type CustomSize = z.infer<typeof customSizeSchema>;
 export type FormatGroup = z.infer<typeof formatGroupSchema>;
 export type Format = z.infer<typeof formatSchema>;

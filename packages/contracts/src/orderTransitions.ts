@@ -36,14 +36,6 @@ export function canTransitionOrder(
   return ORDER_TRANSITIONS[currentStatus][nextStatus]?.includes(actorRole) ?? false;
 }
 
-/** Returns the statuses that `actorRole` may move an order to from `currentStatus`. */
-export function listNextOrderStatuses(
-  currentStatus: OrderStatus,
-  actorRole: OrderActorRole,
-): OrderStatus[] {
-  return ORDER_STATUSES.filter(status => canTransitionOrder(currentStatus, status, actorRole));
-}
-
 /** Returns whether no status can follow `status`. */
 export function isTerminalOrderStatus(status: OrderStatus): boolean {
   return Object.keys(ORDER_TRANSITIONS[status]).length === 0;

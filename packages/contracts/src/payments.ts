@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { languageSchema } from './fields';
 
 export const paymentConfigSchema = z.object({ cardFormUrl: z.url(), tokenizationUrl: z.url() });
-export type PaymentConfig = z.infer<typeof paymentConfigSchema>;
 
 export const declineReasonSchema = z.enum([
   'card_declined',

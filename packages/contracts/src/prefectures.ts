@@ -51,7 +51,7 @@ export const ROMANIZED_PREFECTURE_NAMES = {
   沖縄県: 'Okinawa',
 } as const;
 
-export type Prefecture = keyof typeof ROMANIZED_PREFECTURE_NAMES;
+type Prefecture = keyof typeof ROMANIZED_PREFECTURE_NAMES;
 
 export const PREFECTURES = Object.keys(ROMANIZED_PREFECTURE_NAMES) as Prefecture[];
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const PRODUCT_TYPES = ['tshirt', 'tote', 'tattoo', 'polybag'] as const;
 
-export const productTypeSchema = z.enum(PRODUCT_TYPES);
+const productTypeSchema = z.enum(PRODUCT_TYPES);
 
 const sizeMmSchema = z.object({ w: z.int().positive(), h: z.int().positive() });
 
@@ -41,6 +41,5 @@ export const productSchema = z.object({
 
 export const productListSchema = z.array(productSchema);
 
-export type ProductType = z.infer<typeof productTypeSchema>;
 export type ProductVariant = z.infer<typeof productVariantSchema>;
 export type Product = z.infer<typeof productSchema>;

@@ -1,4 +1,4 @@
-export type DocumentErrorCode =
+type DocumentErrorCode =
   'invalid_document' | 'unsupported_schema_version' | 'document_too_large' | 'too_many_layers';
 
 /** A document, or an edit of one, that breaks the schema or a limit. */

@@ -46,7 +46,7 @@ export interface EditorState extends History {
   activeToolId: string | null;
 }
 
-export interface EditorOptions {
+interface EditorOptions {
   document: DesignDocument;
   fonts: FontRegistry;
   /** How far a product's artwork extends beyond the document; 0 for a digital format. */
@@ -55,7 +55,7 @@ export interface EditorOptions {
   onError: (error: unknown) => void;
 }
 
-export type DocumentEdit = (document: DesignDocument) => DesignDocument;
+type DocumentEdit = (document: DesignDocument) => DesignDocument;
 
 /** The state of one open design: its history, selection and active tool. */
 export class Editor {

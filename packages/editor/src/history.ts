@@ -1,6 +1,6 @@
 import type { DesignDocument } from '@surimono/document';
 
-export const MAX_HISTORY_STEPS = 50;
+const MAX_HISTORY_STEPS = 50;
 
 /** Snapshots share every layer that an edit did not replace. */
 export interface History {

@@ -11,4 +11,4 @@ export * from './selection';
 export * from './viewport';
 export { createPointers } from './gestures/pointers';
 export type * from './gestures/types';
-export { canRedo, canUndo, MAX_HISTORY_STEPS } from './history';
+export { canRedo, canUndo } from './history';

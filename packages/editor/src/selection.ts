@@ -7,7 +7,7 @@ import {
   type Layer,
 } from '@surimono/document';
 
-export interface Selection {
+interface Selection {
   document: DesignDocument;
   selectedLayerIds: readonly string[];
 }

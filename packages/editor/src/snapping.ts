@@ -18,7 +18,7 @@ export interface SnapLines {
   y: number[];
 }
 
-export interface Snap {
+interface Snap {
   line: number;
   /** Added to a value, puts it on `line`. */
   offset: number;

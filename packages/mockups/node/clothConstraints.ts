@@ -27,7 +27,7 @@ interface DistanceConstraint {
 /** The weighted sum of the positions is zero exactly when two adjacent triangles lie flat. */
 type BendConstraint = { position: Vector3; weight: number }[];
 
-export interface ClothConstraints {
+interface ClothConstraints {
   distances: DistanceConstraint[];
   bends: BendConstraint[];
 }

@@ -24,7 +24,7 @@ import {
 import type { PrintCheckerDependencies } from './types';
 
 /** Ink may pass the edge of the print area by this much before it counts as cut. */
-export const CLIP_TOLERANCE_MM = 0.25;
+const CLIP_TOLERANCE_MM = 0.25;
 
 const RASTER_SIDE_PX = 160;
 const EDGE_RASTER_SIDE_PX = 400;

@@ -4,7 +4,7 @@ import labPlugin from 'colord/plugins/lab';
 
 extend([labPlugin]);
 
-export type ColorMapper = (color: string) => string;
+type ColorMapper = (color: string) => string;
 
 export function getAlpha(color: string): number {
   return colord(color).alpha();

@@ -47,8 +47,6 @@ export type PrintWarning = {
   | { code: 'missing_glyph'; characters: string[] }
 );
 
-export type PrintWarningCode = PrintWarning['code'];
-
 export interface PrintCheckResult {
   /** True when no ink falls inside the print area. */
   isBlank: boolean;

@@ -43,7 +43,7 @@ function createClient(sendRequest: Transport, token?: string) {
 }
 
 export type TestClient = ReturnType<typeof createClient>;
-export type TestResponse = Awaited<ReturnType<TestClient['request']>>;
+type TestResponse = Awaited<ReturnType<TestClient['request']>>;
 
 /** Calls the app in process. */
 export function createTestClient(app: App, token?: string): TestClient {

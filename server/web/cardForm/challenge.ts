@@ -1,7 +1,7 @@
 import type { ChallengeResult } from '../../src/adapters/paymentGateway/tokenization';
 import { getElement } from './elements';
 
-export type ChallengeOutcome = 'authenticated' | 'failed' | 'cancelled';
+type ChallengeOutcome = 'authenticated' | 'failed' | 'cancelled';
 
 /** Shows the 3-D Secure page in place of the form until it reports a result or is cancelled. */
 export function runChallenge(challengeUrl: string): Promise<ChallengeOutcome> {

@@ -4,7 +4,7 @@ import { SectionHeading } from '@/components/common/SectionHeading';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme';
 import { getTileAspectRatio, type TileSubject } from './ArtworkTile';
 
-export const SQUARE_TILE_SIZE = 148;
+const SQUARE_TILE_SIZE = 148;
 const MAX_TILE_WIDTH = 272;
 const MAX_TILE_HEIGHT = 216;
 

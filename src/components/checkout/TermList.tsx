@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ThemedText } from '@/components/common/ThemedText';
 
-export interface Term {
+interface Term {
   label: string;
   text: string;
 }

@@ -18,7 +18,7 @@ import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-export interface SelectOption<Value extends string> {
+interface SelectOption<Value extends string> {
   value: Value;
   label: string;
   leading?: ReactElement;

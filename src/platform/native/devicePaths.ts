@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 
-export const STORAGE_DIRECTORY = `${BlobUtil.fs.dirs.DocumentDir}/storage`;
+const STORAGE_DIRECTORY = `${BlobUtil.fs.dirs.DocumentDir}/storage`;
 
 /** Resolves a FileStorage path. */
 export const getAbsolutePath = (path: string) => `${STORAGE_DIRECTORY}/${path}`;

@@ -14,7 +14,7 @@ interface IconifyFiles {
   info: { name: string; author: { name: string; url: string }; license: { spdx: string } };
 }
 
-export interface IconSet {
+interface IconSet {
   credit: Credit;
   iconNamesByEmoji: Map<string, string>;
   /** Returns null for an unknown name or an alias of another icon. */

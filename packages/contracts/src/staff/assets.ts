@@ -58,4 +58,3 @@ export type StaffAssetQuery = z.infer<typeof staffAssetQuerySchema>;
 export type SharedAssetDetails = z.infer<typeof sharedAssetDetailsSchema>;
 export type AssetChanges = z.infer<typeof assetChangesSchema>;
 export type NewAsset = z.infer<typeof newAssetSchema>;
-export type ArtworkPreview = z.infer<typeof artworkPreviewSchema>;

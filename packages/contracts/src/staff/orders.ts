@@ -7,7 +7,7 @@ import { allowEmptyParameter } from '../queryParameters';
 import { searchQuerySchema } from '../search';
 import { userSchema } from '../users';
 
-export const MAX_SELECTED_ORDER_COUNT = 100;
+const MAX_SELECTED_ORDER_COUNT = 100;
 export const SALES_DAY_COUNT = 30;
 
 /** Paid for and not yet shipped. */

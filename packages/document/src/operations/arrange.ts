@@ -14,7 +14,7 @@ const ALIGNMENTS = {
   bottom: { axis: 'vertical', fraction: 1 },
 } as const;
 
-export type Alignment = keyof typeof ALIGNMENTS;
+type Alignment = keyof typeof ALIGNMENTS;
 
 /** Smaller offsets are rounding error, and must not create a history entry. */
 const MIN_OFFSET_PX = 1e-6;

@@ -6,7 +6,7 @@ const versionedDocumentSchema = z.looseObject({ schemaVersion: z.int().positive(
 type VersionedDocument = z.infer<typeof versionedDocumentSchema>;
 
 /** Converts the fields of one schema version to those of the next. */
-export type DocumentMigration = (document: VersionedDocument) => Record<string, unknown>;
+type DocumentMigration = (document: VersionedDocument) => Record<string, unknown>;
 
 /** The entry at index `n` upgrades version `n + 1`, so the length is `CURRENT_SCHEMA_VERSION - 1`. */
 export const DOCUMENT_MIGRATIONS: readonly DocumentMigration[] = [];

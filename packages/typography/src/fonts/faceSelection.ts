@@ -13,7 +13,7 @@ export interface FaceDescriptor {
 
 type FaceStyle = Pick<FaceDescriptor, 'weight' | 'italic'>;
 
-export interface FallbackChain {
+interface FallbackChain {
   /** In order of preference. */
   faces: FaceDescriptor[];
   isFontMissing: boolean;

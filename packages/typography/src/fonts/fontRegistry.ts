@@ -1,4 +1,4 @@
-import type { DesignDocument, TextLayer } from '@surimono/document';
+import type { TextLayer } from '@surimono/document';
 import { LRUCache } from 'lru-cache';
 import { FontLoadError, FontNotPreparedError } from './errors';
 import { createFallbackChain, listCandidateFiles, type FaceDescriptor } from './faceSelection';
@@ -31,7 +31,7 @@ export interface FontRegistry {
   resolveFonts(request: FontRequest): ResolvedText;
 }
 
-export interface FontRegistryOptions {
+interface FontRegistryOptions {
   faces: readonly FaceDescriptor[];
   loadFontFile(fileName: string): Promise<Uint8Array>;
   /** The total file size above which the least recently used fonts are evicted. */
@@ -185,9 +185,4 @@ export function createFontRegistry({
       };
     },
   };
-}
-
-/** Prepares the fonts of every text layer of `document`. */
-export function prepareDocumentFonts(document: DesignDocument, fonts: FontRegistry): Promise<void> {
-  return fonts.prepare(document.layers.filter(layer => layer.type === 'text'));
 }

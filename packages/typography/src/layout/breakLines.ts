@@ -17,7 +17,7 @@ export interface Line {
 }
 
 /** Lengths are in em units. */
-export interface BreakOptions {
+interface BreakOptions {
   maxLength: number;
   letterSpacing: number;
   /** Whether a line ends early rather than inside a Japanese phrase. */

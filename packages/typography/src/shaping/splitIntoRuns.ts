@@ -1,4 +1,4 @@
-export interface Run<Item, Key> {
+interface Run<Item, Key> {
   key: Key;
   items: Item[];
 }

@@ -9,7 +9,7 @@ import { useLayerName } from '@/hooks/useLayerName';
 import { spacing } from '@/theme';
 import { LayerSummary } from '../layers/LayerSummary';
 
-export interface MaskOption {
+interface MaskOption {
   layer: Layer;
   isSelected: boolean;
   /** Why the layer cannot be chosen. */
