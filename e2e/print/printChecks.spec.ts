@@ -1,6 +1,7 @@
 import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
+import { createPrintDesign, openAddToCart } from '../support/ordering';
 import { createScanLayer, createTitle, SHIRT_FORMAT_KEY } from './printDesigns';
 
 test('fixes each warning of an imported scan in one undoable tap', async ({
@@ -48,6 +49,21 @@ test('checks again for the chosen product color, and names the layer', async ({
   await page.getByRole('radio', { name: 'Black' }).tap();
   await page.getByRole('button', { name: '1 print warning' }).tap();
   await expect(page.getByRole('listitem')).toContainText('夏祭りHard to see on this colour');
+  await page.getByRole('button', { name: 'Make it stand out' }).tap();
+  await expect(page.getByText('Ready to print')).toBeVisible();
+});
+
+test('Fix in the editor opens the warnings for the color chosen at Add to Cart', async ({
+  page,
+  member,
+  openApp,
+}) => {
+  await createPrintDesign(member, { formatKey: 'tote-160x100' });
+  await openApp();
+  await openAddToCart(page);
+  await page.getByRole('radio', { name: 'Navy' }).tap();
+  await tapButton(page, 'Review');
+  await tapButton(page, 'Fix in the editor');
   await page.getByRole('button', { name: 'Make it stand out' }).tap();
   await expect(page.getByText('Ready to print')).toBeVisible();
 });

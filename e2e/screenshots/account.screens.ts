@@ -34,7 +34,14 @@ test('signed in', async ({ page, stack, t, captureScreen }) => {
   await submitRegistration(page, t, createCredentials());
   await page.getByRole('tab', { name: t('common.tabs.Account') }).click();
   await captureScreen('account');
-  await captureDestination(t('account.verification.enterCode'), 'account-verify-email');
+  await getButton(page, t('account.verification.enterCode')).click();
+  await captureScreen('account-verify-email');
+  await captureDestination(
+    t('account.verification.correctEmail'),
+    'account-correct-email',
+    t('common.close'),
+  );
+  await getButton(page, t('common.back')).click();
   await captureDestination(t('account.profile.edit'), 'account-profile', t('common.close'));
   await captureDestination(t('account.menu.language'), 'account-language', t('common.close'));
   await captureDestination(t('account.changePassword.title'), 'password-change');

@@ -166,7 +166,7 @@ describe('verification', () => {
     ];
     expect(responses.map(getOutcome)).toEqual([
       [409, 'email_taken'],
-      [403, 'forbidden'],
+      [400, 'invalid_request'],
       [200, undefined],
     ]);
   });

@@ -25,7 +25,7 @@ export function TemplateDetailScreen({ navigation, route }: ScreenProps<'Templat
       title: selectText(title, titleJa),
       document: documentJson,
     });
-    navigation.replace('Editor', { designId, quickEdit: true });
+    navigation.replace('Editor', { designId, toolId: 'quickEdit' });
   }
 
   return (

@@ -11,6 +11,14 @@ export const MEMBER_ROUTES: RouteCases = {
   'PATCH /account': () => ({ body: { displayName: 'Renamed circle' } }),
   'DELETE /account': async ({ server }) => ({ caller: await server.createUser() }),
   'POST /auth/logout': async ({ server }) => ({ caller: await server.createUser() }),
+  async 'POST /auth/ensure-verification-code'(fixture) {
+    const { caller } = await createUserWithCode(fixture, 'verification');
+    return { caller };
+  },
+  async 'POST /auth/correct-email'(fixture) {
+    const { caller } = await createUserWithCode(fixture, 'verification');
+    return { caller, body: { email: `corrected-${caller.user.email}` } };
+  },
   async 'POST /auth/verify-email'(fixture) {
     const { caller, code } = await createUserWithCode(fixture, 'verification');
     return { caller, body: { code } };

@@ -77,14 +77,15 @@ export function ProofApproval({
 
   function openEditor() {
     const designId = subject.resolveDesignId();
+    const toolId = warnings.length > 0 ? 'printCheck' : undefined;
     const editorParams = navigation
       .getState()
       .routes.filter(route => route.name === 'Editor')
       .pop()?.params;
     if (editorParams && 'designId' in editorParams && editorParams.designId === designId) {
-      navigation.popTo('Editor', { designId });
+      navigation.popTo('Editor', { designId, toolId });
     } else {
-      navigation.replace('Editor', { designId });
+      navigation.replace('Editor', { designId, toolId });
     }
   }
 

@@ -13,8 +13,7 @@ const MAX_BLACK_BRIGHTNESS = 0.2;
 export function useRouteRequests(): void {
   const editor = useEditor();
   const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
-  const { quickEdit, pickedImage, pickedArtwork } =
-    useRoute<ScreenProps<'Editor'>['route']>().params;
+  const { toolId, pickedImage, pickedArtwork } = useRoute<ScreenProps<'Editor'>['route']>().params;
   const getInkColor = useInkColor();
 
   const addArtwork = useEffectEvent((source: ArtworkSource) => {
@@ -27,9 +26,9 @@ export function useRouteRequests(): void {
   });
 
   useEffect(() => {
-    if (quickEdit) {
-      navigation.setParams({ quickEdit: undefined });
-      editor.openTool('quickEdit');
+    if (toolId) {
+      navigation.setParams({ toolId: undefined });
+      editor.openTool(toolId);
     }
     if (pickedImage) {
       navigation.setParams({ pickedImage: undefined });
@@ -39,5 +38,5 @@ export function useRouteRequests(): void {
       navigation.setParams({ pickedArtwork: undefined });
       addArtwork(pickedArtwork);
     }
-  }, [editor, navigation, quickEdit, pickedImage, pickedArtwork]);
+  }, [editor, navigation, toolId, pickedImage, pickedArtwork]);
 }

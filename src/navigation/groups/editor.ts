@@ -6,7 +6,8 @@ import type { ScreenList } from '../routes';
 export type EditorRoutes = {
   Editor: {
     designId: string;
-    quickEdit?: boolean;
+    /** The tool whose panel to open. */
+    toolId?: 'quickEdit' | 'printCheck';
     pickedImage?: { image: ImageSource; replaceLayerId?: string };
     pickedArtwork?: ArtworkSource;
   };

@@ -62,7 +62,7 @@ export async function correctEmail(database: Database, userId: string, email: st
     });
     // Checked under the row lock that the update took; the error rolls the update back.
     if (user.emailVerified) {
-      throw new ApiError('forbidden', 'Only an unverified email can be corrected');
+      throw new ApiError('invalid_request', 'Only an unverified email can be corrected');
     }
     await transaction.deleteFrom('emailCodes').where('userId', '=', userId).execute();
     await resetAttempts(transaction, 'code', `verification:${email}`);
