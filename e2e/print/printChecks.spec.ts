@@ -1,4 +1,4 @@
-import { getButton } from '../support/controls';
+import { getButton, tapButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
 import { expect, test } from '../support/fixtures';
 import { createPrintDesign, openAddToCart } from '../support/ordering';
