@@ -38,7 +38,7 @@ async function connectClient(databaseUrl: string): Promise<pg.Client> {
 }
 
 /** Runs `operation` in the maintenance database of the server that `databaseUrl` names. */
-export async function administerServer<Result>(
+export async function withAdminClient<Result>(
   databaseUrl: string,
   operation: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
@@ -59,7 +59,7 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
       throw error;
     }
     const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-    await administerServer(databaseUrl, client =>
+    await withAdminClient(databaseUrl, client =>
       client.query(`create database ${name} template template0 encoding 'UTF8'`),
     );
   }
@@ -67,7 +67,7 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await administerServer(databaseUrl, client =>
+  await withAdminClient(databaseUrl, client =>
     client.query(`drop database if exists ${name} with (force)`),
   );
 }

@@ -16,7 +16,7 @@ const HOST = '127.0.0.1';
 
 const portSchema = z.object({ PORT: z.coerce.number().int().min(1024).max(65500).default(4000) });
 
-/** The API's port is fixed, because a phone build knows it. The others follow it where free. */
+/** The API's port is fixed, because phone builds embed it. The others follow it where free. */
 async function allocatePorts() {
   const api = parseEnvironment({ dev: portSchema }, process.env).dev.PORT;
   const findPort = (offset: number) => getPort({ host: HOST, port: api + offset });

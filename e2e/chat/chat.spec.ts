@@ -1,7 +1,7 @@
 import { createPng } from '@surimono/server/test/support/images';
 import { randomUUID } from 'node:crypto';
 import {
-  askAboutOrder,
+  startOrderInquiry,
   attachImage,
   expectAttachmentColor,
   openChatTab,
@@ -165,7 +165,7 @@ test('asking about an order links it to the next message only', async ({
   await seedCartItem(member, { formatKey: 'tattoo-50x50' });
   const order = await seedOrder(stack, member);
   await openApp();
-  await askAboutOrder(page, t, order.orderNumber);
+  await startOrderInquiry(page, t, order.orderNumber);
   await sendMessage(page, t, 'When will it ship?');
   await sendMessage(page, t, 'Thank you');
   await expect

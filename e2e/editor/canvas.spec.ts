@@ -6,7 +6,7 @@ import { BLUE, createSquare, RED, WHITE } from './layerFixtures';
 
 const background = createSolidFill(WHITE);
 /** Within 5 document pixels, which is under 2 points on screen. */
-const approximately = (value: number) => expect.closeTo(value, -1);
+const matchCoordinate = (value: number) => expect.closeTo(value, -1);
 
 test('a drag renders no React component and commits one undo step on release', async ({
   page,
@@ -26,9 +26,9 @@ test('a drag renders no React component and commits one undo step on release', a
     layers: [createSquare('square', 100, 100)],
   });
   const readCommitCount = () => page.evaluate(() => window.commitCount);
-  const readBothCenters = () => readColors({ x: 220, y: 220 }, { x: 800, y: 720 });
+  const readCenterColors = () => readColors({ x: 220, y: 220 }, { x: 800, y: 720 });
   const undoButton = page.getByRole('button', { name: 'Undo' });
-  await expect.poll(readBothCenters).toEqual([RED, WHITE]);
+  await expect.poll(readCenterColors).toEqual([RED, WHITE]);
 
   // Background queries of the screens behind may also render, so a drag that one overlaps is repeated.
   await expect(async () => {
@@ -45,7 +45,7 @@ test('a drag renders no React component and commits one undo step on release', a
       {
         stepCount: 30,
         async beforeRelease() {
-          await expect.poll(readBothCenters).toEqual([WHITE, RED]);
+          await expect.poll(readCenterColors).toEqual([WHITE, RED]);
           await expect(undoButton).toBeDisabled();
           countAtRelease = await readCommitCount();
         },
@@ -57,11 +57,11 @@ test('a drag renders no React component and commits one undo step on release', a
   }).toPass();
 
   await tapButtons('Undo');
-  await expect.poll(readBothCenters).toEqual([RED, WHITE]);
+  await expect.poll(readCenterColors).toEqual([RED, WHITE]);
   await expect(undoButton).toBeDisabled();
   await tapButtons('Redo');
   await expectSavedDocument().toMatchObject({
-    layers: [{ x: approximately(680), y: approximately(600) }],
+    layers: [{ x: matchCoordinate(680), y: matchCoordinate(600) }],
   });
 });
 
@@ -126,7 +126,7 @@ test('the corner, side and rotate handles transform the selection', async ({
     { x: -handleDistance * 0.95, y: 0 },
   );
   await expectSavedDocument().toMatchObject({
-    layers: [{ w: approximately(600), h: approximately(400), rotation: 45 }],
+    layers: [{ w: matchCoordinate(600), h: matchCoordinate(400), rotation: 45 }],
   });
 });
 
@@ -143,7 +143,9 @@ test('two fingers scale and rotate the selection', async ({ page, openEditor }) 
       { x, y: y + sign * 60 },
     ]),
   );
-  await expectSavedDocument().toMatchObject({ layers: [{ w: approximately(480), rotation: 90 }] });
+  await expectSavedDocument().toMatchObject({
+    layers: [{ w: matchCoordinate(480), rotation: 90 }],
+  });
 });
 
 test('an 8000 px canvas at maximum zoom keeps a screen-sized surface, and a double tap fits it', async ({
@@ -212,7 +214,7 @@ test('leaving directly after an edit saves it', async ({ page, openEditor }) => 
   await dragCanvas({ x: 220, y: 220 }, { x: 820, y: 220 });
   await tapButtons('Back', 'Test design', 'Back');
   await expect(getButton(page, 'Test design')).toBeVisible();
-  await expectSavedDocument().toMatchObject({ layers: [{ x: approximately(700) }] });
+  await expectSavedDocument().toMatchObject({ layers: [{ x: matchCoordinate(700) }] });
 });
 
 test('the 501st layer is refused with the limit', async ({ page, openEditor }) => {

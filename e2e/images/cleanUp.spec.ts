@@ -16,7 +16,7 @@ async function locateImagePixel(page: Page, x: number, y: number) {
   return { x: box.x + (x * box.width) / 800, y: box.y + (y * box.height) / 600 };
 }
 
-async function paintThrough(page: Page, imageX: number, imageY: number) {
+async function drawStrokeAt(page: Page, imageX: number, imageY: number) {
   const { x, y } = await locateImagePixel(page, imageX, imageY);
   await dragTouch(page, { x, y: y - 20 }, { x: 0, y: 40 });
 }
@@ -59,12 +59,12 @@ test('erases and restores parts of a cutout, with zoom and undo, as one editor s
   const dialog = page.getByRole('dialog', { name: 'Erase and restore' });
 
   await dialog.getByRole('tab', { name: 'Restore' }).tap();
-  await paintThrough(page, 100, 400);
+  await drawStrokeAt(page, 100, 400);
   const { x, y } = await locateImagePixel(page, 100, 400);
   await expect
     .poll(async () => (await decodePixels(await page.screenshot({ scale: 'css' }))).getPixel(x, y))
     .toEqual([0, 0, 0, 255]);
-  await paintThrough(page, 700, 400);
+  await drawStrokeAt(page, 700, 400);
   await dialog.getByRole('button', { name: 'Undo' }).tap();
 
   await dialog.getByRole('tab', { name: 'Erase' }).tap();
@@ -72,7 +72,7 @@ test('erases and restores parts of a cutout, with zoom and undo, as one editor s
   await expect
     .poll(async () => (await getBrushImage(page).boundingBox())!.width)
     .toBeCloseTo(1400, -1);
-  await paintThrough(page, 400, 300);
+  await drawStrokeAt(page, 400, 300);
   await editor.tapButtons('Apply');
   await expect(dialog).toBeHidden();
 
@@ -97,7 +97,7 @@ test('asks before discarding brush strokes', async ({ page, member, openEditor }
   const editor = await openEditor(await createImageDesign(member));
   await editor.tapCanvas(SUBJECT_POINT);
   await editor.tapButtons('Clean up', 'Erase and restore');
-  await paintThrough(page, 400, 300);
+  await drawStrokeAt(page, 400, 300);
   await editor.tapButtons('Close', 'Discard');
   await expect(getBrushImage(page)).toBeHidden();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();

@@ -1,10 +1,10 @@
-import { askAboutOrder, attachImage, openChatTab, sendMessage } from '../support/chat';
+import { startOrderInquiry, attachImage, openChatTab, sendMessage } from '../support/chat';
 import { getButton, getField } from '../support/controls';
 import { test } from '../support/fixtures';
 import { seedCartItem, seedOrder } from '../support/ordering';
 import { openAppAs } from '../support/session';
 
-const DIALOGUES = {
+const CONVERSATIONS = {
   en: [
     'Will this photo be sharp on an A4 tote?',
     'Yes, up to about 25 cm wide. The editor warns you if you enlarge it further.',
@@ -18,7 +18,7 @@ const DIALOGUES = {
 };
 
 test('chat', async ({ page, context, locale, stack, member, staff, openApp, t, captureScreen }) => {
-  const [question, answer, thanks] = DIALOGUES[locale === 'ja-JP' ? 'ja' : 'en'];
+  const [question, answer, thanks] = CONVERSATIONS[locale === 'ja-JP' ? 'ja' : 'en'];
   const { items: photos } = await member.get('/assets?kind=stockImage&source=provider&q=puffin');
   const photo = Buffer.from(await (await fetch(photos[0].fileUrl)).arrayBuffer());
   await openApp();
@@ -71,6 +71,6 @@ test('chat about an order', async ({ page, locale, stack, member, openApp, t, ca
   const body = locale === 'ja-JP' ? 'いつ発送されますか？' : 'When will this ship?';
   await member.post('/chat/messages', { body, orderId: order.id });
   await openApp();
-  await askAboutOrder(page, t, order.orderNumber);
+  await startOrderInquiry(page, t, order.orderNumber);
   await captureScreen('chat-order');
 });

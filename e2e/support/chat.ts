@@ -33,7 +33,7 @@ export async function sendMessage(page: Page, t: TFunction, text: string) {
   await getButton(page, t('chat.send')).click();
 }
 
-export async function askAboutOrder(page: Page, t: TFunction, orderNumber: string) {
+export async function startOrderInquiry(page: Page, t: TFunction, orderNumber: string) {
   await openCart(page, t);
   await getButton(page, t('account.menu.orders')).click();
   await page.getByRole('button', { name: orderNumber }).click();

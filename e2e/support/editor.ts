@@ -42,11 +42,11 @@ export function createEditorDriver(page: Page, documentSize: SizePx) {
       const slider = page.getByRole('slider', { name, exact: true });
       await slider.scrollIntoViewIfNeeded();
       const thumbSize = 24;
-      const travel = (await slider.boundingBox())!.width - thumbSize;
+      const trackLength = (await slider.boundingBox())!.width - thumbSize;
       await dragTouch(
         page,
         await getCenterPoint(slider),
-        { x: (fraction - 0.5) * travel, y: 0 },
+        { x: (fraction - 0.5) * trackLength, y: 0 },
         options,
       );
     },

@@ -79,7 +79,7 @@ function createActor(device: SimulatedDevice, expectedLayerIds: Set<string>) {
       actor.close();
       const draft = chooseDraft(choice);
       if (draft) {
-        // A deletion gives up only the layers that this device could see.
+        // A deletion discards only the layers that this device has synced.
         const { document } = await device.workspace.designs.readDesign(draft.id);
         document.layers.forEach(layer => expectedLayerIds.delete(layer.id));
         device.workspace.designs.deleteDesign(draft.id);

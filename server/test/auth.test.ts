@@ -17,7 +17,7 @@ const password = 'correct horse';
 const createEmail = () => `${randomUUID()}@example.com`;
 const logIn = (email, fields = {}) => anonymous.post('/auth/login', { email, password, ...fields });
 const getOutcome = ({ status, body }) => [status, body?.code];
-const createWrongCode = code => (code === '000000' ? '000001' : '000000');
+const createIncorrectCode = code => (code === '000000' ? '000001' : '000000');
 
 async function listMailedCodes(email) {
   await server.runJobs();
@@ -174,10 +174,10 @@ describe('verification', () => {
   test('checks 5 of 8 concurrent guesses, and then only a resent code', async () => {
     const member = await registerMember();
     const sendCode = code => member.post('/auth/verify-email', { code });
-    const guesses = await Promise.all(
-      Array.from({ length: 8 }, () => sendCode(createWrongCode(member.code))),
+    const codeAttempts = await Promise.all(
+      Array.from({ length: 8 }, () => sendCode(createIncorrectCode(member.code))),
     );
-    expect(guesses.filter(({ body }) => body.code === 'invalid_code')).toHaveLength(5);
+    expect(codeAttempts.filter(({ body }) => body.code === 'invalid_code')).toHaveLength(5);
     expect(getOutcome(await sendCode(member.code))).toEqual([429, 'too_many_code_attempts']);
 
     await anonymous.post('/auth/verification-code', { email: member.email });

@@ -18,16 +18,16 @@ afterAll(server.stop);
 const member = await server.createUser();
 const photo = await createSubjectPhoto('#FFFFFF', '#203020');
 
-async function startStandInServer(delayMs, environment = {}) {
+async function startDelayedServer(delayMs, environment = {}) {
   const segmenter = createDelayedSegmenter(delayMs);
-  const standIn = await startTestServer({
+  const delayedServer = await startTestServer({
     environment,
     overrideDependencies: () => ({ segmenter }),
   });
-  onTestFinished(standIn.stop);
-  const owner = await standIn.createUser();
+  onTestFinished(delayedServer.stop);
+  const owner = await delayedServer.createUser();
   const { body: upload } = await owner.uploadFile(await createPng());
-  return { app: standIn.app, segmenter, owner, upload };
+  return { app: delayedServer.app, segmenter, owner, upload };
 }
 
 /** Measures an 800×600 cutout of `photo` against the disc that it shows. */
@@ -116,7 +116,7 @@ test('refuses a request while the queue is full, and accepts one once it has dra
 });
 
 test('fails at the time limit and stores nothing', async () => {
-  const { owner, upload } = await startStandInServer(ONE_HOUR_MS, {
+  const { owner, upload } = await startDelayedServer(ONE_HOUR_MS, {
     SEGMENTATION_TIMEOUT_MS: '20',
   });
   const { status, body } = await owner.post(ROUTE, { uploadId: upload.id });
@@ -125,7 +125,7 @@ test('fails at the time limit and stores nothing', async () => {
 });
 
 test('cancels the work when the client closes the connection', async () => {
-  const { app, segmenter, owner, upload } = await startStandInServer(ONE_HOUR_MS, {
+  const { app, segmenter, owner, upload } = await startDelayedServer(ONE_HOUR_MS, {
     SEGMENTATION_TIMEOUT_MS: String(ONE_HOUR_MS),
   });
   const { mock } = vi.spyOn(segmenter, 'removeBackground');
@@ -144,7 +144,7 @@ test('cancels the work when the client closes the connection', async () => {
 });
 
 test('the stand-in returns the same image as a new upload', async () => {
-  const { owner, upload } = await startStandInServer(1);
+  const { owner, upload } = await startDelayedServer(1);
   const { body: result } = await owner.post(ROUTE, { uploadId: upload.id });
   const readFile = async ({ storagePath }) => (await owner.get(`/media/${storagePath}`)).bytes;
   expect(result.id).not.toBe(upload.id);

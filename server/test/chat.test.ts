@@ -101,10 +101,10 @@ test('counts unread messages for each side until they are marked read', async ()
 });
 
 test('shows a sent attachment only to the member and to staff', async () => {
-  const other = await server.createUser();
+  const otherMember = await server.createUser();
   const listStatuses = path =>
     Promise.all(
-      [member, staff, other, server.anonymous].map(
+      [member, staff, otherMember, server.anonymous].map(
         async user => (await user.get(`/media/${path}`)).status,
       ),
     );

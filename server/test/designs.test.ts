@@ -221,25 +221,25 @@ describe('listing', () => {
 describe('refusals', () => {
   test("treats another member's design as absent", async () => {
     await saveText('mine', 1);
-    const other = await server.createUser();
+    const otherMember = await server.createUser();
     const responses = [
-      await other.get(`/designs/${id}`),
-      await putDesign(other, {}, id),
-      await other.put(`/designs/${id}/favourite`, { favourite: true }),
-      await other.delete(`/designs/${id}`),
+      await otherMember.get(`/designs/${id}`),
+      await putDesign(otherMember, {}, id),
+      await otherMember.put(`/designs/${id}/favourite`, { favourite: true }),
+      await otherMember.delete(`/designs/${id}`),
     ];
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
-    await other.delete(`/designs/${id}?deviceId=B`);
+    await otherMember.delete(`/designs/${id}?deviceId=B`);
     expect(await listVersions()).toEqual(['Poster: mine']);
   });
 
   test('accepts only catalog images and own uploads of the matching purpose', async () => {
-    const other = await server.createUser();
+    const otherMember = await server.createUser();
     const uploadPng = async (owner, purpose) =>
       (await owner.uploadFile(await createPng(), purpose)).body.storagePath;
     const [ownImage, foreignImage] = [
       await uploadPng(member, 'image'),
-      await uploadPng(other, 'image'),
+      await uploadPng(otherMember, 'image'),
     ];
     const refusedFields = [
       { documentJson: createImageDocument(foreignImage) },
@@ -247,7 +247,7 @@ describe('refusals', () => {
       { documentJson: createImageDocument(await uploadPng(member, 'chatAttachment')) },
       { documentJson: createImageDocument('local:1') },
       { thumbnailPath: ownImage },
-      { thumbnailPath: await uploadPng(other, 'thumbnail') },
+      { thumbnailPath: await uploadPng(otherMember, 'thumbnail') },
     ];
     for (const fields of refusedFields) {
       expect((await putDesign(member, fields)).body.code).toBe('upload_not_found');

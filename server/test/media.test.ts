@@ -29,14 +29,19 @@ test.each([
 
 test('hides an upload and its renditions from other members and from staff', async () => {
   const { storagePath } = (await member.uploadFile(await createPng())).body;
-  const [other, staff] = [await server.createUser(), await server.createUser({ role: 'staff' })];
+  const [otherMember, staff] = [
+    await server.createUser(),
+    await server.createUser({ role: 'staff' }),
+  ];
   for (const suffix of ['', '?rendition=proxy', '.proxy.webp']) {
     const responses = await Promise.all(
-      [other, staff, server.anonymous].map(user => user.get(`/media/${storagePath}${suffix}`)),
+      [otherMember, staff, server.anonymous].map(user =>
+        user.get(`/media/${storagePath}${suffix}`),
+      ),
     );
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 401]);
   }
-  expect((await other.get(`/media/catalog%2F..%2F${storagePath}`)).status).toBe(404);
+  expect((await otherMember.get(`/media/catalog%2F..%2F${storagePath}`)).status).toBe(404);
 });
 
 test('serves a catalog file to anyone, and generates its missing rendition once', async () => {

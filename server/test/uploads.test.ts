@@ -292,8 +292,8 @@ describe('Idempotency-Key', () => {
     expect((await member.uploadFile(otherFile, 'image', headers)).body.code).toBe(
       'idempotency_key_reused',
     );
-    const other = await server.createUser();
-    expect((await other.uploadFile(otherFile, 'image', headers)).body.widthPx).toBe(20);
+    const otherMember = await server.createUser();
+    expect((await otherMember.uploadFile(otherFile, 'image', headers)).body.widthPx).toBe(20);
   });
 });
 

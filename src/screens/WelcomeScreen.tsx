@@ -25,8 +25,8 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const { hasExpired } = useSession();
   const insets = useSafeAreaInsets();
-  const spareHeight = useSafeAreaFrame().height - CONTENT_HEIGHT;
-  const collageHeight = Math.min(Math.max(spareHeight, MIN_COLLAGE_HEIGHT), MAX_COLLAGE_HEIGHT);
+  const availableHeight = useSafeAreaFrame().height - CONTENT_HEIGHT;
+  const collageHeight = Math.min(Math.max(availableHeight, MIN_COLLAGE_HEIGHT), MAX_COLLAGE_HEIGHT);
   const [mode, setMode] = useState<keyof typeof FORMS>('signIn');
   const [credentials, setCredentials] = useState({ email: '', password: '' });
   const scrollRef = useRef<ScrollView>(null);

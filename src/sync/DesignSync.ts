@@ -156,7 +156,7 @@ export class DesignSync {
       ? await uploads.resolveStoragePath(thumbnailRef).catch(() => undefined)
       : undefined;
     await storage.flushWrites();
-    const winner = await saveDesign(this.context.http, id, {
+    const storedDesign = await saveDesign(this.context.http, id, {
       formatId,
       variantId,
       title,
@@ -168,19 +168,23 @@ export class DesignSync {
       deviceRevision: revision,
     });
     // After a loss the base stays, so that a further local edit is again seen as diverged.
-    const hasWon =
-      winner.title === title.trim() &&
-      winner.variantId === variantId &&
-      areDocumentsEqual(winner.documentJson, documentJson);
+    const isAccepted =
+      storedDesign.title === title.trim() &&
+      storedDesign.variantId === variantId &&
+      areDocumentsEqual(storedDesign.documentJson, documentJson);
     this.acknowledgeRevision(
       draft,
-      hasWon
-        ? { baseUpdatedAt: winner.updatedAt, baseDocumentHash: winner.documentHash, isStale: false }
+      isAccepted
+        ? {
+            baseUpdatedAt: storedDesign.updatedAt,
+            baseDocumentHash: storedDesign.documentHash,
+            isStale: false,
+          }
         : { isStale: true },
     );
     this.replaceLocalRefs(draft, documentJson, thumbnailPath);
     this.context.emitEvent({ type: 'designSynced' });
-    if (winner.conflictCopyId) {
+    if (storedDesign.conflictCopyId) {
       this.context.emitEvent({ type: 'conflictCopy', title });
     }
   }

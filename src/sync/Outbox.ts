@@ -91,7 +91,7 @@ export class Outbox {
         throw error;
       }
       const refusal = createRefusal(error);
-      if (operation.keepsRefused) {
+      if (operation.retainsRefusedEntries) {
         return this.file.updateState(entries =>
           entries.map(entry => (entry.id === id ? { ...entry, refusal } : entry)),
         );

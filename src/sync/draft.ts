@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { refusalSchema } from './syncContext';
 
-/** A design as this device knows it, without its document. */
+/** The local record of a design, without its document. */
 export const draftSchema = designSchema
   .pick({
     id: true,

@@ -5,16 +5,18 @@ import { FLATNESS, type Point } from './shape';
 export const TAU = Math.PI * 2;
 
 function flattenCubic(start: Point, first: Point, second: Point, end: Point): Point[] {
-  const getCurvature = (a: Point, b: Point, c: Point) =>
-    Math.hypot(a[0] - 2 * b[0] + c[0], a[1] - 2 * b[1] + c[1]);
+  const getCurvature = (previous: Point, current: Point, next: Point) =>
+    Math.hypot(previous[0] - 2 * current[0] + next[0], previous[1] - 2 * current[1] + next[1]);
   const curvature = Math.max(getCurvature(start, first, second), getCurvature(first, second, end));
   // Wang's formula for the number of segments that stay within FLATNESS.
   const length = Math.max(1, Math.ceil(Math.sqrt((0.75 * curvature) / FLATNESS)));
   return Array.from({ length }, (_, index) => {
     const t = (index + 1) / length;
-    const u = 1 - t;
+    const complement = 1 - t;
     const getCoordinate = (axis: 0 | 1) =>
-      u ** 3 * start[axis] + 3 * u * t * (u * first[axis] + t * second[axis]) + t ** 3 * end[axis];
+      complement ** 3 * start[axis] +
+      3 * complement * t * (complement * first[axis] + t * second[axis]) +
+      t ** 3 * end[axis];
     return [getCoordinate(0), getCoordinate(1)];
   });
 }

@@ -156,8 +156,8 @@ export function scatterShapes(
       random.getFloat(-size / 2, size / 2),
       random.getFloat(-size / 2, size / 2),
     ]);
-    const point = candidates.reduce((best, next) =>
-      getClearance(next) > getClearance(best) ? next : best,
+    const point = candidates.reduce((farthest, next) =>
+      getClearance(next) > getClearance(farthest) ? next : farthest,
     );
     points.push(point);
     return drawItem(random, index).translate(...point);

@@ -184,13 +184,20 @@ export class Shape {
   }
 
   /** Applies SVG's `matrix(a b c d e f)`. A reflection also restores the winding direction. */
-  private transform(a: number, b: number, c: number, d: number, e = 0, f = 0): Shape {
-    const isReflection = a * d - b * c < 0;
+  private transform(
+    scaleX: number,
+    skewY: number,
+    skewX: number,
+    scaleY: number,
+    translateX = 0,
+    translateY = 0,
+  ): Shape {
+    const isReflection = scaleX * scaleY - skewY * skewX < 0;
     return new Shape(
       this.paths.map(path => {
         const points = path.map(({ x, y }) => ({
-          x: Math.round(a * x + c * y + e),
-          y: Math.round(b * x + d * y + f),
+          x: Math.round(scaleX * x + skewX * y + translateX),
+          y: Math.round(skewY * x + scaleY * y + translateY),
         }));
         return isReflection ? points.reverse() : points;
       }),

@@ -11,7 +11,7 @@ type Colour = Pick<VariantInput, 'colour' | 'colourJa' | 'colourHex'> & { surcha
 
 const WHITE = { colour: 'White', colourJa: 'ホワイト', colourHex: '#FAFAF8' };
 const NATURAL = { colour: 'Natural', colourJa: 'ナチュラル', colourHex: '#EDE3CF' };
-const HEATHER_GREY = { colour: 'Heather grey', colourJa: '杢グレー', colourHex: '#B9BABD' };
+const HEATHER_GRAY = { colour: 'Heather grey', colourJa: '杢グレー', colourHex: '#B9BABD' };
 const PINK = { colour: 'Pink', colourJa: 'ピンク', colourHex: '#F4C6D2' };
 const BLACK = { colour: 'Black', colourJa: 'ブラック', colourHex: '#1C1C1F' };
 const NAVY = { colour: 'Navy', colourJa: 'ネイビー', colourHex: '#1F2A48' };
@@ -52,7 +52,7 @@ export const PRODUCTS: ProductInput[] = [
       [
         WHITE,
         NATURAL,
-        HEATHER_GREY,
+        HEATHER_GRAY,
         PINK,
         { ...BLACK, surchargeJpy: 600 },
         { ...NAVY, surchargeJpy: 600 },

@@ -50,7 +50,7 @@ export const saveDesignRequestSchema = z.object({
   ...writeOriginFields,
   /**
    * Increases with each edit of this design on this device, and never restarts. A request whose
-   * revision is not above the last one received is a retry or was overtaken, and changes nothing.
+   * revision is not above the last one received is a retry or was superseded, and changes nothing.
    */
   deviceRevision: z.int().nonnegative().optional(),
 });

@@ -35,7 +35,7 @@ export function isErrorCode(code: string): code is ErrorCode {
 }
 
 export const errorResponseSchema = z.object({
-  /** An `ErrorCode`; a newer server may return one that this client does not know. */
+  /** An `ErrorCode`; a newer server may return one that this client does not define. */
   code: z.string(),
   /** Technical English. The app shows its own translation of `code` instead. */
   message: z.string(),

@@ -141,9 +141,9 @@ describe('masks', () => {
 
   it('is released by giving the source a second color', () => {
     const document = createMaskedDocument(createIllustration('source', ['#000000', '#000000']));
-    const recolor = colours => updateLayer(document, 'source', { colours }).layers[0];
-    expect(recolor(['#FF0000', '#ff0000']).maskSourceLayerId).toBe('source');
-    expect(recolor(['#FF0000']).maskSourceLayerId).toBeNull();
+    const recolorSource = colours => updateLayer(document, 'source', { colours }).layers[0];
+    expect(recolorSource(['#FF0000', '#ff0000']).maskSourceLayerId).toBe('source');
+    expect(recolorSource(['#FF0000']).maskSourceLayerId).toBeNull();
   });
 
   it.each(['source', 'photo'])('copies both layers of a mask when the %s is duplicated', id => {

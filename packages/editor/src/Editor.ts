@@ -198,7 +198,7 @@ export class Editor {
   }
 
   /** Shows `image` in the layer `replaceLayerId`, or adds it when no layer is named. */
-  placeImage(image: ImageSource, replaceLayerId?: string): boolean {
+  insertOrReplaceImage(image: ImageSource, replaceLayerId?: string): boolean {
     this.commitTransaction();
     return replaceLayerId === undefined
       ? this.addImage(image)

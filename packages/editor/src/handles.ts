@@ -27,7 +27,7 @@ export const HANDLE_IDS = Object.keys(HANDLE_DIRECTIONS) as HandleId[];
 /** The distance from the frame's bottom edge to the center of the rotate handle. */
 export const ROTATE_HANDLE_OFFSET_DP = 40;
 const HANDLE_RADIUS_DP = 22;
-/** A shorter side has no room for three handles. */
+/** A shorter side cannot fit three handles. */
 const MIN_FULL_SIDE_DP = 48;
 
 const CORNER_HANDLES: HandleId[] = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'];
@@ -63,7 +63,7 @@ export function listHandles(layers: readonly Layer[]): HandleId[] {
   return [...CORNER_HANDLES, ...listSideHandles(layer), 'rotate'];
 }
 
-/** Tests whether a frame of this size on screen has room for one of its `handleIds`. */
+/** Tests whether a frame of this size on screen can fit one of its `handleIds`. */
 export function isHandleVisible(
   handleId: HandleId,
   handleIds: readonly HandleId[],

@@ -70,8 +70,8 @@ export function getCascadeOffset({ width, height }: SizePx): Point {
 function findClearPosition<Target extends Layer>(document: DesignDocument, layer: Target) {
   const center = getCenter(getDocumentRect(document));
   const contentBounds = document.layers
-    .filter(other => !other.hidden && !isBackdrop(other, document))
-    .map(other => getFrameBounds(other));
+    .filter(otherLayer => !otherLayer.hidden && !isBackdrop(otherLayer, document))
+    .map(otherLayer => getFrameBounds(otherLayer));
   const clearance = (layer.h + getCascadeOffset(document).y) / 2;
   const getDistance = (y: number) => Math.round(Math.abs(y - center.y));
   return [center.y, ...contentBounds.flatMap(({ y, h }) => [y + h + clearance, y - clearance])]
@@ -83,7 +83,7 @@ function findClearPosition<Target extends Layer>(document: DesignDocument, layer
 
 /**
  * Centers `layer` on the canvas, offset where it would exactly hide a layer of the same size. Text
- * goes below or above the content at the center if there is room.
+ * goes below or above the content at the center if it fits.
  */
 export function positionNewLayer<Target extends Layer>(
   document: DesignDocument,
@@ -98,11 +98,11 @@ export function positionNewLayer<Target extends Layer>(
   const candidates = Array.from({ length: MAX_CASCADE_COUNT }, (_, index) =>
     centerLayer(layer, { x: center.x + step.x * index, y: center.y + step.y * index }),
   );
-  const isVacant = (candidate: Target) =>
-    !document.layers.some(other =>
-      (['x', 'y', 'w', 'h'] as const).every(key => Math.abs(other[key] - candidate[key]) < 1),
+  const isUnoccupied = (candidate: Target) =>
+    !document.layers.some(otherLayer =>
+      (['x', 'y', 'w', 'h'] as const).every(key => Math.abs(otherLayer[key] - candidate[key]) < 1),
     );
-  return candidates.find(isVacant) ?? centerLayer(layer, center);
+  return candidates.find(isUnoccupied) ?? centerLayer(layer, center);
 }
 
 /**

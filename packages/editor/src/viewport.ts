@@ -76,7 +76,7 @@ export function getViewportLimits(content: Rect, viewSize: SizePx): ViewportLimi
   };
 }
 
-/** Limits the pan. The canvas is centered up to the fitted scale, and gains room as it grows. */
+/** Limits the pan. The canvas is centered up to the fitted scale, and its pan range grows with the scale. */
 export function clampViewport(
   viewport: Viewport,
   { content, viewSize, fittedScale }: ViewportLimits,

@@ -52,7 +52,9 @@ function triangulatePanel(panel: Panel, vertices: readonly MeshVertex[]): MeshTr
           [topRight, topLeft, bottomLeft],
           [bottomLeft, bottomRight, topRight],
         ];
-    return panel.isMirrored ? triangles.map(([a, b, c]) => [c, b, a]) : triangles;
+    return panel.isMirrored
+      ? triangles.map(([vertexA, vertexB, vertexC]) => [vertexC, vertexB, vertexA])
+      : triangles;
   });
 }
 

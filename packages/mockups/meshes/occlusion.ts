@@ -17,21 +17,33 @@ interface DepthMap {
   maximums: Float32Array;
 }
 
-function addTo(values: Float32Array, index: number, amount: number): void {
+function accumulateValue(values: Float32Array, index: number, amount: number): void {
   values[index] = (values[index] ?? 0) + amount;
 }
 
-function rasterizeTriangle({ minimums, maximums }: DepthMap, a: Vector3, b: Vector3, c: Vector3) {
-  const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
-  const minX = Math.ceil(Math.min(a.x, b.x, c.x));
-  const maxX = Math.max(a.x, b.x, c.x);
-  const maxY = Math.max(a.y, b.y, c.y);
-  for (let y = Math.ceil(Math.min(a.y, b.y, c.y)); y <= maxY; y++) {
+function rasterizeTriangle(
+  { minimums, maximums }: DepthMap,
+  vertexA: Vector3,
+  vertexB: Vector3,
+  vertexC: Vector3,
+) {
+  const area =
+    (vertexB.x - vertexA.x) * (vertexC.y - vertexA.y) -
+    (vertexC.x - vertexA.x) * (vertexB.y - vertexA.y);
+  const minX = Math.ceil(Math.min(vertexA.x, vertexB.x, vertexC.x));
+  const maxX = Math.max(vertexA.x, vertexB.x, vertexC.x);
+  const maxY = Math.max(vertexA.y, vertexB.y, vertexC.y);
+  for (let y = Math.ceil(Math.min(vertexA.y, vertexB.y, vertexC.y)); y <= maxY; y++) {
     for (let x = minX; x <= maxX; x++) {
-      const weightB = ((x - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) / area;
-      const weightC = ((b.x - a.x) * (y - a.y) - (x - a.x) * (b.y - a.y)) / area;
+      const weightB =
+        ((x - vertexA.x) * (vertexC.y - vertexA.y) - (vertexC.x - vertexA.x) * (y - vertexA.y)) /
+        area;
+      const weightC =
+        ((vertexB.x - vertexA.x) * (y - vertexA.y) - (x - vertexA.x) * (vertexB.y - vertexA.y)) /
+        area;
       if (weightB >= 0 && weightC >= 0 && weightB + weightC <= 1) {
-        const depth = a.z + weightB * (b.z - a.z) + weightC * (c.z - a.z);
+        const depth =
+          vertexA.z + weightB * (vertexB.z - vertexA.z) + weightC * (vertexC.z - vertexA.z);
         const cell = y * DEPTH_MAP_SIZE + x;
         minimums[cell] = Math.min(minimums[cell] ?? depth, depth);
         maximums[cell] = Math.max(maximums[cell] ?? depth, depth);
@@ -58,10 +70,10 @@ function smoothOcclusion({ points, triangles }: ClothMesh, values: Float32Array)
   const weights = new Float32Array(points.length);
   for (const triangle of triangles) {
     for (const { point: target } of triangle) {
-      addTo(weights, target.index, triangle.length);
+      accumulateValue(weights, target.index, triangle.length);
       for (const { point: source } of triangle) {
         for (let channel = 0; channel < OCCLUSION_STRIDE; channel++) {
-          addTo(
+          accumulateValue(
             sums,
             target.index * OCCLUSION_STRIDE + channel,
             values[source.index * OCCLUSION_STRIDE + channel] ?? 0,
@@ -82,10 +94,10 @@ export function computeOcclusion(mesh: ClothMesh): Float32Array {
   const cellsPerMm = (DEPTH_MAP_SIZE / 2 - 3) / radius;
   const projections = mesh.points.map(point => ({ point, position: new Vector3() }));
   const getProjection = (index: number) => projections[index]?.position ?? center;
-  const projectedTriangles = mesh.triangles.map(([a, b, c]) => ({
-    a: getProjection(a.point.index),
-    b: getProjection(b.point.index),
-    c: getProjection(c.point.index),
+  const projectedTriangles = mesh.triangles.map(([vertexA, vertexB, vertexC]) => ({
+    vertexA: getProjection(vertexA.point.index),
+    vertexB: getProjection(vertexB.point.index),
+    vertexC: getProjection(vertexC.point.index),
   }));
   const depthMap = {
     minimums: new Float32Array(DEPTH_MAP_SIZE ** 2),
@@ -110,8 +122,8 @@ export function computeOcclusion(mesh: ClothMesh): Float32Array {
     }
     depthMap.minimums.fill(Infinity);
     depthMap.maximums.fill(-Infinity);
-    for (const { a, b, c } of projectedTriangles) {
-      rasterizeTriangle(depthMap, a, b, c);
+    for (const { vertexA, vertexB, vertexC } of projectedTriangles) {
+      rasterizeTriangle(depthMap, vertexA, vertexB, vertexC);
     }
     for (const { point, position } of projections) {
       normal.copy(point.normal).applyMatrix4(rotation);
@@ -119,13 +131,13 @@ export function computeOcclusion(mesh: ClothMesh): Float32Array {
       const signedWeight = (2 * normal.z) / AXIS_COUNT;
       const offset = point.index * OCCLUSION_STRIDE;
       if (isBlocked(depthMap, position, normal, 1)) {
-        addTo(values, offset, axis.x * signedWeight);
-        addTo(values, offset + 1, axis.y * signedWeight);
-        addTo(values, offset + 2, axis.z * signedWeight);
-        addTo(values, offset + 3, Math.abs(signedWeight));
+        accumulateValue(values, offset, axis.x * signedWeight);
+        accumulateValue(values, offset + 1, axis.y * signedWeight);
+        accumulateValue(values, offset + 2, axis.z * signedWeight);
+        accumulateValue(values, offset + 3, Math.abs(signedWeight));
       }
       if (isBlocked(depthMap, position, normal, -1)) {
-        addTo(values, offset + 4, Math.abs(signedWeight));
+        accumulateValue(values, offset + 4, Math.abs(signedWeight));
       }
     }
   }

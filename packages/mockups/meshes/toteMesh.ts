@@ -225,16 +225,16 @@ function createHandle(tote: Tote, wall: Panel, face: Face): Panel {
         .normalize()
         .applyAxisAngle(direction, lerp(wallAngle, -face * 1.05, twist));
       const thicknessAxis = widthAxis.clone().cross(direction);
-      const [across, outward] = HANDLE_SECTION[column] ?? HANDLE_SECTION[0];
+      const [lateralOffset, outward] = HANDLE_SECTION[column] ?? HANDLE_SECTION[0];
       return {
         position: (isInsideHem ? getAnchor(side, hemHeight).center : arch.getPointAt(ratio))
-          .addScaledVector(widthAxis, across * handleWidth)
+          .addScaledVector(widthAxis, lateralOffset * handleWidth)
           .addScaledVector(thicknessAxis, outward * HANDLE_THICKNESS_MM),
         pattern: new Vector2(
-          across * handleWidth,
+          lateralOffset * handleWidth,
           ratio * archLength + (isInsideHem ? side * hemHeight : 0),
         ),
-        seamDistance: (0.5 - Math.abs(across)) * handleWidth,
+        seamDistance: (0.5 - Math.abs(lateralOffset)) * handleWidth,
         hemDistance: UNSTITCHED_DISTANCE_MM,
       };
     },

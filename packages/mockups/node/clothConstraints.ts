@@ -53,11 +53,11 @@ function createBendConstraint(edge: HalfEdge, twin: HalfEdge): BendConstraint {
 /** Derives the constraints that hold `mesh` to the lengths and flatness of its pattern. */
 export function createClothConstraints(mesh: ClothMesh): ClothConstraints {
   const edges = new Map<string, { edge: HalfEdge; twin?: HalfEdge }>();
-  for (const [a, b, c] of mesh.triangles) {
+  for (const [vertexA, vertexB, vertexC] of mesh.triangles) {
     for (const [start, end, opposite] of [
-      [a, b, c],
-      [b, c, a],
-      [c, a, b],
+      [vertexA, vertexB, vertexC],
+      [vertexB, vertexC, vertexA],
+      [vertexC, vertexA, vertexB],
     ] as const) {
       const edge = {
         start: start.point.position,
@@ -66,7 +66,7 @@ export function createClothConstraints(mesh: ClothMesh): ClothConstraints {
         length: start.pattern.distanceTo(end.pattern),
         startCotangent: getCotangent(start, end, opposite),
         endCotangent: getCotangent(end, start, opposite),
-        isDiagonal: start === c,
+        isDiagonal: start === vertexC,
       };
       const pair = edges.get(`${end.point.index},${start.point.index}`);
       if (pair) {

@@ -35,10 +35,10 @@ function getArmDistance(x: number, y: number, z: number, angle: number): number 
   const offsetY = y - ARM_JOINT.y;
   const directionX = Math.cos(angle);
   const directionY = -Math.sin(angle);
-  const along = clamp(offsetX * directionX + offsetY * directionY, 0, 320);
-  const acrossX = offsetX - along * directionX;
-  const acrossY = offsetY - along * directionY;
-  return Math.sqrt(acrossX * acrossX + acrossY * acrossY + z * z) - (51 - along * 0.025);
+  const axialOffset = clamp(offsetX * directionX + offsetY * directionY, 0, 320);
+  const radialX = offsetX - axialOffset * directionX;
+  const radialY = offsetY - axialOffset * directionY;
+  return Math.sqrt(radialX * radialX + radialY * radialY + z * z) - (51 - axialOffset * 0.025);
 }
 
 /**

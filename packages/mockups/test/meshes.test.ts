@@ -31,9 +31,9 @@ test.each([...SHIRTS, ...TOTES])(
     const { mesh, isPrinted } = createModel(appearance);
     const scaleErrors = mesh.triangles
       .filter(triangle => triangle.every(isPrinted))
-      .flatMap(([a, b, c]) => [
-        [a, b],
-        [b, c],
+      .flatMap(([vertexA, vertexB, vertexC]) => [
+        [vertexA, vertexB],
+        [vertexB, vertexC],
       ])
       .map(([start, end]) =>
         Math.abs(

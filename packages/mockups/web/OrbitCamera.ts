@@ -80,11 +80,11 @@ export class OrbitCamera {
   }
 
   /** Starts turning to `degrees`, and back to the initial height and zoom. */
-  turnTo(degrees: number): void {
+  rotateToAzimuth(degrees: number): void {
     const from = new Spherical().setFromVector3(
       this.camera.position.clone().sub(this.controls.target),
     );
-    const turn =
+    const azimuthDelta =
       MathUtils.euclideanModulo(MathUtils.degToRad(degrees) - from.theta + Math.PI, 2 * Math.PI) -
       Math.PI;
     this.transition = {
@@ -93,7 +93,7 @@ export class OrbitCamera {
         : performance.now(),
       from,
       fromTarget: this.controls.target.clone(),
-      azimuth: from.theta + turn,
+      azimuth: from.theta + azimuthDelta,
     };
     this.onChange();
   }

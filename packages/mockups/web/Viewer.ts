@@ -48,7 +48,7 @@ export class Viewer {
         this.insets = { topInset: command.topInset, bottomInset: command.bottomInset };
         break;
       case 'setAzimuth':
-        this.orbit.turnTo(command.degrees);
+        this.orbit.rotateToAzimuth(command.degrees);
         return;
       case 'captureView':
         this.captureView();

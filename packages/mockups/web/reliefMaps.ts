@@ -56,10 +56,10 @@ function createReliefMap(slopeScale: number, getHeight: (u: number, v: number) =
 /** Jersey: columns of V-shaped loops, with streaks where the yarn varies along a row. */
 export function createKnitMap(): DataTexture {
   return createReliefMap(0.9, (u, v) => {
-    const across = Math.abs(((u * THREADS_PER_TILE) % 1) - 0.5);
-    const loop = Math.cos(2 * Math.PI * (v * THREADS_PER_TILE + 1.6 * across));
+    const lateralOffset = Math.abs(((u * THREADS_PER_TILE) % 1) - 0.5);
+    const loop = Math.cos(2 * Math.PI * (v * THREADS_PER_TILE + 1.6 * lateralOffset));
     return (
-      0.24 * Math.cos(2 * Math.PI * across) +
+      0.24 * Math.cos(2 * Math.PI * lateralOffset) +
       0.2 * loop +
       0.3 * getPeriodicNoise(u, v, 9, THREADS_PER_TILE) +
       0.3 * getPeriodicNoise(u, v, 31, 37)

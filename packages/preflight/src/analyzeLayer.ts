@@ -37,7 +37,7 @@ const BORDER_SAMPLES_PER_SIDE = 16;
 /** Distance of the border samples from the frame's center, as a fraction of its size. */
 const BORDER_SAMPLE_OFFSET = 0.48;
 
-/** What the checks know about a drawn layer. It does not depend on the product's color. */
+/** The measurements of a drawn layer. They do not depend on the product's color. */
 export interface LayerAnalysis {
   layer: Layer;
   /** The layer that gives the ink its outline: the mask source, or `layer` itself. */
@@ -59,10 +59,11 @@ function isTranslucent({ isSmooth, alpha }: InkSample): boolean {
 function listBorderPoints(layer: Layer): Point[] {
   const center = getCenter(layer);
   return Array.from({ length: BORDER_SAMPLES_PER_SIDE }, (_, index) => {
-    const along = ((index + 0.5) / BORDER_SAMPLES_PER_SIDE - 0.5) * 2 * BORDER_SAMPLE_OFFSET;
-    return [-BORDER_SAMPLE_OFFSET, BORDER_SAMPLE_OFFSET].flatMap(across => [
-      { x: center.x + along * layer.w, y: center.y + across * layer.h },
-      { x: center.x + across * layer.w, y: center.y + along * layer.h },
+    const tangentOffset =
+      ((index + 0.5) / BORDER_SAMPLES_PER_SIDE - 0.5) * 2 * BORDER_SAMPLE_OFFSET;
+    return [-BORDER_SAMPLE_OFFSET, BORDER_SAMPLE_OFFSET].flatMap(normalOffset => [
+      { x: center.x + tangentOffset * layer.w, y: center.y + normalOffset * layer.h },
+      { x: center.x + normalOffset * layer.w, y: center.y + tangentOffset * layer.h },
     ]);
   })
     .flat()

@@ -1,7 +1,12 @@
 import type { Point, TextLayer } from '@surimono/document';
 import type { FontRegistry } from './fonts/fontRegistry';
 import { composeText, type Composition } from './layout/composeText';
-import { ALIGNMENT_FACTORS, isArcText, type PlacedLine, type TextLine } from './layout/textBlock';
+import {
+  ALIGNMENT_FACTORS,
+  isArcText,
+  type PositionedLine,
+  type TextLine,
+} from './layout/textBlock';
 import { roundCoordinate, traceOutlines, type TracedOutlines } from './layout/traceOutlines';
 import { createRegistryCache } from './registryCache';
 import { joinText } from './shaping/cluster';
@@ -54,7 +59,7 @@ function getBlockOrigin(layer: TextLayer, { naturalSize }: Composition): Point {
   };
 }
 
-function describeLine(line: PlacedLine, origin: Point, fontSize: number): TextLine {
+function describeLine(line: PositionedLine, origin: Point, fontSize: number): TextLine {
   const convertToFrame = ({ x, y }: Point) => ({
     x: origin.x + x * fontSize,
     y: origin.y + y * fontSize,

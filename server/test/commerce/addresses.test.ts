@@ -29,11 +29,11 @@ it('keeps exactly one default address, listed first', async () => {
 });
 
 it("answers 404 for another member's address and leaves it unchanged", async () => {
-  const [owner, other] = await Promise.all([server.createUser(), server.createUser()]);
+  const [owner, otherMember] = await Promise.all([server.createUser(), server.createUser()]);
   const { body: addresses } = await saveAddress(owner);
 
-  expectError(await saveAddress(other, { name: 'Other' }, addresses[0].id), 404, 'not_found');
-  expectError(await other.delete(`/addresses/${addresses[0].id}`), 404, 'not_found');
+  expectError(await saveAddress(otherMember, { name: 'Other' }, addresses[0].id), 404, 'not_found');
+  expectError(await otherMember.delete(`/addresses/${addresses[0].id}`), 404, 'not_found');
   expect((await owner.get('/addresses')).body).toEqual(addresses);
 });
 

@@ -127,21 +127,25 @@ describe('POST /cart/items', () => {
 
 it("answers 404 for another member's design, render and line", async () => {
   const { line } = await createCustomerWithCart();
-  const other = await createCustomer();
-  const { request } = await other.prepareLine();
+  const otherCustomer = await createCustomer();
+  const { request } = await otherCustomer.prepareLine();
 
   expectError(
-    await other.post('/cart/items', { ...request, designId: line.design.id }),
+    await otherCustomer.post('/cart/items', { ...request, designId: line.design.id }),
     404,
     'not_found',
   );
   expectError(
-    await other.post('/cart/items', { ...request, renderPath: line.request.renderPath }),
+    await otherCustomer.post('/cart/items', { ...request, renderPath: line.request.renderPath }),
     404,
     'upload_not_found',
   );
-  expectError(await other.patch(`/cart/items/${line.item.id}`, { quantity: 1 }), 404, 'not_found');
-  expectError(await other.delete(`/cart/items/${line.item.id}`), 404, 'not_found');
+  expectError(
+    await otherCustomer.patch(`/cart/items/${line.item.id}`, { quantity: 1 }),
+    404,
+    'not_found',
+  );
+  expectError(await otherCustomer.delete(`/cart/items/${line.item.id}`), 404, 'not_found');
 });
 
 it('marks a line outdated by an edit, not by a rename, until its render is replaced', async () => {

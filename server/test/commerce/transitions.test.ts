@@ -108,7 +108,7 @@ it('lets exactly one of a concurrent cancellation and production start succeed',
 
 it("refuses a member the staff route, and another member's order and render", async () => {
   const { customer, order } = await createOrder('paid');
-  const other = await createCustomer();
+  const otherCustomer = await createCustomer();
   const renderUrl = `/media/${order.items[0].renderPath}`;
 
   expectError(
@@ -117,11 +117,11 @@ it("refuses a member the staff route, and another member's order and render", as
     'forbidden',
   );
   for (const response of await Promise.all([
-    other.get(`/orders/${order.id}`),
-    other.get(`/orders/${order.id}/receipt`),
-    other.post(`/orders/${order.id}/cancel`),
-    other.post(`/orders/${order.id}/reorder`),
-    other.get(renderUrl),
+    otherCustomer.get(`/orders/${order.id}`),
+    otherCustomer.get(`/orders/${order.id}/receipt`),
+    otherCustomer.post(`/orders/${order.id}/cancel`),
+    otherCustomer.post(`/orders/${order.id}/reorder`),
+    otherCustomer.get(renderUrl),
   ])) {
     expectError(response, 404, 'not_found');
   }

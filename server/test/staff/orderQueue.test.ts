@@ -20,14 +20,18 @@ const listOrderIds = async query =>
   (await staff.get(`/staff/orders?${new URLSearchParams(query)}`)).body.items.map(({ id }) => id);
 
 test('lists open orders by ship-by date, and counts late orders and sales', async () => {
-  const future = await createPaidOrder({ shipByDate: '2999-01-01' });
-  const late = await createPaidOrder({ shipByDate: '2020-01-01' });
-  const dueToday = await createPaidOrder({ shipByDate: getTokyoDate(new Date()) });
+  const futureOrder = await createPaidOrder({ shipByDate: '2999-01-01' });
+  const overdueOrder = await createPaidOrder({ shipByDate: '2020-01-01' });
+  const dueOrder = await createPaidOrder({ shipByDate: getTokyoDate(new Date()) });
   await setOrderStatus(await createPaidOrder({ shipByDate: '2020-01-01' }), 'cancelled');
-  await setOrderStatus(dueToday, 'in_production');
+  await setOrderStatus(dueOrder, 'in_production');
 
-  expect(await listOrderIds({ queue: 'open' })).toEqual([late.id, dueToday.id, future.id]);
-  expect(await listOrderIds({ queue: 'paid' })).toEqual([late.id, future.id]);
+  expect(await listOrderIds({ queue: 'open' })).toEqual([
+    overdueOrder.id,
+    dueOrder.id,
+    futureOrder.id,
+  ]);
+  expect(await listOrderIds({ queue: 'paid' })).toEqual([overdueOrder.id, futureOrder.id]);
   const { lateCount, dueTodayCount, ...counts } = (await staff.get('/staff/overview')).body;
   // The order due today is late if midnight has passed in Tokyo meanwhile.
   expect([
@@ -80,10 +84,10 @@ test('a bulk move skips the order that a member cancelled, and names the staff m
 
 test('of two staff who start and cancel the same orders at once, one wins each order', async () => {
   const orderIds = [(await createPaidOrder()).id, (await createPaidOrder()).id];
-  const colleague = await server.createUser({ role: 'staff' });
+  const otherStaff = await server.createUser({ role: 'staff' });
   const [started, cancelled] = await Promise.all([
     staff.post('/staff/orders/status', { orderIds, status: 'in_production' }),
-    colleague.post('/staff/orders/status', {
+    otherStaff.post('/staff/orders/status', {
       orderIds: orderIds.toReversed(),
       status: 'cancelled',
     }),
@@ -102,26 +106,26 @@ test('of two staff who start and cancel the same orders at once, one wins each o
 });
 
 test('lists unanswered chats first, until they are answered or resolved', async () => {
-  const [waiting, answered] = [await server.createUser(), await server.createUser()];
+  const [unansweredMember, answeredMember] = [await server.createUser(), await server.createUser()];
   const getThreadUrl = member => `/staff/chat/threads/${member.user.id}`;
   const listThreads = async () =>
     (await staff.get('/staff/chat/threads')).body.items.map(({ userId, isUnanswered }) => [
       userId,
       isUnanswered,
     ]);
-  const { body: first } = await waiting.post('/chat/messages', { body: 'First' });
-  const { body: second } = await waiting.post('/chat/messages', { body: 'Second' });
-  await answered.post('/chat/messages', { body: 'Question' });
-  await staff.post(`${getThreadUrl(answered)}/messages`, { body: 'Answer' });
+  const { body: first } = await unansweredMember.post('/chat/messages', { body: 'First' });
+  const { body: second } = await unansweredMember.post('/chat/messages', { body: 'Second' });
+  await answeredMember.post('/chat/messages', { body: 'Question' });
+  await staff.post(`${getThreadUrl(answeredMember)}/messages`, { body: 'Answer' });
 
-  await staff.post(`${getThreadUrl(waiting)}/resolve`, { sentAt: first.sentAt });
+  await staff.post(`${getThreadUrl(unansweredMember)}/resolve`, { sentAt: first.sentAt });
   expect(await listThreads()).toEqual([
-    [waiting.user.id, true],
-    [answered.user.id, false],
+    [unansweredMember.user.id, true],
+    [answeredMember.user.id, false],
   ]);
-  await staff.post(`${getThreadUrl(waiting)}/resolve`, { sentAt: second.sentAt });
+  await staff.post(`${getThreadUrl(unansweredMember)}/resolve`, { sentAt: second.sentAt });
   expect(await listThreads()).toEqual([
-    [answered.user.id, false],
-    [waiting.user.id, false],
+    [answeredMember.user.id, false],
+    [unansweredMember.user.id, false],
   ]);
 });

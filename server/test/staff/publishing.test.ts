@@ -177,8 +177,8 @@ test('a new print area makes a new variant and format, and takes the old variant
 
   const [original] = await listVariants('Record');
   await staff.put(`/staff/variants/${original.id}`, { ...fields, printAreaMm: { w: 127, h: 127 } });
-  const [retired, replacement] = await listVariants('Record');
-  expect(retired).toEqual({ ...original, active: false });
+  const [deactivatedVariant, replacement] = await listVariants('Record');
+  expect(deactivatedVariant).toEqual({ ...original, active: false });
   expect((await member.get('/formats')).body).toContainEqual(
     expect.objectContaining({ id: replacement.formatId, widthPx: 1500 }),
   );

@@ -134,15 +134,15 @@ test('previews each row, then ships and corrects only what has not changed meanw
     await createOrder(),
     await createOrder({}, 'paid'),
   ];
-  const [fresh, shipped, overtaken, unstarted] = orders;
+  const [unshippedOrder, shipped, conflictingOrder, unstartedOrder] = orders;
   const { body: rows } = await previewImport(
     [
       'Order,Tracking,Carrier',
-      `${fresh.orderNumber},111122223333,ヤマト`,
-      `${fresh.orderNumber},1111-2222-3333,Yamato`,
+      `${unshippedOrder.orderNumber},111122223333,ヤマト`,
+      `${unshippedOrder.orderNumber},1111-2222-3333,Yamato`,
       `${shipped.orderNumber},EJ123456789JP,japan_post`,
-      `${overtaken.orderNumber},222233334444,`,
-      `${unstarted.orderNumber},333344445555,`,
+      `${conflictingOrder.orderNumber},222233334444,`,
+      `${unstartedOrder.orderNumber},333344445555,`,
       `${orderNumber},444455556666,`,
       `${orderNumber},555566667777,`,
       'SM-1,666677778888,',
@@ -159,11 +159,11 @@ test('previews each row, then ships and corrects only what has not changed meanw
     'unknown_order',
   ]);
 
-  await setOrderStatus(overtaken, 'shipped', { trackingNo: '999988887777' });
+  await setOrderStatus(conflictingOrder, 'shipped', { trackingNo: '999988887777' });
   const shipments = [rows[0], rows[2], rows[3]].map(row => ({ ...row, action: row.outcome }));
   expect((await staff.post('/staff/shipments', { shipments })).body).toEqual({
-    changedOrderIds: [fresh.id, shipped.id],
-    skippedOrderIds: [overtaken.id],
+    changedOrderIds: [unshippedOrder.id, shipped.id],
+    skippedOrderIds: [conflictingOrder.id],
   });
   expect(
     (await staff.post('/staff/orders/lookup', { orderIds: orders.map(({ id }) => id) })).body,

@@ -1,5 +1,5 @@
 import {
-  administerServer,
+  withAdminClient,
   createDatabaseIfAbsent,
   dropDatabase,
   getDatabaseUrl,
@@ -44,7 +44,7 @@ async function dropOtherTemplates(client: pg.Client) {
 export function createTestDatabase() {
   const templateName = getTemplateName();
   const name = `surimono_test_${randomBytes(8).toString('hex')}`;
-  return administerServer(getDatabaseUrl(), async client => {
+  return withAdminClient(getDatabaseUrl(), async client => {
     await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
     const { rowCount } = await client.query('select from pg_database where datname = $1', [
       templateName,

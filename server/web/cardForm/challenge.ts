@@ -3,7 +3,7 @@ import { getElement } from './elements';
 
 type ChallengeOutcome = 'authenticated' | 'failed' | 'cancelled';
 
-/** Shows the 3-D Secure page in place of the form until it reports a result or is cancelled. */
+/** Shows the 3-D Secure page in place of the form until it reports a result or is canceled. */
 export function runChallenge(challengeUrl: string): Promise<ChallengeOutcome> {
   const form = getElement('cardForm', HTMLFormElement);
   const section = getElement('challenge', HTMLElement);

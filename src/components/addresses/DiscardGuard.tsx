@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '@/components/common/ConfirmationSheet';
 
-/** Asks before the screen is left while `hasChanges` is true. */
+/** Requires confirmation to leave the screen while `hasChanges` is true. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -20,8 +20,11 @@ export function ToastHost({ children }: PropsWithChildren) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const isBrief = toast.tone === 'success' && !toast.action;
-    const timer = setTimeout(() => setToast(null), isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS);
+    const hasShortDuration = toast.tone === 'success' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      hasShortDuration ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -15,13 +15,13 @@ const STATUS_ICONS = {
   savedOnDevice: CloudOff,
   notSaved: CloudAlert,
 };
-/** With less room than this, only the icon is shown. */
+/** Below this width, only the icon is shown. */
 const MIN_LABELED_WIDTH = 84;
 
 export function SaveStatusLabel({ designId }: { designId: string }) {
   const { t } = useTranslation();
   const status = useSaveStatus(designId);
-  const [hasRoomForLabel, setHasRoomForLabel] = useState(false);
+  const [isLabelVisible, setIsLabelVisible] = useState(false);
   const label = t(`editor.saveStatus.${status}`);
   const tone = status === 'notSaved' ? 'danger' : 'muted';
   return (
@@ -29,11 +29,11 @@ export function SaveStatusLabel({ designId }: { designId: string }) {
       accessible
       role="status"
       aria-label={label}
-      onLayout={event => setHasRoomForLabel(event.nativeEvent.layout.width >= MIN_LABELED_WIDTH)}
+      onLayout={event => setIsLabelVisible(event.nativeEvent.layout.width >= MIN_LABELED_WIDTH)}
       style={styles.status}
     >
       <Icon icon={STATUS_ICONS[status]} tone={tone} size={18} />
-      {hasRoomForLabel && (
+      {isLabelVisible && (
         <ThemedText
           variant="caption"
           tone={tone}

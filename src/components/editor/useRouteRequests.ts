@@ -9,7 +9,7 @@ import { LIGHT_INK_COLOR, useInkColor } from './useInkColor';
 /** Artwork in one color darker than this is black ink, not a color that was chosen for it. */
 const MAX_BLACK_BRIGHTNESS = 0.2;
 
-/** Carries out what other screens ask of the editor through its route, then clears the request. */
+/** Applies the requests that other screens pass as route parameters, then clears those parameters. */
 export function useRouteRequests(): void {
   const editor = useEditor();
   const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
@@ -32,7 +32,7 @@ export function useRouteRequests(): void {
     }
     if (pickedImage) {
       navigation.setParams({ pickedImage: undefined });
-      editor.placeImage(pickedImage.image, pickedImage.replaceLayerId);
+      editor.insertOrReplaceImage(pickedImage.image, pickedImage.replaceLayerId);
     }
     if (pickedArtwork) {
       navigation.setParams({ pickedArtwork: undefined });

@@ -3,7 +3,7 @@ import { formatJpy } from '@surimono/contracts/pricing';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 
-/** Says what has happened to the member's money, unless the order is simply paid. */
+/** Shows the order's payment status, unless it is a completed charge. */
 export function PaymentNotice({ order }: { order: Order }) {
   const { t } = useTranslation();
   const amount = formatJpy(order.totalJpy);

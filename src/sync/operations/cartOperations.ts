@@ -47,7 +47,7 @@ async function sendApprovedLine(
 export const submitApprovedLine = defineOperation({
   kind: 'submitApprovedLine',
   payloadSchema: approvedLineSchema,
-  keepsRefused: true,
+  retainsRefusedEntries: true,
   sendRequest: (line, context) =>
     sendApprovedLine(line, context).catch(error =>
       hasErrorCode(error, 'not_found') ? null : Promise.reject(error),

@@ -15,7 +15,7 @@ export type MessageContent = z.infer<typeof messageContentSchema>;
 export const sendChatMessage = defineOperation({
   kind: 'sendChatMessage',
   payloadSchema: z.object({ conversation: conversationSchema, content: messageContentSchema }),
-  keepsRefused: true,
+  retainsRefusedEntries: true,
   async sendRequest({ conversation, content }, { http, uploads, idempotencyKey }) {
     const { body, orderId } = content;
     const attachmentPath =

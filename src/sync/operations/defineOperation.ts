@@ -17,7 +17,7 @@ export interface Operation<Payload = unknown> {
   kind: string;
   payloadSchema: z.ZodType<Payload>;
   /** Keeps a refused entry for its screen to show. Otherwise it is dropped, and a toast says why. */
-  keepsRefused?: boolean;
+  retainsRefusedEntries?: boolean;
   sendRequest(payload: Payload, context: OperationContext): Promise<unknown>;
 }
 

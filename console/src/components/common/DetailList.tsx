@@ -1,7 +1,7 @@
 import { Box, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-/** Lists labelled values, leaving out those that are absent. */
+/** Lists labeled values, leaving out those that are absent. */
 export function DetailList({ rows }: { rows: [label: string, value: ReactNode][] }) {
   return (
     <Stack component="dl" gap={6} m={0}>

@@ -21,7 +21,7 @@ interface FormDrawerProps<Values, Result> {
   onClose(): void;
 }
 
-/** Saves a form and closes. A failed save keeps the values, and closing with changes asks first. */
+/** Saves a form and closes. A failed save keeps the values, and discarding changes needs confirmation. */
 export function FormDrawer<Values, Result>(
   props: PropsWithChildren<FormDrawerProps<Values, Result>>,
 ) {

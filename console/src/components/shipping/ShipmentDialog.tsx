@@ -17,7 +17,7 @@ const completeShipmentSchema = shipmentSchema.pipe(
 
 interface ShipmentDialogProps {
   order: Order;
-  /** Fixed when the dialog opens, so that it cannot overwrite a colleague's shipment by accident. */
+  /** Fixed when the dialog opens, so that it cannot overwrite a concurrent shipment. */
   isCorrection: boolean;
   onClose(): void;
 }

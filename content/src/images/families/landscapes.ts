@@ -154,15 +154,15 @@ export const SEA: ImageFamily = {
             applySmoothstep(0.042, 0.038, sunDistance) + 0.75 * Math.exp(-sunDistance * 10),
           );
         }
-        const nearness = (y - horizonY) / (height - horizonY);
-        const distance = 1 / (nearness + 0.14);
+        const proximity = (y - horizonY) / (height - horizonY);
+        const distance = 1 / (proximity + 0.14);
         const wave = sampleNoise((x - width / 2) * distance * 5, distance * 19, 4);
         const surface = mixColors(
-          getSkyColor(nearness * 0.8),
+          getSkyColor(proximity * 0.8),
           waterColor,
-          0.52 + nearness * 0.2 - wave * 0.42,
+          0.52 + proximity * 0.2 - wave * 0.42,
         );
-        const reflection = getFalloff(x - sunX, 0, 0.06 + nearness * 0.13);
+        const reflection = getFalloff(x - sunX, 0, 0.06 + proximity * 0.13);
         return mixColors(
           surface,
           lightColor,

@@ -58,13 +58,21 @@ export const MESH_GRADIENT: ImageFamily = {
       sampleCount: 200,
       grain: 5,
       shadePixel(x, y) {
-        const across = applySmoothstep(0, 1, x / width + 0.34 * sampleNoise(x * 0.7, y * 0.8));
-        const down = applySmoothstep(
+        const horizontalRatio = applySmoothstep(
+          0,
+          1,
+          x / width + 0.34 * sampleNoise(x * 0.7, y * 0.8),
+        );
+        const verticalRatio = applySmoothstep(
           0.1,
           0.9,
           y / height + 0.3 * sampleNoise(x * 0.8 + 9, y * 0.6),
         );
-        return mixColors(getTopColor(across), getBottomColor(across), down);
+        return mixColors(
+          getTopColor(horizontalRatio),
+          getBottomColor(horizontalRatio),
+          verticalRatio,
+        );
       },
     };
   },

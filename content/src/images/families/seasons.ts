@@ -141,8 +141,8 @@ export const BLOSSOMS: ImageFamily = {
       ]),
     );
     const blossoms = repeatMarkup(170, (index, depth) => {
-      const along = getFloat() ** 1.3;
-      const [x, y] = [along * width * 0.75, getFloat(-0.03, 0.42 * (1 - along) ** 2 + 0.02)];
+      const progress = getFloat() ** 1.3;
+      const [x, y] = [progress * width * 0.75, getFloat(-0.03, 0.42 * (1 - progress) ** 2 + 0.02)];
       const [centerX, centerY] = index % 3 ? [x, y] : [width - x * 0.7, height - y * 0.7];
       const transform = `${formatTransform(centerX, centerY, getFloat(0.0003, 0.0004 + depth * 0.00025), getFloat(0, 360))} scale(1 ${getFloat(0.75, 1)})`;
       return (

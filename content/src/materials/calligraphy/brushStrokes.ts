@@ -11,8 +11,8 @@ import { repeatShape, Shape } from '../../drawing/shape';
 import { GOLD, INDIGO, INK, RED } from '../colors';
 import { defineDrawings } from '../defineDrawings';
 
-const SAMPLES_ALONG = 260;
-const SAMPLES_ACROSS = 72;
+const SAMPLE_COLUMN_COUNT = 260;
+const SAMPLE_ROW_COUNT = 72;
 
 /**
  * Simulates one pass of an ink brush. Ink density is sampled along and across the path, and its
@@ -22,32 +22,35 @@ const SAMPLES_ACROSS = 72;
 function drawBrushStroke(pathData: string, width: number, dryness: number, endWidth = 0.6): Shape {
   const { sampleNoise } = createRandom(pathData);
   const samplePath = createPathSampler(pathData);
-  const toAcross = (row: number) => (row / SAMPLES_ACROSS - 0.5) * 2.6;
-  const densities = Array.from({ length: SAMPLES_ALONG * SAMPLES_ACROSS }, (_, index) => {
-    const along = (index % SAMPLES_ALONG) / SAMPLES_ALONG;
-    const across = toAcross(Math.floor(index / SAMPLES_ALONG));
-    const paperGrain = sampleNoise(along * 60, across * 11, 2);
-    const bristles = sampleNoise(along * 1.6, across * 3.6 + 20, 3);
-    const headDistance = Math.max(0, 1 - (along - 0.006) / 0.05);
+  const getLateralOffset = (row: number) => (row / SAMPLE_ROW_COUNT - 0.5) * 2.6;
+  const densities = Array.from({ length: SAMPLE_COLUMN_COUNT * SAMPLE_ROW_COUNT }, (_, index) => {
+    const progress = (index % SAMPLE_COLUMN_COUNT) / SAMPLE_COLUMN_COUNT;
+    const lateralOffset = getLateralOffset(Math.floor(index / SAMPLE_COLUMN_COUNT));
+    const paperGrain = sampleNoise(progress * 60, lateralOffset * 11, 2);
+    const bristles = sampleNoise(progress * 1.6, lateralOffset * 3.6 + 20, 3);
+    const headDistance = Math.max(0, 1 - (progress - 0.006) / 0.05);
     const edge =
       1 -
-      Math.hypot(across, headDistance) +
-      0.08 * sampleNoise(along * 9, across, 3) +
+      Math.hypot(lateralOffset, headDistance) +
+      0.08 * sampleNoise(progress * 9, lateralOffset, 3) +
       0.035 * paperGrain;
-    const remainingInk = 0.85 - dryness * (along ** 1.5 + 0.25 * across ** 2) - 1.7 * along ** 16;
+    const remainingInk =
+      0.85 - dryness * (progress ** 1.5 + 0.25 * lateralOffset ** 2) - 1.7 * progress ** 16;
     return Math.min(
       edge * 4,
       remainingInk + 0.85 * bristles + 0.2 * paperGrain,
-      (0.99 - along) * 14 + bristles - 0.7,
+      (0.99 - progress) * 14 + bristles - 0.7,
     );
   });
-  const { coordinates } = contours().size([SAMPLES_ALONG, SAMPLES_ACROSS]).contour(densities, 0);
+  const { coordinates } = contours()
+    .size([SAMPLE_COLUMN_COUNT, SAMPLE_ROW_COUNT])
+    .contour(densities, 0);
   return Shape.fromContours(
     coordinates.flat().map(ring =>
       ring.map(([column = 0, row = 0]) => {
-        const along = column / SAMPLES_ALONG;
-        const pressure = 1 - (1 - endWidth) * along + 0.08 * Math.cos(along * 10);
-        return samplePath(along).getPoint((toAcross(row) * width * pressure) / 2);
+        const progress = column / SAMPLE_COLUMN_COUNT;
+        const pressure = 1 - (1 - endWidth) * progress + 0.08 * Math.cos(progress * 10);
+        return samplePath(progress).getPoint((getLateralOffset(row) * width * pressure) / 2);
       }),
     ),
   );

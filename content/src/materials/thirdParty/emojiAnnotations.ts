@@ -59,7 +59,9 @@ export function loadEmojiAnnotations(): Map<string, Annotation> {
   const japaneseByHexcode = new Map(japaneseEntries.map(entry => [entry.hexcode, entry]));
 
   const annotations = new Map<string, Annotation>();
-  for (const english of englishEntries.toSorted((a, b) => (a.order ?? 0) - (b.order ?? 0))) {
+  for (const english of englishEntries.toSorted(
+    (first, second) => (first.order ?? 0) - (second.order ?? 0),
+  )) {
     const japanese = japaneseByHexcode.get(english.hexcode);
     const subgroup = subgroups[english.subgroup ?? -1] ?? '';
     const category = CATEGORY_PATTERNS.find(([pattern]) => pattern.test(subgroup))?.[1];

@@ -105,7 +105,7 @@ function containSource(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
 }
 
 /** Keeps an image undistorted when its stored size turns out to have another aspect ratio. */
-function adoptSourceSize(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
+function applySourceSize(layer: ImageLayer, sourceSize: SizePx): ImageLayer {
   if (!layer.sourceSize) {
     return containSource(layer, sourceSize);
   }
@@ -135,7 +135,7 @@ export function replaceImageRef(
       return renamed;
     }
     return {
-      ...(sourceSize ? adoptSourceSize(renamed, sourceSize) : renamed),
+      ...(sourceSize ? applySourceSize(renamed, sourceSize) : renamed),
       imageRef: toRef,
       sourceSize: sourceSize ?? renamed.sourceSize,
     };

@@ -42,7 +42,7 @@ export interface GestureHost {
   startGesture(gesture: CanvasGesture, pointers: Pointers): void;
   /** Shows the uncommitted result of a gesture whose `needsRedraw` is set. */
   previewDocument(document: DesignDocument, gesture: LayerGesture): void;
-  /** Called after the gesture was committed or cancelled. */
+  /** Called after the gesture was committed or canceled. */
   endGesture(gesture: CanvasGesture): void;
   /** Called for a single tap on the layer that was already the whole selection. */
   activateLayer(layer: Layer): void;

@@ -43,11 +43,16 @@ export function appendMirror(data: string): string {
 }
 
 /** Evaluates the blossom of `curve`; with three equal parameters, this is a point on it. */
-function evaluateBlossom(curve: CubicCurve, a: number, b: number, c: number): [number, number] {
+function evaluateBlossom(
+  curve: CubicCurve,
+  firstT: number,
+  secondT: number,
+  thirdT: number,
+): [number, number] {
   const [x0, y0, x1, y1, x2, y2, x3, y3] = curve;
-  const weight0 = (1 - a) * (1 - b) * (1 - c);
-  const weight3 = a * b * c;
-  const weight2 = a * b + b * c + a * c - 3 * weight3;
+  const weight0 = (1 - firstT) * (1 - secondT) * (1 - thirdT);
+  const weight3 = firstT * secondT * thirdT;
+  const weight2 = firstT * secondT + secondT * thirdT + firstT * thirdT - 3 * weight3;
   const weight1 = 1 - weight0 - weight2 - weight3;
   return [
     weight0 * x0 + weight1 * x1 + weight2 * x2 + weight3 * x3,

@@ -82,7 +82,7 @@ export const checkContrast: LayerCheck = (analysis, { document, conditions, anal
     return null;
   }
   const getOtherCoverage = createCoverageReader(
-    analyses.filter(other => other !== analysis),
+    analyses.filter(otherAnalysis => otherAnalysis !== analysis),
     ink.bounds,
     getBackgroundAlpha(document),
   );

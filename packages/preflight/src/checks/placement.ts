@@ -63,7 +63,7 @@ function measureInterval(start: number, length: number, areaLength: number) {
 }
 
 /** Resizes an axis-aligned layer to `bounds`. An image is cropped instead of distorted. */
-function resizeLayer(layer: Layer, bounds: Rect): Layer {
+function resizeToBounds(layer: Layer, bounds: Rect): Layer {
   const isQuarterTurned = layer.rotation % 180 !== 0;
   const size = isQuarterTurned ? { w: bounds.h, h: bounds.w } : { w: bounds.w, h: bounds.h };
   const resizedLayer = centerLayer({ ...layer, ...size }, getCenter(bounds));
@@ -122,7 +122,7 @@ export const checkPlacement: LayerCheck = (analysis, context) => {
             code: 'short_bleed',
             layerId: layer.id,
             fix: document =>
-              mapLayers(document, [layer.id], target => resizeLayer(target, extendedBounds)),
+              mapLayers(document, [layer.id], target => resizeToBounds(target, extendedBounds)),
           }
         : null;
     }

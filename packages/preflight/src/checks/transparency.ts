@@ -68,7 +68,7 @@ export const checkTransparency: LayerCheck = (analysis, { document, conditions, 
     return null;
   }
   const getOtherCoverage = createCoverageReader(
-    analyses.filter(other => other !== analysis),
+    analyses.filter(otherAnalysis => otherAnalysis !== analysis),
     ink.bounds,
     getBackgroundAlpha(document),
   );

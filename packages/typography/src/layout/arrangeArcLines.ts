@@ -8,7 +8,12 @@ import {
 } from '@surimono/document';
 import { createTranslation, multiplyMatrices } from '../matrix';
 import type { Line } from './breakLines';
-import { ALIGNMENT_FACTORS, getOuterLeading, type PlacedLine, type TextBlock } from './textBlock';
+import {
+  ALIGNMENT_FACTORS,
+  getOuterLeading,
+  type PositionedLine,
+  type TextBlock,
+} from './textBlock';
 
 /**
  * The arc of one line. `radius` is negative when the text sags; angles are
@@ -69,7 +74,7 @@ function computeLineArcs(lines: readonly Line[], layer: TextLayer): LineArc[] {
   });
 }
 
-function placeLine(lineArc: LineArc, center: Point): PlacedLine {
+function positionLine(lineArc: LineArc, center: Point): PositionedLine {
   const { line, radius, startAngle, endAngle } = lineArc;
   return {
     clusters: line.items.map(({ cluster, offset }) => {
@@ -102,6 +107,6 @@ export function arrangeArcLines(lines: readonly Line[], layer: TextLayer): TextB
   return {
     w: bounds.w,
     h: bounds.h + 2 * outerLeading,
-    lines: lineArcs.map(lineArc => placeLine(lineArc, center)),
+    lines: lineArcs.map(lineArc => positionLine(lineArc, center)),
   };
 }

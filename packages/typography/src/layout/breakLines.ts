@@ -21,7 +21,7 @@ interface BreakOptions {
   maxLength: number;
   letterSpacing: number;
   /** Whether a line ends early rather than inside a Japanese phrase. */
-  keepsPhrases: boolean;
+  preservesPhrases: boolean;
 }
 
 /** The fraction of `maxLength` that a line keeps when it ends early for a phrase. */
@@ -49,9 +49,9 @@ function getNextOffset(previous: LineItem | undefined, next: Cluster, letterSpac
  */
 function findBreakIndex(
   items: readonly LineItem[],
-  { maxLength, keepsPhrases }: BreakOptions,
+  { maxLength, preservesPhrases }: BreakOptions,
 ): number {
-  const minPhraseOffset = keepsPhrases ? maxLength * MIN_PHRASE_LINE_FILL : Infinity;
+  const minPhraseOffset = preservesPhrases ? maxLength * MIN_PHRASE_LINE_FILL : Infinity;
   let opportunityIndex: number | undefined;
   let forcedBreakIndex: number | undefined;
   for (let index = items.length - 1; index > 0; index--) {

@@ -25,7 +25,7 @@ function composeAtSize(layer: TextLayer, shapedText: ShapedText, fontSize: numbe
   const lines = breakLines(shapedText.paragraphs, {
     maxLength: isWrapped ? frameLength / fontSize : Infinity,
     letterSpacing: layer.letterSpacing,
-    keepsPhrases: layer.align !== 'start',
+    preservesPhrases: layer.align !== 'start',
   });
   const isCurved = isArcText(layer) && lines.some(line => line.length > 0);
   const block = isCurved ? arrangeArcLines(lines, layer) : arrangeStraightLines(lines, layer);

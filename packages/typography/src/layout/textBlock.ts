@@ -10,13 +10,13 @@ export interface TextLine {
   spine: string;
 }
 
-export interface PlacedCluster {
+export interface PositionedCluster {
   cluster: Cluster;
   matrix: Matrix;
 }
 
-export interface PlacedLine {
-  clusters: PlacedCluster[];
+export interface PositionedLine {
+  clusters: PositionedCluster[];
   box: Rect;
   /** Consecutive points are joined by segments, or by arcs of at most 180° when `radius` is not 0. */
   spinePoints: Point[];
@@ -28,7 +28,7 @@ export interface PlacedLine {
 export interface TextBlock {
   w: number;
   h: number;
-  lines: PlacedLine[];
+  lines: PositionedLine[];
 }
 
 /** The fraction of the spare length that precedes a line. */

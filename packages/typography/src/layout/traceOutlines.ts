@@ -1,7 +1,7 @@
 import type { Rect } from '@surimono/document';
 import type { GlyphOutline } from '../fonts/glyphOutline';
 import { multiplyMatrices, type Matrix } from '../matrix';
-import type { PlacedCluster } from './textBlock';
+import type { PositionedCluster } from './textBlock';
 
 export interface ColorLayer {
   pathData: string;
@@ -27,7 +27,7 @@ export function roundCoordinate(value: number): number {
 
 /** Converts `clusters` to SVG path data, applying `transform` after their own matrices. */
 export function traceOutlines(
-  clusters: readonly PlacedCluster[],
+  clusters: readonly PositionedCluster[],
   transform: Matrix,
 ): TracedOutlines {
   let left = Infinity;
@@ -58,9 +58,9 @@ export function traceOutlines(
 
   const glyphPaths: string[] = [];
   const colorLayers: ColorLayer[] = [];
-  for (const placedCluster of clusters) {
-    const clusterTransform = multiplyMatrices(transform, placedCluster.matrix);
-    for (const { outline, matrix } of placedCluster.cluster.outlines) {
+  for (const positionedCluster of clusters) {
+    const clusterTransform = multiplyMatrices(transform, positionedCluster.matrix);
+    for (const { outline, matrix } of positionedCluster.cluster.outlines) {
       const pathData = traceOutline(outline, multiplyMatrices(clusterTransform, matrix));
       if (outline.color) {
         colorLayers.push({ pathData, color: outline.color });

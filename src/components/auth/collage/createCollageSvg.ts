@@ -10,7 +10,7 @@ import {
   drawRiceBall,
   drawWaves,
   INK,
-  placeShape,
+  positionShape,
 } from './motifs';
 
 const TILE = { width: 112, height: 136, gap: 9, radius: 14 };
@@ -33,7 +33,7 @@ function drawProduct(type: keyof typeof PRODUCTS, color: string, motif: string):
   const scale = Math.min((TILE.width - 8) / bounds.w, (TILE.height - 16) / bounds.h);
   const drawing = [
     ...basePaths.map(drawMockupPath),
-    placeShape(
+    positionShape(
       printArea.x + printArea.w / 2,
       printArea.y + printArea.h / 2,
       printArea.w / 92,
@@ -41,7 +41,7 @@ function drawProduct(type: keyof typeof PRODUCTS, color: string, motif: string):
     ),
     ...shadingPaths.map(drawMockupPath),
   ].join('');
-  return placeShape(
+  return positionShape(
     -(bounds.x + bounds.w / 2) * scale,
     -(bounds.y + bounds.h / 2) * scale,
     scale,
@@ -102,7 +102,7 @@ export function createCollageSvg(): string {
   const columns = listColumns();
   const tiles = columns.flatMap((column, columnIndex) =>
     column.tiles.map(([background, drawing], rowIndex) =>
-      placeShape(
+      positionShape(
         (columnIndex - (columns.length - 1) / 2) * (width + gap),
         column.offset + rowIndex * (height + gap),
         1,

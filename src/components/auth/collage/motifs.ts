@@ -18,14 +18,14 @@ function repeatShape(count: number, drawShape: (index: number) => string): strin
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
 }
 
-function repeatAround(count: number, shape: string): string {
+function repeatRadially(count: number, shape: string): string {
   return repeatShape(
     count,
     index => `<g transform="rotate(${(index * 360) / count})">${shape}</g>`,
   );
 }
 
-export function placeShape(x: number, y: number, scale: number, shape: string): string {
+export function positionShape(x: number, y: number, scale: number, shape: string): string {
   return `<g transform="translate(${x} ${y}) scale(${scale})">${shape}</g>`;
 }
 
@@ -68,9 +68,9 @@ function drawBurst(outerColor: string, innerColor: string): string {
 
 export function drawFireworks(): string {
   return [
-    placeShape(-10, -22, 0.92, drawBurst(INK.yellow, INK.pink)),
-    placeShape(29, 36, 0.56, drawBurst(INK.pink, INK.white)),
-    placeShape(-28, 46, 0.4, drawBurst(INK.mint, INK.yellow)),
+    positionShape(-10, -22, 0.92, drawBurst(INK.yellow, INK.pink)),
+    positionShape(29, 36, 0.56, drawBurst(INK.pink, INK.white)),
+    positionShape(-28, 46, 0.4, drawBurst(INK.mint, INK.yellow)),
   ].join('');
 }
 
@@ -106,25 +106,30 @@ export function drawWaves(): string {
     repeatShape(3 - (row % 2), column => {
       const color = (row * 2 + column) % 7 === 3 ? INK.magenta : INK.blue;
       const wave = drawCircle(0, 0, radius, color) + strokePath(arcs, INK.cream, 2);
-      return placeShape((column * 2 - 2 + (row % 2)) * radius, -58 + (row * radius) / 2, 1, wave);
+      return positionShape(
+        (column * 2 - 2 + (row % 2)) * radius,
+        -58 + (row * radius) / 2,
+        1,
+        wave,
+      );
     }),
   );
 }
 
 export function drawCamellia(petalColor: string): string {
   return [
-    repeatAround(2, fillPath('M14-14Q20-48 48-44Q50-16 14-14Z', INK.green)),
-    repeatAround(5, drawCircle(0, -18, 19, petalColor)),
+    repeatRadially(2, fillPath('M14-14Q20-48 48-44Q50-16 14-14Z', INK.green)),
+    repeatRadially(5, drawCircle(0, -18, 19, petalColor)),
     drawCircle(0, 0, 7, INK.yellow),
-    repeatAround(5, strokePath('M0-12h.1M0 12h.1', INK.yellow, 4)),
+    repeatRadially(5, strokePath('M0-12h.1M0 12h.1', INK.yellow, 4)),
   ].join('');
 }
 
 export function drawCamellias(): string {
   return [
-    placeShape(-22, -36, 0.7, drawCamellia(INK.magenta)),
-    placeShape(32, 4, 0.56, drawCamellia(INK.white)),
-    placeShape(-20, 42, 0.62, drawCamellia(INK.vermilion)),
+    positionShape(-22, -36, 0.7, drawCamellia(INK.magenta)),
+    positionShape(32, 4, 0.56, drawCamellia(INK.white)),
+    positionShape(-20, 42, 0.62, drawCamellia(INK.vermilion)),
   ].join('');
 }
 
@@ -145,7 +150,7 @@ export function drawGoldfish(): string {
 
 export function drawRiceBall(): string {
   return [
-    repeatAround(12, fillPath('M0 0L-14-100H14Z', INK.vermilion)),
+    repeatRadially(12, fillPath('M0 0L-14-100H14Z', INK.vermilion)),
     fillPath(
       'M-14-30Q0-48 14-30Q30-10 39 14Q44 36 22 36H-22Q-44 36-39 14Q-30-10-14-30Z',
       INK.white,

@@ -17,7 +17,7 @@ interface CanvasControlsProps {
   view: CanvasViewport;
 }
 
-/** What floats over the canvas. An open panel leaves little room, so it hides most of this. */
+/** The controls that overlay the canvas. An open panel shrinks the canvas, so it hides most of them. */
 export function CanvasControls({ pageRect, feedback, view }: CanvasControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -30,7 +30,7 @@ interface SelectionActionsProps {
   view: CanvasViewport;
 }
 
-/** The bar that floats above the selection, or below it when there is no room. */
+/** The bar that floats above the selection, or below it if it does not fit above. */
 export function SelectionActions({
   isLocked,
   feedback: { selectionFrame, activeGesture },

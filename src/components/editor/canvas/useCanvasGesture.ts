@@ -30,10 +30,13 @@ export function useCanvasGesture(scene: Scene, view: CanvasViewport, feedback: C
       createGestureHost(editor, scene, view, feedback),
     );
     const { activeGesture, showGesture } = feedback;
-    const reportDown = (pointers: Pointers) => controller.handlePointerDown(pointers);
-    const reportMove = (pointers: Pointers) => controller.handlePointerMove(pointers);
-    const reportUp = (pointers: Pointers, remainingPointers: Pointers | null, timeMs: number) =>
-      controller.handlePointerUp(pointers, remainingPointers, timeMs);
+    const reportPointerDown = (pointers: Pointers) => controller.handlePointerDown(pointers);
+    const reportPointerMove = (pointers: Pointers) => controller.handlePointerMove(pointers);
+    const reportPointerUp = (
+      pointers: Pointers,
+      remainingPointers: Pointers | null,
+      timeMs: number,
+    ) => controller.handlePointerUp(pointers, remainingPointers, timeMs);
     const reportCancel = () => controller.cancel();
 
     return Gesture.Manual()
@@ -43,7 +46,7 @@ export function useCanvasGesture(scene: Scene, view: CanvasViewport, feedback: C
         const pointers = createPointers(nextTouches);
         if (pointers && nextTouches.length > touches.get().length) {
           touches.set(nextTouches);
-          scheduleOnRN(reportDown, pointers);
+          scheduleOnRN(reportPointerDown, pointers);
         }
       })
       .onTouchesMove(({ changedTouches }) => {
@@ -56,7 +59,7 @@ export function useCanvasGesture(scene: Scene, view: CanvasViewport, feedback: C
           showGesture(gesture, pointers);
         }
         if (pointers && (!gesture || (gesture.kind !== 'viewport' && gesture.needsRedraw))) {
-          scheduleOnRN(reportMove, pointers);
+          scheduleOnRN(reportPointerMove, pointers);
         }
       })
       .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
@@ -67,7 +70,7 @@ export function useCanvasGesture(scene: Scene, view: CanvasViewport, feedback: C
         if (pointers && remainingTouches.length < lastTouches.length) {
           touches.set(remainingTouches);
           activeGesture.set(null);
-          scheduleOnRN(reportUp, pointers, createPointers(remainingTouches), Date.now());
+          scheduleOnRN(reportPointerUp, pointers, createPointers(remainingTouches), Date.now());
         }
         if (numberOfTouches === 0) {
           stateManager.end();

@@ -35,9 +35,9 @@ export function GradientStopsBar({
   const { LinearGradient } = usePlatform();
   const [width, setWidth] = useState(0);
   const touchedIndexRef = useRef(0);
-  const travel = Math.max(1, width - TOUCH_TARGET_SIZE);
+  const trackLength = Math.max(1, width - TOUCH_TARGET_SIZE);
   const getOffset = ({ x }: Point) =>
-    Math.round(((x - TOUCH_TARGET_SIZE / 2) / travel) * 100) / 100;
+    Math.round(((x - TOUCH_TARGET_SIZE / 2) / trackLength) * 100) / 100;
 
   function moveStop(index: number, offset: number) {
     onSelect(index);
@@ -96,7 +96,7 @@ export function GradientStopsBar({
                   },
                 ],
               })}
-              style={[styles.stop, { left: offset * travel }]}
+              style={[styles.stop, { left: offset * trackLength }]}
             >
               <SliderThumb color={color} style={index === selectedIndex && styles.selectedThumb} />
             </View>

@@ -39,7 +39,7 @@ export function PanelSlider({
   const styles = useStyles();
   const { LinearGradient } = usePlatform();
   const [width, setWidth] = useState(0);
-  const travel = Math.max(1, width - THUMB_SIZE);
+  const trackLength = Math.max(1, width - THUMB_SIZE);
   const range = maximum - minimum;
 
   function changeValue(rawValue: number) {
@@ -49,9 +49,10 @@ export function PanelSlider({
 
   const gesture = useScrubGesture({
     axes: 'horizontal',
-    onDrag: ({ x }) => changeValue(minimum + ((x - THUMB_SIZE / 2) / travel) * range),
+    onDrag: ({ x }) => changeValue(minimum + ((x - THUMB_SIZE / 2) / trackLength) * range),
   });
-  const getOffset = (position: number) => clampNumber((position - minimum) / range, 0, 1) * travel;
+  const getOffset = (position: number) =>
+    clampNumber((position - minimum) / range, 0, 1) * trackLength;
   const thumbOffset = getOffset(value);
   const zeroOffset = getOffset(0);
 

@@ -13,9 +13,9 @@ function createStops(color: string): GradientStop[] {
   const start = colord(color);
   const { s, l } = start.toHsl();
   const isNeutral = s < 15 || l < 12 || l > 95;
-  const neutralPartner = start.isDark() ? '#7A3FC9' : '#FFB8D2';
+  const neutralEndColor = start.isDark() ? '#7A3FC9' : '#FFB8D2';
   const end = isNeutral
-    ? neutralPartner
+    ? neutralEndColor
     : start
         .rotate(-35)
         .lighten(l > 70 ? -0.05 : 0.12)

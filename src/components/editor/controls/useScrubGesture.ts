@@ -14,7 +14,7 @@ interface ScrubOptions {
   onTap?(point: Point): void;
 }
 
-/** Reports touches in the control's coordinates. A drag is one undo step, or none if cancelled. */
+/** Reports touches in the control's coordinates. A drag is one undo step, or none if canceled. */
 export function useScrubGesture({ axes, onTouch, onDrag, onTap = onDrag }: ScrubOptions) {
   const editor = useEditor();
   const drag = Gesture.Pan()

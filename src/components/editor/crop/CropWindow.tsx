@@ -35,8 +35,8 @@ export function CropWindow({ layer, onChange }: { layer: ImageLayer; onChange(cr
   const { uri } = useRenderedImage(
     useCallback<ImageRender>(
       (renderer, signal) => {
-        const wholeImage = createLayer('image', { x: 0, y: 0, w: 1, h: 1, imageRef });
-        return renderLayerPreview(renderer, wholeImage, { sidePx: PREVIEW_SIDE_PX, signal });
+        const uncroppedLayer = createLayer('image', { x: 0, y: 0, w: 1, h: 1, imageRef });
+        return renderLayerPreview(renderer, uncroppedLayer, { sidePx: PREVIEW_SIDE_PX, signal });
       },
       [imageRef],
     ),

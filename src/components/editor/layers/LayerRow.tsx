@@ -29,7 +29,7 @@ export const LayerRow = memo(({ layer }: { layer: Layer }) => {
   const maskRole = isMaskSource ? 'maskSource' : getMaskSourceId(layer) && 'maskTarget';
   const role = maskRole || (layer.groupId && 'grouped');
   // This gesture never activates: it starts the drag on touch, and the list's own pan follows it.
-  const gripGesture = Gesture.Pan()
+  const dragHandleGesture = Gesture.Pan()
     .runOnJS(true)
     .manualActivation(true)
     .onBegin(() => startDrag());
@@ -42,7 +42,7 @@ export const LayerRow = memo(({ layer }: { layer: Layer }) => {
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
-      <GestureDetector gesture={gripGesture}>
+      <GestureDetector gesture={dragHandleGesture}>
         <View role="img" aria-label={t('editor.layers.reorder', { name })} style={styles.grip}>
           <Icon icon={GripVertical} tone="muted" />
         </View>

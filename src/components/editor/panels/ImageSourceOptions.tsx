@@ -41,7 +41,7 @@ export function ImageSourceOptions({ replaceLayerId, onFinish }: ImageSourceOpti
 
   async function importFromDevice(source: PickerSource) {
     const image = await importImage(source);
-    if (image && editor.placeImage(image, replaceLayerId)) {
+    if (image && editor.insertOrReplaceImage(image, replaceLayerId)) {
       onFinish();
     }
   }

@@ -9,7 +9,7 @@ export function ImagesPanel({ replaceLayerId }: { replaceLayerId?: string }) {
       header={
         <ImageSourceOptions replaceLayerId={replaceLayerId} onFinish={() => editor.closeTool()} />
       }
-      onChoose={image => editor.placeImage(image, replaceLayerId) && editor.closeTool()}
+      onChoose={image => editor.insertOrReplaceImage(image, replaceLayerId) && editor.closeTool()}
     />
   );
 }

@@ -16,11 +16,11 @@ interface RepeatButtonProps {
 /** A button that repeats while it is held. The repeats are one undo step. */
 export function RepeatButton({ icon, label, onPress }: RepeatButtonProps) {
   const editor = useEditor();
-  const [isHeld, setIsHeld] = useState(false);
+  const [isPressed, setIsPressed] = useState(false);
   const repeatPress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (isHeld) {
+    if (isPressed) {
       editor.beginTransaction();
       repeatPress();
       const timer = setInterval(() => repeatPress(), REPEAT_INTERVAL_MS);
@@ -29,7 +29,7 @@ export function RepeatButton({ icon, label, onPress }: RepeatButtonProps) {
         editor.commitTransaction();
       };
     }
-  }, [editor, isHeld]);
+  }, [editor, isPressed]);
 
   return (
     <IconButton
@@ -37,8 +37,8 @@ export function RepeatButton({ icon, label, onPress }: RepeatButtonProps) {
       label={label}
       variant="tonal"
       onPress={onPress}
-      onLongPress={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
+      onLongPress={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
       style={styles.button}
     />
   );

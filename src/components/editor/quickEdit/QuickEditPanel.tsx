@@ -8,7 +8,7 @@ import { QuickEditPhoto } from './QuickEditPhoto';
 import { QuickEditText } from './QuickEditText';
 
 /** Numbers `layers` from the top of the design to its bottom. */
-function numberLayers(layers: (TextLayer | ImageLayer)[]) {
+function enumerateLayers(layers: (TextLayer | ImageLayer)[]) {
   return layers
     .filter(layer => !layer.locked && !layer.hidden)
     .sort((first, second) => first.y - second.y || first.x - second.x)
@@ -20,8 +20,8 @@ export function QuickEditPanel() {
   const { t } = useTranslation();
   const layers = useEditorState(state => state.document.layers);
   const rows = [
-    ...numberLayers(layers.filter(layer => layer.type === 'text')),
-    ...numberLayers(layers.filter(layer => layer.type === 'image')),
+    ...enumerateLayers(layers.filter(layer => layer.type === 'text')),
+    ...enumerateLayers(layers.filter(layer => layer.type === 'image')),
   ].sort((first, second) => first.layer.y - second.layer.y);
   return (
     <FlatList

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
 import { useUrlField } from './useUrlField';
 
-/** Asks for the address of a new QR code. */
+/** Prompts for the URL of a new QR code. */
 export function QrCodeForm({ onSubmit }: { onSubmit(url: string): void }) {
   const { t } = useTranslation();
   const { invalidMessage, ...fieldProps } = useUrlField();

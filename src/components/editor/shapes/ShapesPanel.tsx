@@ -20,7 +20,7 @@ export function ShapesPanel() {
   const { t } = useTranslation();
   const editor = useEditor();
   const { LinearGradient } = usePlatform();
-  const [isAskingForUrl, setIsAskingForUrl] = useState(false);
+  const [isUrlFormOpen, setIsUrlFormOpen] = useState(false);
   const { document } = editor.getState();
 
   function insertLayer(layer: Layer) {
@@ -40,7 +40,7 @@ export function ShapesPanel() {
 
   return (
     <PanelScrollView>
-      {isAskingForUrl ? (
+      {isUrlFormOpen ? (
         <QrCodeForm
           onSubmit={url => insertLayer(createShapeLayer(document, { shape: 'qrCode', url }))}
         />
@@ -59,7 +59,7 @@ export function ShapesPanel() {
                 style={styles.gradient}
               />
             </PanelAction>
-            <PanelAction label={t('editor.shapes.qrCode')} onPress={() => setIsAskingForUrl(true)}>
+            <PanelAction label={t('editor.shapes.qrCode')} onPress={() => setIsUrlFormOpen(true)}>
               <Icon icon={QrCode} size={PREVIEW_SIZE} />
             </PanelAction>
           </PanelRow>

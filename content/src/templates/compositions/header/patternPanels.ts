@@ -48,8 +48,8 @@ export const PATTERN_PANELS = defineComposition({
   draw(canvas, variant) {
     const { textColor, cornerRadius } = variant;
     canvas.setBackground(WHITE);
-    variant.panels.forEach(([patternKey, groundColor, patternColor], index) => {
-      canvas.addRect([index * 300, 0, 300, 500], groundColor);
+    variant.panels.forEach(([patternKey, backgroundColor, patternColor], index) => {
+      canvas.addRect([index * 300, 0, 300, 500], backgroundColor);
       canvas.addPattern([patternKey, patternColor], [index * 300, 0, 300, 500], variant.tileWidth);
     });
     canvas.addRect([400, 120, 700, 260], '#FFFBF2', { cornerRadius });
