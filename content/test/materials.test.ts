@@ -1,3 +1,4 @@
+import { containsJapanese } from '@surimono/contracts/kana';
 import { artworkSchema } from '@surimono/document';
 import { loadFontFile } from '@surimono/fonts/node';
 import { create as createFont } from 'fontkit';
@@ -7,7 +8,6 @@ import { MATERIAL_CATEGORIES } from '../src/materials/categories';
 import { loadMaterialLibrary } from '../src/materials/materialLibrary';
 import { ORIGINAL_MATERIALS } from '../src/materials/originals/originalMaterials';
 
-const JAPANESE_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const { definitions, getMaterial } = await loadMaterialLibrary();
 const calligraphy = definitions.filter(({ kind }) => kind === 'calligraphy');
 const words = WORD_GROUPS.flatMap(group => group.words);
@@ -56,7 +56,7 @@ describe('material library', () => {
         !/[a-z]/i.test(name) ||
         !nameJa ||
         !/[a-z]/.test(tags.join()) ||
-        !JAPANESE_SCRIPT.test(tags.join()),
+        !containsJapanese(tags.join()),
     );
     expect(incompleteKeys).toEqual([]);
   });

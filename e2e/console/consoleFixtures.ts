@@ -1,6 +1,7 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Locator, BrowserContext, Page } from '@playwright/test';
 import { startTestStack, type TestStackAddresses } from '@surimono/dev/testStack';
 import type { Member } from '../support/apiClient';
+import { getButton } from '../support/controls';
 import { test as appTest } from '../support/fixtures';
 
 /** Opens the console in a new desktop-sized page, signed in as `staff` if that is given. */
@@ -30,8 +31,8 @@ export function getDialog(page: Page) {
   return page.getByRole('dialog').last();
 }
 
-export function clickButton(scope: Pick<Page, 'getByRole'>, name: string) {
-  return scope.getByRole('button', { name, exact: true }).click();
+export function clickButton(scope: Page | Locator, name: string) {
+  return getButton(scope, name).click();
 }
 
 /** Waits until the dialog has taken the focus, which would otherwise interrupt typing. */

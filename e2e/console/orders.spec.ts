@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { tapButton } from '../support/controls';
+import { receiveDeviceFile } from '../support/deviceFiles';
 import { expect } from '../support/fixtures';
 import { openCart, seedCartItem, seedOrder } from '../support/ordering';
 import { clickButton, createTextFile, openSection, test } from './consoleFixtures';
@@ -25,11 +25,7 @@ async function openSheet(page, name) {
 }
 
 async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 0 }),
-    clickButton(page, buttonName),
-  ]);
-  return readFile(await download.path());
+  return (await receiveDeviceFile(page, () => clickButton(page, buttonName))).bytes;
 }
 
 test('acceptance 10: an order shipped in the console shows shipped and its number in the app', async ({

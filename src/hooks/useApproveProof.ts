@@ -1,3 +1,4 @@
+import { truncateText } from '@surimono/contracts/fields';
 import {
   MAX_ACKNOWLEDGED_WARNING_COUNT,
   productSummarySchema,
@@ -40,8 +41,7 @@ export function useApproveProof({
 
   function describeWarning({ code, layerId }: PrintWarning) {
     const layer = findLayer(document, layerId);
-    const layerName =
-      layer && Array.from(getLayerName(layer)).slice(0, MAX_LAYER_NAME_LENGTH).join('');
+    const layerName = layer && truncateText(getLayerName(layer), MAX_LAYER_NAME_LENGTH);
     return { code, layerName: layerName ?? null };
   }
 

@@ -1,3 +1,4 @@
+import { truncateText } from '@surimono/contracts/fields';
 import type { Layer } from '@surimono/document';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 const MAX_NAME_LENGTH = 24;
 
 function abbreviateText(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
-  const name = characters.slice(0, MAX_NAME_LENGTH).join('');
-  return characters.length > MAX_NAME_LENGTH ? `${name}…` : name;
+  const line = text.replace(/\s+/g, ' ').trim();
+  const name = truncateText(line, MAX_NAME_LENGTH);
+  return name === line ? name : `${name}…`;
 }
 
 /** Returns a function that names a layer for the member: by its text, or by what it is. */

@@ -1,7 +1,8 @@
 import { BLEED_MM, convertMmToPx } from '@surimono/document';
 import { Editor } from '@surimono/editor';
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAttemptCount } from './useAttemptCount';
 import { useFontRegistry } from './useFontRegistry';
 import { useShowError } from './useShowError';
 import { useSyncEvent } from './useSyncEvent';
@@ -11,7 +12,7 @@ export function useOpenDesign(designId: string) {
   const { designs, uploads } = useWorkspace();
   const fonts = useFontRegistry();
   const reportError = useEffectEvent(useShowError());
-  const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [attemptCount, retry] = useAttemptCount();
   const [result, setResult] = useState<{ designId: string; editor?: Editor; error?: unknown }>();
   const { editor, error } = result?.designId === designId ? result : {};
 

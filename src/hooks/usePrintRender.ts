@@ -1,7 +1,8 @@
 import type { DesignDocument, SizeMm } from '@surimono/document';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAttemptCount } from './useAttemptCount';
 
 interface RenderState {
   document: DesignDocument;
@@ -19,7 +20,7 @@ export function usePrintRender(document: DesignDocument, { w, h }: SizeMm) {
   const renderer = useDesignRenderer();
   const { uploads, outbox } = useWorkspace();
   const [state, setState] = useState<RenderState>();
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [attemptCount, retry] = useAttemptCount();
 
   useEffect(() => {
     const controller = new AbortController();
@@ -69,7 +70,7 @@ export function usePrintRender(document: DesignDocument, { w, h }: SizeMm) {
     progress: currentState?.progress ?? 0,
     renderRef: currentState?.renderRef,
     error: currentState?.error,
-    retry: useCallback(() => setAttemptCount(count => count + 1), []),
+    retry,
   };
 }
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import type { DesignRenderer } from '@/rendering/DesignRenderer';
+import { useAttemptCount } from './useAttemptCount';
 import { useIsOnline } from './useIsOnline';
 
 export type ImageRender = (renderer: DesignRenderer, signal: AbortSignal) => Promise<string>;
@@ -16,7 +17,7 @@ export function useRenderedImage(render: ImageRender | undefined) {
   const isOnline = useIsOnline();
   const [result, setResult] = useState<{ uri?: string; error?: unknown; source?: ImageRender }>({});
   const needsRender = useIsFocused() && result.source !== render;
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [attemptCount, incrementAttemptCount] = useAttemptCount();
 
   useEffect(() => {
     if (!render || !needsRender) {
@@ -41,7 +42,7 @@ export function useRenderedImage(render: ImageRender | undefined) {
 
   const retry = useCallback(() => {
     setResult({});
-    setAttemptCount(count => count + 1);
-  }, []);
+    incrementAttemptCount();
+  }, [incrementAttemptCount]);
   return { uri: result.uri, error: result.error, retry };
 }

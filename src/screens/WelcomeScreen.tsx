@@ -1,3 +1,4 @@
+import { clampNumber } from '@surimono/document';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -26,7 +27,7 @@ export function WelcomeScreen() {
   const { hasExpired } = useSession();
   const insets = useSafeAreaInsets();
   const availableHeight = useSafeAreaFrame().height - CONTENT_HEIGHT;
-  const collageHeight = Math.min(Math.max(availableHeight, MIN_COLLAGE_HEIGHT), MAX_COLLAGE_HEIGHT);
+  const collageHeight = clampNumber(availableHeight, MIN_COLLAGE_HEIGHT, MAX_COLLAGE_HEIGHT);
   const [mode, setMode] = useState<keyof typeof FORMS>('signIn');
   const [credentials, setCredentials] = useState({ email: '', password: '' });
   const scrollRef = useRef<ScrollView>(null);

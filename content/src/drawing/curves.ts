@@ -1,3 +1,4 @@
+import { clampNumber } from '@surimono/document';
 import svgpath from 'svgpath';
 import { getCyclicItem } from './random';
 import { FLATNESS, type Point } from './shape';
@@ -83,7 +84,7 @@ export function createPathSampler(pathData: string): (fraction: number) => PathS
     return (totalLength += Math.hypot(x - previousX, y - previousY));
   });
   const getPosition = (fraction: number): Point => {
-    const distance = Math.min(1, Math.max(0, fraction)) * totalLength;
+    const distance = clampNumber(fraction, 0, 1) * totalLength;
     const index = Math.max(
       1,
       distances.findIndex(value => value >= distance),

@@ -1,3 +1,4 @@
+import { convertDegreesToRadians } from '@surimono/document';
 import {
   difference,
   EndType,
@@ -122,7 +123,7 @@ export class Shape {
   }
 
   rotate(degrees: number): Shape {
-    const radians = (degrees * Math.PI) / 180;
+    const radians = convertDegreesToRadians(degrees);
     return this.transform(
       Math.cos(radians),
       Math.sin(radians),

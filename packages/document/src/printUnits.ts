@@ -3,6 +3,7 @@ import type { SizePx } from './geometry';
 export const PRINT_DPI = 300;
 export const BLEED_MM = 3;
 export const MM_PER_INCH = 25.4;
+export const POINTS_PER_INCH = 72;
 
 export interface SizeMm {
   w: number;

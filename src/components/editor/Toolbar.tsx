@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/common/IconButton';
 import { useEditor, useEditorDesign, useEditorState } from '@/contexts/EditorContext';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { createThemedStyles, spacing } from '@/theme';
 import { OverflowCue } from './OverflowCue';
 import { ToolButton } from './ToolButton';
@@ -35,7 +36,7 @@ export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
   const renderTool = (tool: EditorTool) => <ToolButton key={tool.id} tool={tool} />;
   const scrollRef = useRef<ScrollView>(null);
   const scrolledKeyRef = useRef(selectionKey);
-  const [visibleWidth, setVisibleWidth] = useState(0);
+  const [visibleWidth, handleLayout] = useLayoutWidth();
   const [contentWidth, setContentWidth] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -59,7 +60,7 @@ export function Toolbar({ selectionKey, isCollapsed }: ToolbarProps) {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={100}
           onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.x > spacing.sm)}
-          onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
+          onLayout={handleLayout}
           onContentSizeChange={width => setContentWidth(width)}
           contentContainerStyle={styles.tools}
         >

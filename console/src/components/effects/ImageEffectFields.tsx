@@ -1,5 +1,9 @@
 import { NativeSelect, Stack } from '@mantine/core';
-import type { ImageEffectParameters, ImageFilter } from '@surimono/document';
+import {
+  IMAGE_ADJUSTMENTS,
+  type ImageEffectParameters,
+  type ImageFilter,
+} from '@surimono/document';
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { Section } from '../common/Section';
@@ -12,14 +16,6 @@ const NEW_FILTERS: ImageFilter[] = [
   { type: 'duotone', shadowColor: '#1F2A48', highlightColor: '#FFD9E8' },
   { type: 'halftone', cellSize: 0.02, inkColor: '#141316', paperColor: '#FFFFFF' },
 ];
-const ADJUSTMENTS = [
-  { field: 'brightness', minimum: -1 },
-  { field: 'contrast', minimum: -1 },
-  { field: 'saturation', minimum: -1 },
-  { field: 'warmth', minimum: -1 },
-  { field: 'blur', minimum: 0 },
-  { field: 'vignette', minimum: 0 },
-] as const;
 
 interface ImageEffectFieldsProps {
   parameters: ImageEffectParameters;
@@ -68,7 +64,7 @@ export function ImageEffectFields({ parameters, onChange }: ImageEffectFieldsPro
       </Section>
       <Section title={t('effects.parts.adjustments')}>
         <Stack gap={6}>
-          {ADJUSTMENTS.map(({ field, minimum }) => (
+          {IMAGE_ADJUSTMENTS.map(({ field, minimum }) => (
             <PercentSlider
               key={field}
               label={t(`effects.fields.${field}`)}

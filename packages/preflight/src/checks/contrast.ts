@@ -1,4 +1,10 @@
-import { convertMmToPx, listFillColors, mapLayers, type Layer } from '@surimono/document';
+import {
+  clampNumber,
+  convertMmToPx,
+  listFillColors,
+  mapLayers,
+  type Layer,
+} from '@surimono/document';
 import type { LayerAnalysis } from '../analyzeLayer';
 import {
   getAlpha,
@@ -58,7 +64,7 @@ function increaseContrast(layer: Layer, productColor: string, minStrokeWidthMm: 
     const widthPx = convertMmToPx(Math.max(MIN_OUTLINE_WIDTH_MM, minStrokeWidthMm));
     const outline = {
       color: isDarkProduct ? '#FFFFFF' : '#141316',
-      width: Math.min(1, Math.max(MIN_OUTLINE_WIDTH_RATIO, widthPx / Math.min(layer.w, layer.h))),
+      width: clampNumber(widthPx / Math.min(layer.w, layer.h), MIN_OUTLINE_WIDTH_RATIO, 1),
     };
     return { ...layer, imageEffectParameters: { ...layer.imageEffectParameters, outline } };
   }

@@ -1,6 +1,7 @@
 import {
   convertMmToPx,
   getCenter,
+  POINTS_PER_INCH,
   PRINT_DPI,
   removeLayers,
   scaleLayer,
@@ -8,8 +9,6 @@ import {
   updateLayer,
 } from '@surimono/document';
 import { THRESHOLD_EPSILON, type LayerCheck } from './checkContext';
-
-const POINTS_PER_INCH = 72;
 
 function convertPxToPoints(lengthPx: number): number {
   return (lengthPx / PRINT_DPI) * POINTS_PER_INCH;

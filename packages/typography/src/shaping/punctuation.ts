@@ -1,3 +1,4 @@
+import { clampNumber } from '@surimono/document';
 import { measureInk, type Cluster } from './cluster';
 
 const OPENING_PATTERN = /^[「『（〔［｛〈《【〖〘〝‘“([{]/;
@@ -10,7 +11,7 @@ const MIN_FULL_WIDTH_ADVANCE_EM = 0.9;
 const SIDE_BEARING_EM = 0.05;
 
 function limitBlank(emptyLength: number): number {
-  return Math.max(0, Math.min(HALF_EM, emptyLength - SIDE_BEARING_EM));
+  return clampNumber(emptyLength - SIDE_BEARING_EM, 0, HALF_EM);
 }
 
 /** Records the empty half of each full-width bracket, comma and period of `clusters`. */

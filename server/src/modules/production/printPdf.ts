@@ -1,4 +1,11 @@
-import { BLEED_MM, MM_PER_INCH, type Point, type SizeMm, type SizePx } from '@surimono/document';
+import {
+  BLEED_MM,
+  MM_PER_INCH,
+  POINTS_PER_INCH,
+  type Point,
+  type SizeMm,
+  type SizePx,
+} from '@surimono/document';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 
@@ -29,7 +36,7 @@ interface PrintPdfInput {
 /** The spot color name that cutting plotters' RIP software reads as the cut path. */
 const CUT_COLOR_NAME = 'CutContour';
 
-const convertMmToPoints = (lengthMm: number) => (lengthMm / MM_PER_INCH) * 72;
+const convertMmToPoints = (lengthMm: number) => (lengthMm / MM_PER_INCH) * POINTS_PER_INCH;
 
 function drawCutLines(pdf: PDFKit.PDFDocument, cutLines: Point[][], scale: Point): void {
   // Without overprint, the line would knock a gap out of the ink beneath it.

@@ -1,12 +1,13 @@
 import { MAX_GRADIENT_STOP_COUNT, type GradientStop, type Point } from '@surimono/document';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/common/IconButton';
 import { usePlatform } from '@/contexts/PlatformContext';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 import { insertStop, updateStop } from './fillEditing';
 import { getSliderAccessibility } from './sliderAccessibility';
@@ -33,7 +34,7 @@ export function GradientStopsBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { LinearGradient } = usePlatform();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth();
   const touchedIndexRef = useRef(0);
   const trackLength = Math.max(1, width - TOUCH_TARGET_SIZE);
   const getOffset = ({ x }: Point) =>
@@ -68,7 +69,7 @@ export function GradientStopsBar({
   return (
     <View style={styles.row}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.target}>
+        <View onLayout={handleLayout} style={styles.target}>
           <View style={styles.track}>
             <LinearGradient
               colors={stops.map(stop => stop.color)}

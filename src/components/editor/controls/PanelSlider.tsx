@@ -1,9 +1,9 @@
 import { clampNumber } from '@surimono/document';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { ThemedText } from '@/components/common/ThemedText';
 import { usePlatform } from '@/contexts/PlatformContext';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE } from '@/theme';
 import { getSliderAccessibility } from './sliderAccessibility';
 import { SliderThumb, THUMB_SIZE } from './SliderThumb';
@@ -38,7 +38,7 @@ export function PanelSlider({
 }: PanelSliderProps) {
   const styles = useStyles();
   const { LinearGradient } = usePlatform();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth();
   const trackLength = Math.max(1, width - THUMB_SIZE);
   const range = maximum - minimum;
 
@@ -78,7 +78,7 @@ export function PanelSlider({
             onStep: direction =>
               changeValue(value + direction * Math.max(step, range / ACCESSIBLE_STEP_COUNT)),
           })}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          onLayout={handleLayout}
           style={styles.target}
         >
           {trackColors ? (

@@ -7,11 +7,12 @@ import {
   type Point,
   type Rect,
 } from '@surimono/document';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Checkerboard } from '@/components/rendering/Checkerboard';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
 import { useRenderedImage, type ImageRender } from '@/hooks/useRenderedImage';
 import { renderLayerPreview } from '@/rendering/renderLayerPreview';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -41,7 +42,7 @@ export function CropWindow({ layer, onChange }: { layer: ImageLayer; onChange(cr
       [imageRef],
     ),
   );
-  const [stageWidth, setStageWidth] = useState(0);
+  const [stageWidth, handleLayout] = useLayoutWidth();
   const center = getCenter(crop);
   const dragStartRef = useRef({ touch: center, center });
   const uncropped = getUncroppedSize(layer);
@@ -91,7 +92,7 @@ export function CropWindow({ layer, onChange }: { layer: ImageLayer; onChange(cr
               moveWindow(center, 0, name === 'up' ? -ACCESSIBLE_STEP : ACCESSIBLE_STEP),
           })),
         })}
-        onLayout={event => setStageWidth(event.nativeEvent.layout.width)}
+        onLayout={handleLayout}
         style={styles.stage}
       >
         <View aria-hidden style={[size, styles.picture, { transform: [{ scaleX }, { scaleY }] }]}>

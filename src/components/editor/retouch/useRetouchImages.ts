@@ -7,11 +7,12 @@ import {
   type RetouchSources,
 } from '@surimono/renderer';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useReducer, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDesignRenderer } from '@/contexts/DesignRendererContext';
 import { useEditor } from '@/contexts/EditorContext';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAttemptCount } from '@/hooks/useAttemptCount';
 import { encodeWithAlpha } from '@/rendering/prepareImageUpload';
 
 const PREVIEW_SIDE_PX = 2048;
@@ -26,7 +27,7 @@ export function useRetouchImages(layer: ImageLayer) {
   const { imageCodec } = usePlatform();
   const { media, uploads } = useWorkspace();
   const { skia } = useDesignRenderer().previewResources;
-  const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [attemptCount, retry] = useAttemptCount();
   const [result, setResult] = useState<{ sources?: RetouchSources; error?: unknown }>({});
 
   const loadSources = useCallback(

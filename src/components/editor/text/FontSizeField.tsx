@@ -9,15 +9,15 @@ import { useFontSizeUnit } from './useFontSizeUnit';
 export function FontSizeField({ layer }: { layer: TextLayer }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const { unit, pixelsPerUnit, minimum, maximum } = useFontSizeUnit();
+  const { unit, pxPerUnit, minimum, maximum } = useFontSizeUnit();
   return (
     <ParsedField
       inputMode="numeric"
       label={t('text.format.exactSize', { unit })}
-      value={String(Math.round(layer.fontSize / pixelsPerUnit))}
+      value={String(Math.round(layer.fontSize / pxPerUnit))}
       invalidMessage={t('text.format.invalidSize', { minimum, maximum })}
       parseText={text => createIntegerInputSchema(minimum, maximum).safeParse(text).data ?? null}
-      onChange={size => changeFontSize(editor, layer, size * pixelsPerUnit)}
+      onChange={size => changeFontSize(editor, layer, size * pxPerUnit)}
     />
   );
 }

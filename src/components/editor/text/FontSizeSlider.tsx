@@ -9,18 +9,16 @@ import { useFontSizeUnit } from './useFontSizeUnit';
 export function FontSizeSlider({ layer }: { layer: TextLayer }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const { unit, pixelsPerUnit, minimum, maximum } = useFontSizeUnit();
+  const { unit, pxPerUnit, minimum, maximum } = useFontSizeUnit();
   return (
     <PanelSlider
       label={t('text.format.size')}
-      value={Math.log2(layer.fontSize / pixelsPerUnit)}
+      value={Math.log2(layer.fontSize / pxPerUnit)}
       minimum={Math.log2(minimum)}
       maximum={Math.log2(maximum)}
       step={0.01}
       formatValue={exponent => `${Math.round(2 ** exponent)} ${unit}`}
-      onChange={exponent =>
-        changeFontSize(editor, layer, Math.round(2 ** exponent) * pixelsPerUnit)
-      }
+      onChange={exponent => changeFontSize(editor, layer, Math.round(2 ** exponent) * pxPerUnit)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { convertDegreesToRadians } from '@surimono/document';
 import { WHITE } from '../../../materials/colors';
 import { defineComposition } from '../../defineComposition';
 
@@ -54,7 +55,7 @@ export const INSTANT_PHOTOS = defineComposition({
       const rotation = index === 0 ? -5 : 5;
       const [x, y] = [90 + index * 310, 400 + index * 690];
       // Parts above and below the print's center shift sideways when it tilts.
-      const slope = -Math.tan((rotation * Math.PI) / 180);
+      const slope = -Math.tan(convertDegreesToRadians(rotation));
       canvas.addRect([x, y, 600, 680], WHITE, { rotation });
       canvas.addPhoto(photo, [x + 32 - 45 * slope, y + 32, 536, 526], { rotation });
       canvas.addText(caption, [x + 50 + 278 * slope, y + 592, 500, 50], bodyFont, textColor, {
