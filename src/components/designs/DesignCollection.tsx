@@ -1,5 +1,6 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +36,17 @@ export function DesignCollection(gridProps: CardGridProps) {
       </>
     );
   }
-  if (isOnline && !hasSynced) {
+  if (!isOnline && !hasSynced) {
+    return (
+      <EmptyView
+        icon={WifiOff}
+        title={t('common.offlineTitle')}
+        message={t('browse.designs.offlineMessage')}
+        action={newDesignAction}
+      />
+    );
+  }
+  if (!hasSynced) {
     return error ? <ErrorView error={error} onRetry={requestSync} /> : <TileGridSkeleton />;
   }
   return (

@@ -60,6 +60,7 @@ export const browse = {
     search: 'Search by name',
     emptyTitle: 'No designs yet',
     emptyMessage: 'Start from a template or a blank page.',
+    offlineMessage: 'Designs from your other devices appear once you are back online.',
     noFavouritesTitle: 'No favourites yet',
     noFavouritesMessage: 'Tap the heart on a template to keep it here.',
     browseTemplates: 'Browse templates',

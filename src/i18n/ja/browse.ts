@@ -63,6 +63,7 @@ export const browse: Translation<typeof english> = {
     search: '名前で検索',
     emptyTitle: 'まだデザインがありません',
     emptyMessage: 'テンプレートや白紙から、\n最初の1枚をつくりましょう。',
+    offlineMessage: 'ほかの端末のデザインは、接続後に表示されます。',
     noFavouritesTitle: 'お気に入りはありません',
     noFavouritesMessage: 'テンプレートのハートをタップすると、ここに並びます。',
     browseTemplates: 'テンプレートを見る',
