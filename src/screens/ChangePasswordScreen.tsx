@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormIntroduction } from '@/components/auth/FormIntroduction';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { Screen } from '@/components/common/Screen';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -54,7 +54,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         label={t('account.fields.newPassword')}
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/auth/EmailField';
 import { FormIntroduction } from '@/components/auth/FormIntroduction';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { Screen } from '@/components/common/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ScreenProps } from '@/navigation/routes';
@@ -37,7 +37,7 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
     </Screen>
   );
 }

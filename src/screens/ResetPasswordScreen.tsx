@@ -8,7 +8,7 @@ import { FormIntroduction } from '@/components/auth/FormIntroduction';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { Screen } from '@/components/common/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ScreenProps } from '@/navigation/routes';
@@ -46,7 +46,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         label={t('account.fields.newPassword')}
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <ResendCodeButton purpose="password-reset" email={email} />
     </Screen>
   );

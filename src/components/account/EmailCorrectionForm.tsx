@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/auth/EmailField';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -38,7 +38,7 @@ export function EmailCorrectionForm({ onSent }: { onSent(): void }) {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <Button label={t('account.reset.sendCode')} loading={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '@/components/auth/DisplayNameField';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateAccountMutation } from '@/queries/account';
@@ -29,7 +29,7 @@ export function ProfileForm({ onSaved }: { onSaved(): void }) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <Button label={t('common.save')} loading={isSubmitting} onPress={submitForm} />
     </>
   );

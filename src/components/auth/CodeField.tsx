@@ -1,13 +1,12 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@surimono/contracts/auth';
-import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FormTextField } from '@/components/common/FormTextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/common/FormTextField';
 import { spacing, textVariants } from '@/theme';
 
 export function CodeField<Values extends FieldValues, Output>(
-  props: Omit<ComponentProps<typeof FormTextField<Values, Output>>, 'label' | 'errorMessage'>,
+  props: Omit<FormTextFieldProps<Values, Output>, 'label' | 'errorMessage'>,
 ) {
   const { t } = useTranslation();
   return (

@@ -1,11 +1,10 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@surimono/contracts/users';
-import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/common/FormTextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/common/FormTextField';
 
 export function DisplayNameField<Values extends FieldValues, Output>(
-  props: Omit<ComponentProps<typeof FormTextField<Values, Output>>, 'label' | 'errorMessage'>,
+  props: Omit<FormTextFieldProps<Values, Output>, 'label' | 'errorMessage'>,
 ) {
   const { t } = useTranslation();
   return (

@@ -1,10 +1,9 @@
-import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/common/FormTextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/common/FormTextField';
 
 export function EmailField<Values extends FieldValues, Output>(
-  props: Omit<ComponentProps<typeof FormTextField<Values, Output>>, 'label' | 'errorMessage'>,
+  props: Omit<FormTextFieldProps<Values, Output>, 'label' | 'errorMessage'>,
 ) {
   const { t } = useTranslation();
   return (

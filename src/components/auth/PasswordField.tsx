@@ -1,14 +1,14 @@
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@surimono/contracts/auth';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import type { FieldError, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/common/FormTextField';
+import { FormTextField, type FormTextFieldProps } from '@/components/common/FormTextField';
 import { IconButton } from '@/components/common/IconButton';
 
 type PasswordFieldProps<Values extends FieldValues, Output> = Omit<
-  ComponentProps<typeof FormTextField<Values, Output>>,
+  FormTextFieldProps<Values, Output>,
   'errorMessage'
 > & { isNew?: boolean };
 

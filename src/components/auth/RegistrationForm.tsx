@@ -3,7 +3,7 @@ import { registerRequestSchema } from '@surimono/contracts/auth';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRegisterMutation } from '@/queries/auth';
 import { DisplayNameField } from './DisplayNameField';
@@ -46,7 +46,7 @@ export function RegistrationForm({ credentials, onChange }: CredentialsFormProps
         onChangeText={password => onChange({ password })}
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <Button
         label={t('account.welcome.createAccount')}
         loading={isSubmitting}

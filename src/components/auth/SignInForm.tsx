@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorCode } from '@/api/RequestError';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLoginMutation } from '@/queries/auth';
@@ -55,7 +55,7 @@ export function SignInForm({ credentials, onChange }: CredentialsFormProps) {
         onChangeText={password => onChange({ password })}
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <View>
         <Button label={t('account.welcome.signIn')} loading={isSubmitting} onPress={submitForm} />
         <Button

@@ -5,7 +5,7 @@ import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { FormError } from '@/components/common/FormError';
 import { Screen } from '@/components/common/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { CodeField } from './CodeField';
@@ -54,7 +54,7 @@ export function VerificationForm({
         onChangeText={text => codeSchema.safeParse(text).success && submitForm()}
         onSubmitEditing={submitForm}
       />
-      {formError !== undefined && <Notice tone="danger" message={formError} />}
+      <FormError message={formError} />
       <ResendCodeButton purpose="verification" email={email} />
       {children}
     </Screen>

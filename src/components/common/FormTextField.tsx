@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'ref'
 > {

@@ -74,7 +74,6 @@ export const dailySalesSchema = z.array(
   z.object({ date: z.iso.date(), orderCount: z.int(), totalJpy: z.int() }),
 );
 
-export type OrderQueue = z.infer<typeof orderQueueSchema>;
 export type StaffOrderQuery = z.infer<typeof staffOrderQuerySchema>;
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
 export type StaffOrderSummary = z.infer<typeof staffOrderSummarySchema>;

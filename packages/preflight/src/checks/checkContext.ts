@@ -3,10 +3,10 @@ import {
   listFillColors,
   type DesignDocument,
   type Point,
-  type Rect,
 } from '@surimono/document';
 import type { LayerAnalysis } from '../analyzeLayer';
 import { getAlpha } from '../colors';
+import type { InkMap } from '../inkMap';
 import type { PrintConditions, PrintWarning } from '../types';
 
 /** Keeps a value that is exactly at a threshold from failing through floating-point error. */
@@ -26,14 +26,14 @@ export function getBackgroundAlpha({ background }: DesignDocument): number {
   return background ? Math.min(...listFillColors(background).map(getAlpha)) : 0;
 }
 
-/** Returns a function that gives the alpha of `analyses` over `baseAlpha` within `bounds`. */
+/** Returns a reader of the combined alpha of the background and every ink except `ownInk`. */
 export function createCoverageReader(
-  analyses: readonly LayerAnalysis[],
-  bounds: Rect,
-  baseAlpha: number,
+  ownInk: InkMap,
+  { document, analyses }: CheckContext,
 ): (point: Point) => number {
+  const baseAlpha = getBackgroundAlpha(document);
   const inkMaps = analyses.flatMap(({ ink }) =>
-    ink && intersectRects(ink.bounds, bounds) ? [ink] : [],
+    ink && ink !== ownInk && intersectRects(ink.bounds, ownInk.bounds) ? [ink] : [],
   );
   return point => {
     let transparency = 1 - baseAlpha;

@@ -16,12 +16,7 @@ import {
 } from '../colors';
 import { getSampleRatio, MIN_INK_ALPHA, type InkSample } from '../inkMap';
 import type { PrintWarning } from '../types';
-import {
-  createCoverageReader,
-  getBackgroundAlpha,
-  type CheckContext,
-  type LayerCheck,
-} from './checkContext';
+import { createCoverageReader, type CheckContext, type LayerCheck } from './checkContext';
 
 /** The CIEDE2000 difference below which ink is hard to see on the product. */
 const MIN_COLOR_DIFFERENCE = 18;
@@ -81,17 +76,13 @@ function increaseContrast(layer: Layer, productColor: string, minStrokeWidthMm: 
 }
 
 /** Warns when all of a layer's colors are close to the product's and no other ink backs it. */
-export const checkContrast: LayerCheck = (analysis, { document, conditions, analyses }) => {
+export const checkContrast: LayerCheck = (analysis, context) => {
   const { layer, outlineLayer, ink, hasInkInside } = analysis;
-  const { productColor, minStrokeWidthMm } = conditions;
+  const { productColor, minStrokeWidthMm } = context.conditions;
   if (!ink || !hasInkInside || !productColor || !isLayerIndistinct(analysis, productColor)) {
     return null;
   }
-  const getOtherCoverage = createCoverageReader(
-    analyses.filter(otherAnalysis => otherAnalysis !== analysis),
-    ink.bounds,
-    getBackgroundAlpha(document),
-  );
+  const getOtherCoverage = createCoverageReader(ink, context);
   if (getSampleRatio(ink.samples, sample => getOtherCoverage(sample) < 0.5) <= MAX_EXPOSED_RATIO) {
     return null;
   }

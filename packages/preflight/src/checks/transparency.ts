@@ -54,9 +54,9 @@ function makeLayerOpaque(translucentLayer: Layer): Layer {
 }
 
 /** Warns about semi-transparent ink that has no solid ink under or over it. */
-export const checkTransparency: LayerCheck = (analysis, { document, conditions, analyses }) => {
+export const checkTransparency: LayerCheck = (analysis, context) => {
   const { layer, outlineLayer, ink, hasInkInside, hasTranslucentAreas } = analysis;
-  if (!ink || !hasInkInside || !isDarkFabric(conditions)) {
+  if (!ink || !hasInkInside || !isDarkFabric(context.conditions)) {
     return null;
   }
   // Thin strokes have no smooth samples, so uniform transparency is read from the layer's fields.
@@ -67,11 +67,7 @@ export const checkTransparency: LayerCheck = (analysis, { document, conditions, 
   if (!ink.samples.some(sample => isSemiTransparent(getInkAlpha(sample)))) {
     return null;
   }
-  const getOtherCoverage = createCoverageReader(
-    analyses.filter(otherAnalysis => otherAnalysis !== analysis),
-    ink.bounds,
-    getBackgroundAlpha(document),
-  );
+  const getOtherCoverage = createCoverageReader(ink, context);
   const semiTransparentRatio = getSampleRatio(ink.samples, sample =>
     isSemiTransparent(1 - (1 - getInkAlpha(sample)) * (1 - getOtherCoverage(sample))),
   );
