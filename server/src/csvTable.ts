@@ -2,7 +2,7 @@ import { parse } from 'csv-parse';
 import { pipeline, type Readable } from 'node:stream';
 
 /** Opens the file's text from its start. */
-export type OpenText = () => Readable;
+type OpenText = () => Readable;
 
 interface CsvRecord {
   cells: string[];

@@ -32,7 +32,7 @@ import {
   createUnsupportedFeatureError,
 } from './svgConversionError';
 
-/** Artwork is embedded in its layer, so it must leave room for the rest of a document. */
+/** Artwork is embedded in its layer, so its limit is below a document's byte limit. */
 const MAX_PATH_DATA_BYTES = MAX_DOCUMENT_BYTES / 2;
 /** The serialized size of a path's fields other than `data`, at most. */
 const PATH_OVERHEAD_BYTES = 110;

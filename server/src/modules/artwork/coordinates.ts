@@ -60,14 +60,17 @@ export function appendTransform(matrix: Matrix, transform: string | undefined): 
     .transform(transform)
     .matrix(matrix)
     .iterate(([, ...point]) => void coordinates.push(...point));
-  const [e = 0, f = 0, a = 0, b = 0, c = 0, d = 0] = coordinates;
-  return [a - e, b - f, c - e, d - f, e, f];
+  const [originX = 0, originY = 0, x1 = 0, y1 = 0, x2 = 0, y2 = 0] = coordinates;
+  return [x1 - originX, y1 - originY, x2 - originX, y2 - originY, originX, originY];
 }
 
 /** Returns the scale of a similarity transform, or null when `matrix` stretches or skews by over 2%. */
-export function getUniformScale([a, b, c, d]: Matrix): number | null {
-  const scale = Math.sqrt(Math.abs(a * d - b * c));
-  const distortion = Math.min(Math.hypot(a - d, b + c), Math.hypot(a + d, b - c));
+export function getUniformScale([scaleX, skewY, skewX, scaleY]: Matrix): number | null {
+  const scale = Math.sqrt(Math.abs(scaleX * scaleY - skewY * skewX));
+  const distortion = Math.min(
+    Math.hypot(scaleX - scaleY, skewY + skewX),
+    Math.hypot(scaleX + scaleY, skewY - skewX),
+  );
   return distortion <= scale * 0.02 ? scale : null;
 }
 

@@ -1,4 +1,4 @@
-import type { ArtworkPath } from '@surimono/document';
+import { clampNumber, type ArtworkPath } from '@surimono/document';
 import { colord, extend } from 'colord';
 import namesPlugin from 'colord/plugins/names';
 import type { XastElement } from 'svgo';
@@ -32,7 +32,7 @@ const INHERITED_PROPERTIES = [
   'visibility',
 ];
 
-export interface Paint {
+interface Paint {
   /** `#RRGGBB` in upper case. */
   color: string;
   opacity: number;
@@ -54,7 +54,7 @@ export function isPropertySet(value: string | undefined): value is string {
 }
 
 export function parseOpacity(value = '1'): number {
-  return Math.min(1, Math.max(0, parseLength(value, 1)));
+  return clampNumber(parseLength(value, 1), 0, 1);
 }
 
 function parseColor(value: string, opacity: number): Paint {

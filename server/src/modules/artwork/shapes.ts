@@ -1,3 +1,4 @@
+import { clampNumber } from '@surimono/document';
 import type { XastElement } from 'svgo';
 import svgpath from 'svgpath';
 import { parseLength, type Box, type Matrix } from './coordinates';
@@ -67,7 +68,7 @@ export function getShapePathData(
     throw createInvalidSvgError(`malformed path data in <${element.name}> (${path.err})`);
   }
   const tolerance = Math.max(viewBox.width, viewBox.height) * COORDINATE_TOLERANCE;
-  const decimalCount = Math.min(12, Math.max(0, Math.ceil(-Math.log10(tolerance))));
+  const decimalCount = clampNumber(Math.ceil(-Math.log10(tolerance)), 0, 12);
   const pathData = path.abs().unshort().unarc().matrix(matrix).round(decimalCount).toString();
   if (/NaN|Infinity|e\+/.test(pathData)) {
     throw createInvalidSvgError(`a coordinate of <${element.name}> is out of range`);

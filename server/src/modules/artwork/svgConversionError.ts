@@ -1,4 +1,4 @@
-export type SvgConversionErrorCode = 'svg_invalid' | 'svg_unsupported_feature' | 'svg_too_large';
+type SvgConversionErrorCode = 'svg_invalid' | 'svg_unsupported_feature' | 'svg_too_large';
 
 /** A fault in the SVG file. `message` names the cause and can be shown to the operator. */
 export class SvgConversionError extends Error {

@@ -3,7 +3,7 @@ import type { Artwork } from '@surimono/document';
 import { colord, type RgbColor } from 'colord';
 import sharp from 'sharp';
 
-export interface ColorAnalysis {
+interface ColorAnalysis {
   dominantColor: string;
   /** The most prominent family, then any other that is nearly as prominent. */
   colorFamilies: ColorFamily[];

@@ -15,9 +15,7 @@ import { analyzeArtworkColors, analyzeImageColors } from './colorAnalysis';
 import { findLicenseRestriction, normalizeLicense, requiresAttribution } from './licenses';
 import { type AssetRow, insertAssets, type NewAsset, toSearchEntry } from './repository';
 
-export type AssetChanges = Partial<
-  Pick<AssetRow, keyof AssetRow & keyof AssetMetadata> & Publication
->;
+type AssetChanges = Partial<Pick<AssetRow, keyof AssetRow & keyof AssetMetadata> & Publication>;
 
 function assertRights(asset: Pick<AssetRow, 'source' | 'creator' | 'license' | 'provider'>): void {
   const { source, creator, license, provider } = asset;

@@ -18,7 +18,7 @@ import { type DesignKey, listDesignChanges, listDesigns } from './repository';
 import { saveDesign } from './saveDesign';
 import { deleteDesign, getDesign, setDesignFavourite } from './service';
 
-/** Room for the fields beside `documentJson`. */
+/** The byte allowance for the fields beside `documentJson`. */
 const ENVELOPE_BYTES = 64 * 1024;
 
 function getDesignKey({ params, user }: { params: { id: string }; user: User }): DesignKey {

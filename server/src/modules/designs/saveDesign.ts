@@ -19,7 +19,7 @@ import {
 
 interface SaveOutcome {
   /** Undefined if the design is deleted. */
-  winner: DesignRow | undefined;
+  currentVersion: DesignRow | undefined;
   conflictCopyId: string | null;
 }
 
@@ -44,10 +44,10 @@ async function applyVersion(
   request: SaveDesignRequest,
 ): Promise<SaveOutcome> {
   const tombstone = stored ? undefined : await findTombstone(transaction, incoming);
-  // A write from the deleting device was overtaken by its own deletion.
-  const isOvertaken = incoming.deviceId !== null && incoming.deviceId === tombstone?.deviceId;
-  if (isOvertaken || incoming.documentHash === tombstone?.documentHash) {
-    return { winner: undefined, conflictCopyId: null };
+  // A write from the deleting device was superseded by its own deletion.
+  const isSuperseded = incoming.deviceId !== null && incoming.deviceId === tombstone?.deviceId;
+  if (isSuperseded || incoming.documentHash === tombstone?.documentHash) {
+    return { currentVersion: undefined, conflictCopyId: null };
   }
 
   await requireUploads(transaction, incoming.ownerId, 'image', incoming.uploadPaths);
@@ -55,16 +55,24 @@ async function applyVersion(
     await requireUpload(transaction, incoming.ownerId, 'thumbnail', request.thumbnailPath);
   }
   if (tombstone) {
-    return { winner: undefined, conflictCopyId: await storeConflictCopy(transaction, incoming) };
+    return {
+      currentVersion: undefined,
+      conflictCopyId: await storeConflictCopy(transaction, incoming),
+    };
   }
 
-  const { winner, loser } = stored
+  const { currentVersion, conflictingVersion } = stored
     ? resolveVersions(stored, incoming, request)
-    : { winner: incoming };
-  if (winner !== stored) {
-    await writeDesign(transaction, winner);
+    : { currentVersion: incoming };
+  if (currentVersion !== stored) {
+    await writeDesign(transaction, currentVersion);
   }
-  return { winner, conflictCopyId: loser ? await storeConflictCopy(transaction, loser) : null };
+  return {
+    currentVersion,
+    conflictCopyId: conflictingVersion
+      ? await storeConflictCopy(transaction, conflictingVersion)
+      : null,
+  };
 }
 
 /** Decides which version the design keeps, and which becomes a conflict copy. */
@@ -72,11 +80,11 @@ function resolveVersions(
   stored: DesignRow,
   incoming: DesignRow,
   request: SaveDesignRequest,
-): { winner: DesignRow; loser?: DesignRow } {
+): { currentVersion: DesignRow; conflictingVersion?: DesignRow } {
   const { thumbnailPath = stored.thumbnailPath } = request;
   if (getContentKey(stored) === getContentKey(incoming)) {
     // Not a new version: a new `updatedAt` would make other devices' edits look diverged.
-    return { winner: { ...stored, thumbnailPath, changeNumber: incoming.changeNumber } };
+    return { currentVersion: { ...stored, thumbnailPath, changeNumber: incoming.changeNumber } };
   }
   // Clients that send no origin count as one device, or each of their saves would leave a copy.
   const isUnidentifiedSuccessor =
@@ -86,19 +94,19 @@ function resolveVersions(
     incoming.updatedAt >= stored.updatedAt;
   const isConflict = !isUnidentifiedSuccessor && hasDiverged(stored, request);
   if (isConflict && incoming.updatedAt < stored.updatedAt) {
-    return { winner: stored, loser: incoming };
+    return { currentVersion: stored, conflictingVersion: incoming };
   }
   const updatedAt = new Date(
     Math.max(incoming.updatedAt.getTime(), stored.updatedAt.getTime() + 1),
   );
   const { favourite, conflictSourceId } = stored;
   return {
-    winner: { ...incoming, thumbnailPath, updatedAt, favourite, conflictSourceId },
-    loser: isConflict ? stored : undefined,
+    currentVersion: { ...incoming, thumbnailPath, updatedAt, favourite, conflictSourceId },
+    conflictingVersion: isConflict ? stored : undefined,
   };
 }
 
-/** Applies each `deviceRevision` once, and none that a later one has overtaken. */
+/** Applies each `deviceRevision` once, and none that a later one has superseded. */
 async function applyRevision(
   transaction: Transaction,
   incoming: DesignRow,
@@ -119,10 +127,10 @@ async function applyRevision(
   const isUnchanged = stored && getContentKey(stored) === getContentKey(incoming);
   if (lastWrite && revision <= lastWrite.revision) {
     // An unchanged version may still bring its thumbnail.
-    const { winner } = isUnchanged
+    const { currentVersion } = isUnchanged
       ? await applyVersion(transaction, stored, incoming, request)
-      : { winner: stored };
-    return { winner, conflictCopyId: lastWrite.conflictCopyId };
+      : { currentVersion: stored };
+    return { currentVersion, conflictCopyId: lastWrite.conflictCopyId };
   }
 
   const outcome = await applyVersion(transaction, stored, incoming, request);
@@ -155,7 +163,7 @@ export async function saveDesign(
     deviceId: request.deviceId ?? null,
     updatedAt: new Date(Math.max(0, Math.min(Date.parse(request.updatedAt), Date.now()))),
   };
-  const { winner, conflictCopyId } = await database
+  const { currentVersion, conflictCopyId } = await database
     .transaction()
     .execute(async transaction => {
       const changeNumber = await allocateChangeNumber(transaction, key.ownerId);
@@ -167,8 +175,8 @@ export async function saveDesign(
         ? new ApiError('unknown_format', 'formatId or variantId does not exist')
         : error;
     });
-  if (!winner) {
+  if (!currentVersion) {
     throw new ApiError('design_deleted', `Design ${key.id} was deleted`, { conflictCopyId });
   }
-  return { ...toDesign(winner), conflictCopyId };
+  return { ...toDesign(currentVersion), conflictCopyId };
 }

@@ -20,7 +20,8 @@ function createFormat(
 ): Omit<Format, 'id'> {
   const key = getFormatKey(product, variant);
   const isShared = variants.some(
-    other => other.sizeLabel !== variant.sizeLabel && getFormatKey(product, other) === key,
+    otherVariant =>
+      otherVariant.sizeLabel !== variant.sizeLabel && getFormatKey(product, otherVariant) === key,
   );
   const { width, height } = getPrintAreaSize(variant.printAreaMm);
   return {

@@ -10,7 +10,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { RECEIPT_TRANSLATIONS } from './translations';
 
-export interface ReceiptInput {
+interface ReceiptInput {
   order: Order;
   addressee: string;
   seller: Seller;

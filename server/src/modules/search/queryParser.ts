@@ -12,7 +12,7 @@ import {
 } from './tokenizer';
 
 /** The tokenized synonyms of each term key. */
-export type SynonymMap = ReadonlyMap<string, readonly Token[][]>;
+type SynonymMap = ReadonlyMap<string, readonly Token[][]>;
 
 /** A word or phrase of a query. A row matches it through any one of these fields. */
 export interface QueryTerm {

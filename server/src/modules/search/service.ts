@@ -103,16 +103,18 @@ async function findSomeTokens(
   if (terms.length < 2 || terms.length > MAX_TYPED_TOKEN_COUNT) {
     return [];
   }
-  const keptTerms: QueryTerm[] = [];
+  const matchingTerms: QueryTerm[] = [];
   for (const term of terms) {
-    if (await hasEntry(database, filter, formatTsquery([...keptTerms, term], SUBSTRING_LEVEL))) {
-      keptTerms.push(term);
+    if (
+      await hasEntry(database, filter, formatTsquery([...matchingTerms, term], SUBSTRING_LEVEL))
+    ) {
+      matchingTerms.push(term);
     }
   }
-  if (keptTerms.length === 0) {
+  if (matchingTerms.length === 0) {
     return [];
   }
-  const tsqueries = WORD_LEVELS.map(level => formatTsquery(keptTerms, level));
+  const tsqueries = WORD_LEVELS.map(level => formatTsquery(matchingTerms, level));
   return (await findEntries(database, filter, range, tsqueries)).ids;
 }
 

@@ -106,7 +106,8 @@ export async function previewTrackingImport(
   return records.map(record => {
     const order = ordersByNumber.get(record.orderNumber);
     const siblings = records.filter(
-      other => other.orderNumber === record.orderNumber && other.trackingNo !== '',
+      otherRecord =>
+        otherRecord.orderNumber === record.orderNumber && otherRecord.trackingNo !== '',
     );
     return {
       ...record,

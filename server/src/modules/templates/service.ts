@@ -17,7 +17,7 @@ import { findTemplates } from './repository';
 
 type TemplateRow = Selectable<CatalogTables['templates']>;
 
-export type TemplateChanges = Partial<
+type TemplateChanges = Partial<
   Pick<TemplateRow, 'title' | 'titleJa' | 'tags' | 'previewPath' | 'dominantColor'> & Publication
 >;
 

@@ -8,7 +8,7 @@ import { addToNow } from '../../database/time';
 import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/queue';
 
-export type UploadRow = Selectable<Tables['uploads']>;
+type UploadRow = Selectable<Tables['uploads']>;
 type UploadReference = { id: string } | { storagePath: string };
 
 const PAGE_SIZE = 40;
