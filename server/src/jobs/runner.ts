@@ -9,17 +9,22 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { AreaJobs } from '../areas/area';
 import { AREA_JOBS } from '../areas/jobs';
+import { createConnectionPool } from '../database/connection';
 import { isConnectionError } from '../database/errors';
 import type { Dependencies } from '../dependencies';
 import { createJobLogger } from './jobLogger';
 import { maintainLeases } from './leases';
 
+/** Covers a scheduled run that fell due while the pool was being replaced. */
+const CRON_BACKFILL_MS = 60_000;
 const RESTART_DELAY_MS = 500;
+/** After a failed batch of results, graphile-worker 0.17 can wait forever for the next ones. */
+const RESULT_FLUSH_TIMEOUT_MS = 2000;
 
 // Payloads are type-checked by `enqueueJob`, the only code that writes them.
 const areaJobs = AREA_JOBS as AreaJobs<Record<string, unknown>>[];
 
-export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
+export function createRunnerOptions(dependencies: Dependencies) {
   const taskList: TaskList = {};
   for (const [name, handler] of areaJobs.flatMap(({ handlers }) => Object.entries(handlers))) {
     if (name in taskList) {
@@ -37,7 +42,7 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     taskList,
     // Unbatched, a job's result is not awaited at shutdown, and a failure to store it is uncaught.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  };
+  } satisfies RunnerOptions;
 }
 
 function listCronItems() {
@@ -46,7 +51,9 @@ function listCronItems() {
       .flatMap(({ schedules = {} }) => Object.entries(schedules))
       // The next scheduled run takes the place of a retry.
       .flatMap(([task, match]) =>
-        match ? [{ task, match, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
+        match
+          ? [{ task, match, options: { backfillPeriod: CRON_BACKFILL_MS, maxAttempts: 1 } }]
+          : [],
       ),
   );
 }
@@ -62,21 +69,33 @@ async function runWorkerPool(dependencies: Dependencies, signal: AbortSignal): P
   events.once('pool:create', ({ workerPool }) => {
     leaseMaintenance = maintainLeases(dependencies, workerPool.id, leaseController.signal);
   });
+  const workerExits: Promise<void>[] = [];
+  events.on('worker:create', ({ worker }) => void workerExits.push(worker.promise));
   const stopRequest = new Promise(resolve => {
-    events.once('worker:getJob:error', resolve).once('stop', resolve);
+    events
+      .once('worker:getJob:error', resolve)
+      .once('pool:fatalError', resolve)
+      .once('stop', resolve);
     signal.addEventListener('abort', resolve, { signal: leaseController.signal });
   });
+  const { connectionString, maxPoolSize, ...options } = createRunnerOptions(dependencies);
+  const pgPool = createConnectionPool(
+    { url: connectionString, poolSize: maxPoolSize },
+    dependencies.logger,
+  );
   try {
-    const runner = await run({
-      ...createRunnerOptions(dependencies),
-      events,
-      parsedCronItems: listCronItems(),
-    });
+    const runner = await run({ ...options, pgPool, events, parsedCronItems: listCronItems() });
     await stopRequest;
     // `stop` rejects if the runner has already stopped itself.
-    await Promise.allSettled([runner.stop(), runner.promise]);
+    const shutdown = Promise.allSettled([runner.stop(), runner.promise]);
+    await Promise.allSettled(workerExits);
+    await Promise.race([
+      shutdown,
+      sleep(RESULT_FLUSH_TIMEOUT_MS, null, { signal: leaseController.signal }),
+    ]);
   } finally {
     leaseController.abort();
+    void pgPool.end();
     await leaseMaintenance;
   }
 }

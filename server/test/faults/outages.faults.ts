@@ -69,20 +69,28 @@ test('SMTP: registration and payment succeed, and their mail arrives afterwards'
   await expect.poll(() => customer.listMail().at(-1).text).toContain(order.orderNumber);
 });
 
-test('database: requests fail with 503, and a charge that was in flight is recorded afterwards', async () => {
-  const customer = await deployment.createCustomer();
-  const submitOrder = await customer.prepareCheckout();
-  const charge = deployment.holdGateway();
-  const order = await requireBody(submitOrder());
-  await charge.waitForRequest();
+test('database: requests fail with 503, and charges that were in flight are recorded afterwards', async () => {
+  const customers = await Promise.all(Array.from({ length: 8 }, deployment.createCustomer));
+  const charges = deployment.holdGateway();
+  const orders = await Promise.all(
+    customers.map(async customer => requireBody((await customer.prepareCheckout())())),
+  );
+  await expect
+    .poll(() => listJobs('chargeOrder'))
+    .toMatchObject(orders.map(() => ({ isLocked: true })));
 
   proxies.database.setMode('refusing');
-  charge.release();
-  const requests = ['/health', '/ready', '/cart'].map(url => () => customer.get(url));
+  charges.release();
+  const requests = ['/health', '/ready', '/cart'].map(url => () => customers[0].get(url));
   expect(await listOutcomes(requests)).toEqual(Array(3).fill('service_unavailable'));
-  await expect.poll(deployment.getOutput).toContain('The job queue is unavailable');
+  for (const worker of deployment.workers.activeProcesses) {
+    await expect.poll(worker.getOutput).toContain('The job queue is unavailable');
+  }
 
   proxies.database.setMode('forwarding');
-  await expect.poll(() => customer.getOrder(order)).toMatchObject({ status: 'paid' });
-  expect((await customer.getOrder(order)).paymentId).toBe(gateway.ledger.charges.get(order.id).id);
+  for (const [index, order] of orders.entries()) {
+    const getOrder = () => customers[index].getOrder(order);
+    await expect.poll(getOrder).toMatchObject({ status: 'paid' });
+    expect((await getOrder()).paymentId).toBe(gateway.ledger.charges.get(order.id).id);
+  }
 });
