@@ -38,13 +38,15 @@ export function useRetouchImages(layer: ImageLayer) {
         originalImageRef === null ? null : media.readBytes(originalImageRef),
       ]);
       const image = await imageCodec.decodeImage(bytes, maxSidePx);
-      return {
-        size: limitSize(sourceSize!, MAX_IMAGE_EDGE_PX),
-        image,
-        originalImage: originalBytes
+      try {
+        const originalImage = originalBytes
           ? await imageCodec.decodeImage(originalBytes, maxSidePx)
-          : image,
-      };
+          : image;
+        return { size: limitSize(sourceSize!, MAX_IMAGE_EDGE_PX), image, originalImage };
+      } catch (error) {
+        image.dispose();
+        throw error;
+      }
     },
     [layer, media, imageCodec],
   );
