@@ -61,7 +61,7 @@ describe('HTTP', () => {
     ['https://app.example.com', 'https://app.example.com'],
     ['https://other.example.com', undefined],
   ])('answers the origin %s with the allowed origin %s', async (origin, expected) => {
-    const { headers } = await anonymous.request('GET', '/health', undefined, { origin });
+    const { headers } = await anonymous.sendRequest('GET', '/health', undefined, { origin });
     expect(headers['access-control-allow-origin']).toBe(expected);
     expect(headers['x-content-type-options']).toBe('nosniff');
   });

@@ -40,9 +40,9 @@ export function useRenderedImage(render: ImageRender | undefined) {
     };
   }, [renderer, render, needsRender, attemptCount, isOnline]);
 
-  const retry = useCallback(() => {
+  const retryRender = useCallback(() => {
     setResult({});
     incrementAttemptCount();
   }, [incrementAttemptCount]);
-  return { uri: result.uri, error: result.error, retry };
+  return { uri: result.uri, error: result.error, retry: retryRender };
 }

@@ -26,7 +26,7 @@ export function listRouteCases(casesByRule: Record<string, RouteCases>) {
         return {
           body,
           caller: caller ?? (rule === 'staff' ? fixture.staff : fixture.member),
-          sendRequest: (client: TestClient) => client.request(method, url, body, headers),
+          sendRequest: (client: TestClient) => client.sendRequest(method, url, body, headers),
         };
       },
     })),

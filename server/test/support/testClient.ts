@@ -17,9 +17,9 @@ export function createFileForm(bytes: Uint8Array | string, fileName = 'file'): F
 }
 
 /** A response's `body` is parsed JSON, and `bytes` is its raw content. */
-function createClient(sendRequest: Transport, token?: string) {
-  async function request(method: Method, url: string, payload?: object, headers: Headers = {}) {
-    const response = await sendRequest({
+function createClient(transport: Transport, token?: string) {
+  async function sendRequest(method: Method, url: string, payload?: object, headers: Headers = {}) {
+    const response = await transport({
       method,
       url,
       payload,
@@ -31,19 +31,20 @@ function createClient(sendRequest: Transport, token?: string) {
   }
 
   return {
-    request,
-    get: (url: string) => request('GET', url),
-    post: (url: string, body?: object, headers?: Headers) => request('POST', url, body, headers),
-    put: (url: string, body?: object) => request('PUT', url, body),
-    patch: (url: string, body?: object) => request('PATCH', url, body),
-    delete: (url: string) => request('DELETE', url),
+    sendRequest,
+    get: (url: string) => sendRequest('GET', url),
+    post: (url: string, body?: object, headers?: Headers) =>
+      sendRequest('POST', url, body, headers),
+    put: (url: string, body?: object) => sendRequest('PUT', url, body),
+    patch: (url: string, body?: object) => sendRequest('PATCH', url, body),
+    delete: (url: string) => sendRequest('DELETE', url),
     uploadFile: (bytes: Uint8Array, purpose = 'image', headers?: Headers, fileName?: string) =>
-      request('POST', `/uploads?purpose=${purpose}`, createFileForm(bytes, fileName), headers),
+      sendRequest('POST', `/uploads?purpose=${purpose}`, createFileForm(bytes, fileName), headers),
   };
 }
 
 export type TestClient = ReturnType<typeof createClient>;
-type TestResponse = Awaited<ReturnType<TestClient['request']>>;
+type TestResponse = Awaited<ReturnType<TestClient['sendRequest']>>;
 
 /** Calls the app in process. */
 export function createTestClient(app: App, token?: string): TestClient {

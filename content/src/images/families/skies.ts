@@ -111,15 +111,15 @@ export const CLOUDS: ImageFamily = {
       grain: 2,
       shadePixel(x, y) {
         const distance = 1 / (1.45 - y / height);
-        const [u, v] = [(x - width / 2) * distance * 1.7, distance * 3.2];
-        const density = sampleNoise(u, v, 6);
+        const [noiseX, noiseY] = [(x - width / 2) * distance * 1.7, distance * 3.2];
+        const density = sampleNoise(noiseX, noiseY, 6);
         const coverage = applySmoothstep(0, 0.42, density - 0.16 + (0.24 * y) / height);
         const sky = getSkyColor(y / height);
         return coverage === 0
           ? sky
           : mixColors(
               sky,
-              getCloudColor(0.72 + 0.9 * (density - sampleNoise(u, v - 0.09, 3))),
+              getCloudColor(0.72 + 0.9 * (density - sampleNoise(noiseX, noiseY - 0.09, 3))),
               coverage * applySmoothstep(1.15, 0.7, y / height),
             );
       },

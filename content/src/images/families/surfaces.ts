@@ -184,10 +184,10 @@ export const WATER: ImageFamily = {
       sampleCount: 700,
       grain: 2,
       shadePixel(x, y) {
-        const u = x * frequency + 0.1 * sampleNoise(x * 9, y * 11);
-        const v = y * frequency * 1.4 + 0.1 * sampleNoise(x * 9 + 20, y * 11);
-        const first = 1 / (1 + 9 * Math.abs(sampleNoise(u, v)));
-        const second = 1 / (1 + 7 * Math.abs(sampleNoise(u * 1.5 + 40, v * 1.5)));
+        const noiseX = x * frequency + 0.1 * sampleNoise(x * 9, y * 11);
+        const noiseY = y * frequency * 1.4 + 0.1 * sampleNoise(x * 9 + 20, y * 11);
+        const first = 1 / (1 + 9 * Math.abs(sampleNoise(noiseX, noiseY)));
+        const second = 1 / (1 + 7 * Math.abs(sampleNoise(noiseX * 1.5 + 40, noiseY * 1.5)));
         return getColor(
           0.2 - (0.24 * y) / height + 0.42 * first + 0.2 * second + 0.5 * first * second,
         );
