@@ -72,7 +72,8 @@ function sendWithRetries(sendRequest) {
 
 /** Orders one cart, and returns the order's id and the status that it must end in. */
 async function runCheckout(customer, random) {
-  const post = (url, body?, headers?) => sendWithRetries(() => customer.post(url, body, headers));
+  const postWithRetries = (url, body?, headers?) =>
+    sendWithRetries(() => customer.post(url, body, headers));
   const cartItem = { ...customer.cartItem, quantity: random.pickItem([1, 2, 5, 36, 37, 60]) };
   const outcome = random.getFloat() < 0.15 ? 'declined' : 'approved';
   const cancelDelayMs = random.getFloat() < 0.4 ? random.pickItem([0, 50, 200, 1000]) : null;
@@ -83,9 +84,11 @@ async function runCheckout(customer, random) {
     [headers, headers, createIdempotencyHeaders()],
   ]);
 
-  const cart = await requireBody(post('/cart/items', cartItem, headers));
+  const cart = await requireBody(postWithRetries('/cart/items', cartItem, headers));
   const request = await deployment.prepareOrder(cart, outcome);
-  const responses = await Promise.all(submissions.map(key => post('/orders', request, key)));
+  const responses = await Promise.all(
+    submissions.map(key => postWithRetries('/orders', request, key)),
+  );
   submissions.slice(1).forEach(() => countEvent('duplicate submission'));
   for (const { body } of responses.filter(({ status }) => status !== 200)) {
     expect(body.code).toMatch(/^(checkout_in_progress|cart_changed)$/);
@@ -97,7 +100,7 @@ async function runCheckout(customer, random) {
   if (cancelDelayMs !== null) {
     await sleep(cancelDelayMs);
     countEvent('concurrent cancellation');
-    await Promise.all([1, 2].map(() => post(`/orders/${orderIds[0]}/cancel`)));
+    await Promise.all([1, 2].map(() => postWithRetries(`/orders/${orderIds[0]}/cancel`)));
   }
   await vi.waitUntil(async () => {
     const { body } = await sendWithRetries(() => customer.get('/cart'));
@@ -143,8 +146,8 @@ test(
     await Promise.all([
       ...[
         CONNECTION_FAULTS,
-        { 'worker killed': () => workers.replace('kill', 1) },
-        { 'API process killed': () => apis.replace('kill', 1) },
+        { 'worker killed': () => workers.replaceReplicas('kill', 1) },
+        { 'API process killed': () => apis.replaceReplicas('kill', 1) },
       ].map(faults => injectFaults(faults, () => startedCount)),
       ...customers.map(async customer => {
         while (startedCount < CHECKOUT_COUNT) {

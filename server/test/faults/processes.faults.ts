@@ -49,7 +49,7 @@ test('SIGTERM: the API processes finish their uploads and exit with 0', async ()
     await transaction.selectFrom('users').select('id').forUpdate().execute();
     const pendingUploads = Promise.all([1, 2, 3, 4].map(() => customer.uploadFile(bytes)));
     await expect.poll(() => listJobs('deleteFiles')).toHaveLength(4);
-    const pendingExitCodes = apis.replace('stop');
+    const pendingExitCodes = apis.replaceReplicas('stop');
     await expect.poll(() => apis.getOutput().match(/Draining requests/g)).toHaveLength(2);
     return { uploads: pendingUploads, exitCodes: pendingExitCodes };
   });
@@ -69,7 +69,7 @@ test('SIGTERM: the workers finish their charge, leave no lock and exit with 0', 
   expect(await exitCodes).toEqual([0, 0]);
   expect(await customer.getOrder(order)).toMatchObject({ status: 'paid' });
   expect(await listJobs('chargeOrder')).toEqual([]);
-  await Promise.all([workers.start(), workers.start()]);
+  await Promise.all([workers.startReplica(), workers.startReplica()]);
 });
 
 test('SIGKILL: another worker takes over the mail and the deletion in progress', async () => {
@@ -82,7 +82,7 @@ test('SIGKILL: another worker takes over the mail and the deletion in progress',
     await expect.poll(() => listJobs(jobName)).toMatchObject([{ isLocked: true }]);
   }
 
-  const replacement = workers.replace('kill');
+  const replacement = workers.replaceReplicas('kill');
   proxies.mail.setMode('forwarding');
   proxies.storage.setMode('forwarding');
   await replacement;
@@ -101,7 +101,7 @@ test("SIGKILL: an uncommitted order's and upload's files are collected, and no o
     await transaction.selectFrom('users').select('id').forUpdate().execute();
     const results = Promise.allSettled([customer.uploadFile(await createPng()), submitOrder()]);
     await expect.poll(listFiles).toHaveLength(previousFiles.length + 4);
-    await apis.replace('kill');
+    await apis.replaceReplicas('kill');
     expect(await results).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
   });
 

@@ -65,7 +65,7 @@ export async function setUpDeployment(extraEnvironment = {}) {
 
   beforeAll(async () => {
     await Promise.all([bucket.create(), createDatabaseIfAbsent(databaseUrl)]);
-    await Promise.all([apis, apis, workers, workers].map(group => group.start()));
+    await Promise.all([apis, apis, workers, workers].map(group => group.startReplica()));
     const stores = await openStores(environment);
     await seedDevEssentials(stores);
     await stores.database.destroy();

@@ -12,7 +12,7 @@ export function createProcessGroup(scriptName, environment) {
   let selectionCount = 0;
   let isClosed = false;
 
-  async function start() {
+  async function startReplica() {
     const startup = startProductionProcess(scriptName, environment);
     startups.push(startup);
     const replica = await startup;
@@ -21,12 +21,12 @@ export function createProcessGroup(scriptName, environment) {
   }
 
   /** Ends the `count` oldest replicas with `method`, replaces them, and returns their exit codes. */
-  function replace(method: 'stop' | 'kill', count = activeProcesses.length) {
+  function replaceReplicas(method: 'stop' | 'kill', count = activeProcesses.length) {
     return Promise.all(
       activeProcesses.splice(0, count).map(async replica => {
         const exitCode = await replica[method]();
         // A process exits if the database fails during its start-up.
-        await vi.waitFor(() => isClosed || start(), { timeout: STARTUP_TIMEOUT_MS });
+        await vi.waitFor(() => isClosed || startReplica(), { timeout: STARTUP_TIMEOUT_MS });
         return exitCode;
       }),
     );
@@ -34,8 +34,8 @@ export function createProcessGroup(scriptName, environment) {
 
   return {
     activeProcesses,
-    start,
-    replace,
+    startReplica,
+    replaceReplicas,
     selectNext: () => activeProcesses[selectionCount++ % activeProcesses.length],
     getOutput: () => allProcesses.map(replica => replica.getOutput()).join(''),
     /** Returns the last output of each replica that exited without a signal. */
