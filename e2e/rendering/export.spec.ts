@@ -88,6 +88,22 @@ test('exports a PNG with and without its background, and copies the credit line'
   await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toBe(credit);
 });
 
+test('exports a photo with its color adjustments', async ({ page, member, openEditor }) => {
+  const editor = await openEditor({
+    layers: [
+      await createPhotoLayer(member, { imageEffectParameters: { saturation: -1, contrast: -1 } }),
+    ],
+  });
+  await editor.tapButtons('Export');
+  const { getPixel } = await exportFile(page, 'Share');
+  // Each color's Rec. 709 luma, moved halfway to mid-gray.
+  expect([139, 140, 540].map(x => getPixel(x, 540))).toEqual([
+    [255, 255, 255, 255],
+    [103, 103, 103, 255],
+    [90, 90, 90, 255],
+  ]);
+});
+
 test('names the photo whose original is unavailable instead of exporting its proxy', async ({
   page,
   member,

@@ -1,20 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useFocusedStore } from './useFocusedStore';
 
-/**
- * Returns the member's designs, last edited first. It follows changes only while its screen is
- * focused, so that edits do not render the lists beneath the editor.
- */
+/** Returns the member's designs, last edited first. */
 export function useDrafts() {
-  const { store } = useWorkspace().designs;
-  const [drafts, setDrafts] = useState(store.getState().drafts);
-  useFocusEffect(
-    useCallback(() => {
-      setDrafts(store.getState().drafts);
-      return store.subscribe(state => setDrafts(state.drafts));
-    }, [store]),
-  );
+  const drafts = useFocusedStore(useWorkspace().designs.store, state => state.drafts);
   return useMemo(
     () =>
       [...drafts.values()]

@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 
 /** Returns a design on this device with its document, following later changes to either. */
 export function useDesignQuery(designId: string) {
   const { designs } = useWorkspace();
-  const draft = useStore(designs.store, state => state.drafts.get(designId));
+  const draft = useFocusedStore(designs.store, state => state.drafts.get(designId));
   const {
     data: document,
     error,

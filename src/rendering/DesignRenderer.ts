@@ -28,7 +28,7 @@ const MAX_THUMBNAIL_DELAY_MS = 15_000;
 const OUTPUT_QUALITY = 95;
 /** The share of reported progress that drawing takes; encoding takes the rest. */
 const DRAWING_PROGRESS_SHARE = 0.8;
-export const PAPER_COLOR = '#FFFFFF';
+const PAPER_COLOR = '#FFFFFF';
 
 export interface EncodedImage extends SizePx {
   bytes: Uint8Array;
@@ -82,6 +82,7 @@ export class DesignRenderer {
     this.outputResources = {
       skia,
       fonts,
+      applyColorMatrix: imageCodec.applyColorMatrix,
       async acquireImage(imageRef, maxSidePx) {
         const image = await imageCodec.decodeImage(await readImage(imageRef), maxSidePx);
         return { image, release: () => image.dispose() };

@@ -13,19 +13,45 @@ const ORIGIN_STYLE: CSSProperties = {
 
 const SELECTION_STYLE: CSSProperties = { ...ORIGIN_STYLE, willChange: 'transform' };
 
-function showPlane(canvas: HTMLCanvasElement, plane: ScenePlane | null) {
+/** Holds the pixels of a plane, and a snapshot of them for the duration of a gesture. */
+const PLANE_ELEMENT = (
+  <div data-plane style={ORIGIN_STYLE}>
+    <canvas width={0} height={0} style={ORIGIN_STYLE} />
+    <canvas width={0} height={0} style={ORIGIN_STYLE} hidden />
+  </div>
+);
+
+function copyToBitmap(source: HTMLCanvasElement): ImageBitmap {
+  const copy = new OffscreenCanvas(source.width, source.height);
+  copy.getContext('2d')!.drawImage(source, 0, 0);
+  return copy.transferToImageBitmap();
+}
+
+/**
+ * Without a GPU, Chromium copies every visible 2D canvas on every frame, even an unchanged one.
+ * It copies a bitmap only once, so a plane that `isStatic` is shown as a snapshot.
+ */
+function showPlane(element: HTMLElement, plane: ScenePlane | null, isStatic: boolean) {
+  const canvas = element.firstChild as HTMLCanvasElement;
+  const snapshot = element.lastChild as HTMLCanvasElement;
   const { x = 0, y = 0, w = 0, h = 0 } = plane?.pixelRect ?? {};
   if (canvas.width !== w || canvas.height !== h) {
-    canvas.width = w;
-    canvas.height = h;
+    canvas.width = snapshot.width = w;
+    canvas.height = snapshot.height = h;
   }
   if (plane) {
-    canvas.style.transform = `scale(${1 / plane.scale}) translate(${x}px, ${y}px)`;
+    element.style.transform = `scale(${1 / plane.scale}) translate(${x}px, ${y}px)`;
     for (const rect of plane.changedRects) {
       canvas
         .getContext('2d')!
         .putImageData(readImageData(plane.surface.getCanvas(), rect), rect.x, rect.y);
     }
+  }
+  const snapshotContext = snapshot.getContext('bitmaprenderer')!;
+  if (isStatic || !snapshot.hidden) {
+    snapshotContext.transferFromImageBitmap(plane && isStatic ? copyToBitmap(canvas) : null);
+    canvas.hidden = isStatic;
+    snapshot.hidden = !isStatic;
   }
 }
 
@@ -41,11 +67,13 @@ export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvas
 
   useEffect(() => {
     const page = pageRef.current!;
-    const canvases = page.querySelectorAll('canvas');
+    const elements = page.querySelectorAll<HTMLElement>('[data-plane]');
     return scene.attach(({ overview, base, active, above }) => {
-      [overview, base, active, above].forEach((plane, index) => showPlane(canvases[index]!, plane));
+      [overview, base, active, above].forEach((plane, index) =>
+        showPlane(elements[index]!, plane, active !== null),
+      );
       page.style.clipPath = base && active ? `path("${getPlaneOutline(base)}")` : '';
-      canvases[0]!.parentElement!.style.clipPath =
+      elements[0]!.parentElement!.style.clipPath =
         base && overview
           ? `path(evenodd, "${getPlaneOutline(overview)}${getPlaneOutline(base)}")`
           : '';
@@ -73,14 +101,12 @@ export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvas
 
   return (
     <div ref={pageRef} style={ORIGIN_STYLE}>
-      <div style={ORIGIN_STYLE}>
-        <canvas width={0} height={0} style={ORIGIN_STYLE} />
-      </div>
-      <canvas width={0} height={0} style={ORIGIN_STYLE} />
+      <div style={ORIGIN_STYLE}>{PLANE_ELEMENT}</div>
+      {PLANE_ELEMENT}
       <div ref={selectionRef} style={SELECTION_STYLE}>
-        <canvas width={0} height={0} style={ORIGIN_STYLE} />
+        {PLANE_ELEMENT}
       </div>
-      <canvas width={0} height={0} style={ORIGIN_STYLE} />
+      {PLANE_ELEMENT}
     </div>
   );
 }

@@ -32,3 +32,23 @@ export function premultiplyImageData({ data: channels }: ImageData) {
   }
   return { bytes: new Uint8Array(channels.buffer), isOpaque };
 }
+
+/** Applies a row-major 4×5 color matrix in place, as Skia's matrix color filter does. */
+export function transformColors({ data: channels }: ImageData, matrix: readonly number[]): void {
+  const weights = Float64Array.from(matrix);
+  for (let offset = 0; offset < channels.length; offset += 4) {
+    const red = channels[offset]!;
+    const green = channels[offset + 1]!;
+    const blue = channels[offset + 2]!;
+    const alpha = channels[offset + 3]!;
+    for (let channel = 0; channel < 4; channel++) {
+      const row = channel * 5;
+      channels[offset + channel] =
+        weights[row]! * red +
+        weights[row + 1]! * green +
+        weights[row + 2]! * blue +
+        weights[row + 3]! * alpha +
+        weights[row + 4]! * 255;
+    }
+  }
+}

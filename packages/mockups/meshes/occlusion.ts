@@ -1,5 +1,5 @@
 import { Matrix4, Sphere, Vector3 } from 'three';
-import type { ClothMesh } from './clothMesh';
+import type { ClothMesh, MeshVertex } from './clothMesh';
 
 /** Each axis is tested in both directions. */
 const AXIS_COUNT = 40;
@@ -9,8 +9,10 @@ const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const SURFACE_OFFSET = 1.1;
 const SMOOTHING_PASS_COUNT = 2;
 
-/** Per point: the sum of the blocked directions (3), then the blocked share outside and inside. */
+/** The sum of the blocked directions (3), then the blocked share outside and inside. */
 export const OCCLUSION_STRIDE = 5;
+/** The fixed-point scale of occlusion that is computed at build time. */
+export const OCCLUSION_SCALE = 4096;
 
 interface DepthMap {
   minimums: Float32Array;
@@ -68,18 +70,17 @@ function isBlocked(depthMap: DepthMap, position: Vector3, normal: Vector3, side:
 function smoothOcclusion({ points, triangles }: ClothMesh, values: Float32Array): Float32Array {
   const sums = new Float32Array(values.length);
   const weights = new Float32Array(points.length);
-  for (const triangle of triangles) {
-    for (const { point: target } of triangle) {
-      accumulateValue(weights, target.index, triangle.length);
-      for (const { point: source } of triangle) {
-        for (let channel = 0; channel < OCCLUSION_STRIDE; channel++) {
-          accumulateValue(
-            sums,
-            target.index * OCCLUSION_STRIDE + channel,
-            values[source.index * OCCLUSION_STRIDE + channel] ?? 0,
-          );
-        }
-      }
+  const readValue = ({ point }: MeshVertex, channel: number) =>
+    values[point.index * OCCLUSION_STRIDE + channel] ?? 0;
+  for (const [a, b, c] of triangles) {
+    accumulateValue(weights, a.point.index, 3);
+    accumulateValue(weights, b.point.index, 3);
+    accumulateValue(weights, c.point.index, 3);
+    for (let channel = 0; channel < OCCLUSION_STRIDE; channel++) {
+      const sum = readValue(a, channel) + readValue(b, channel) + readValue(c, channel);
+      accumulateValue(sums, a.point.index * OCCLUSION_STRIDE + channel, sum);
+      accumulateValue(sums, b.point.index * OCCLUSION_STRIDE + channel, sum);
+      accumulateValue(sums, c.point.index * OCCLUSION_STRIDE + channel, sum);
     }
   }
   return sums.map((sum, index) => sum / (weights[Math.floor(index / OCCLUSION_STRIDE)] ?? 1));
@@ -87,7 +88,7 @@ function smoothOcclusion({ points, triangles }: ClothMesh, values: Float32Array)
 
 /**
  * Measures the cosine-weighted directions in which the mesh shadows each of its points, so that
- * soft shadows from any light cost nothing per frame. Returns `OCCLUSION_STRIDE` values per point.
+ * soft shadows from any light cost nothing per frame. Returns `OCCLUSION_STRIDE` values per vertex.
  */
 export function computeOcclusion(mesh: ClothMesh): Float32Array {
   const { center, radius } = new Sphere().setFromPoints(mesh.points.map(point => point.position));
@@ -144,5 +145,10 @@ export function computeOcclusion(mesh: ClothMesh): Float32Array {
   for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
     values = smoothOcclusion(mesh, values);
   }
-  return values;
+  const vertexValues = new Float32Array(mesh.vertices.length * OCCLUSION_STRIDE);
+  for (const { index, point } of mesh.vertices) {
+    const offset = point.index * OCCLUSION_STRIDE;
+    vertexValues.set(values.subarray(offset, offset + OCCLUSION_STRIDE), index * OCCLUSION_STRIDE);
+  }
+  return vertexValues;
 }

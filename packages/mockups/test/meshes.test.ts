@@ -71,8 +71,8 @@ test.each(TOTES)(
 test('shades the inside of a tote and not its front', () => {
   const { mesh, isPrinted } = createModel(TOTES[6]);
   const occlusion = computeOcclusion(mesh);
-  const { point } = mesh.vertices.find(vertex => isPrinted(vertex) && vertex.pattern.x === 0);
-  const [outside, inside] = occlusion.subarray(point.index * OCCLUSION_STRIDE + 3);
+  const { index } = mesh.vertices.find(vertex => isPrinted(vertex) && vertex.pattern.x === 0);
+  const [outside, inside] = occlusion.subarray(index * OCCLUSION_STRIDE + 3);
   expect(outside).toBeLessThan(0.05);
   expect(inside).toBeGreaterThan(0.7);
 });

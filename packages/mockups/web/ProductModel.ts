@@ -14,7 +14,7 @@ import {
   Vector4,
 } from 'three';
 import type { ClothMesh, MeshVertex } from '../meshes/clothMesh';
-import { computeOcclusion, OCCLUSION_STRIDE } from '../meshes/occlusion';
+import { computeOcclusion, OCCLUSION_SCALE, OCCLUSION_STRIDE } from '../meshes/occlusion';
 import { PANEL_MATERIALS } from '../meshes/panel';
 import { createShirtMesh } from '../meshes/shirtMesh';
 import { createToteMesh } from '../meshes/toteMesh';
@@ -27,11 +27,14 @@ import { createKnitMap, createWeaveMap, createWrinkleMap, THREADS_PER_TILE } fro
 const KNIT_PITCH_MM = 0.95;
 const WEAVE_PITCH_MM = 1.25;
 
-const drapedShirt = new Int16Array(
-  Uint8Array.from(atob(DRAPED_SHIRT_BASE64), character => character.charCodeAt(0)).buffer,
-);
+function decodeInt16Array(base64: string): Int16Array {
+  const binary = atob(base64);
+  return new Int16Array(
+    new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index)).buffer,
+  );
+}
 
-function createGeometry(mesh: ClothMesh): BufferGeometry {
+function createGeometry(mesh: ClothMesh, occlusion: Float32Array): BufferGeometry {
   const createAttribute = (
     itemSize: number,
     getItem: (vertex: MeshVertex) => ArrayLike<number>,
@@ -40,13 +43,7 @@ function createGeometry(mesh: ClothMesh): BufferGeometry {
     mesh.vertices.forEach(vertex => attribute.set(getItem(vertex), vertex.index * itemSize));
     return attribute;
   };
-  const occlusion = computeOcclusion(mesh);
-  const occlusionBuffer = new InterleavedBuffer(
-    createAttribute(OCCLUSION_STRIDE, ({ point: { index } }) =>
-      occlusion.subarray(index * OCCLUSION_STRIDE, (index + 1) * OCCLUSION_STRIDE),
-    ).array,
-    OCCLUSION_STRIDE,
-  );
+  const occlusionBuffer = new InterleavedBuffer(occlusion, OCCLUSION_STRIDE);
   return new BufferGeometry()
     .setIndex(mesh.triangles.flatMap(triangle => triangle.map(vertex => vertex.index)))
     .setAttribute(
@@ -133,7 +130,12 @@ export class ProductModel {
     this.mesh.geometry.dispose();
 
     if (type === 'tshirt') {
-      this.mesh.geometry = createGeometry(createShirtMesh(bodyMm, drapedShirt));
+      this.mesh.geometry = createGeometry(
+        createShirtMesh(bodyMm, decodeInt16Array(DRAPED_SHIRT_BASE64)),
+        new Float32Array(decodeInt16Array(SHIRT_OCCLUSION_BASE64)).map(
+          value => value / OCCLUSION_SCALE,
+        ),
+      );
       setPrintTop(getShirtPrintTop(bodyMm));
       threadMap.value = createKnitMap();
       threadTileSize.value = THREADS_PER_TILE * KNIT_PITCH_MM;
@@ -144,7 +146,8 @@ export class ProductModel {
         bodyMm,
         printAreaMm,
       );
-      this.mesh.geometry = createGeometry(createToteMesh(bodyMm, printAreaMm));
+      const toteMesh = createToteMesh(bodyMm, printAreaMm);
+      this.mesh.geometry = createGeometry(toteMesh, computeOcclusion(toteMesh));
       setPrintTop(printTop);
       threadMap.value = createWeaveMap();
       threadTileSize.value = THREADS_PER_TILE * WEAVE_PITCH_MM;

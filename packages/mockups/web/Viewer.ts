@@ -1,7 +1,7 @@
-import { Scene, WebGLRenderer, type Texture } from 'three';
+import { ImageLoader, Scene, WebGLRenderer } from 'three';
 import type { ProductAppearance } from '../src/types';
 import type { ViewerCommand, ViewerEvent } from '../src/viewerMessages';
-import { createBackdrop } from './backdrop';
+import { createBackdropTexture, getBackdropGradient } from './backdrop';
 import { ContactShadow } from './ContactShadow';
 import { OrbitCamera, type Viewport } from './OrbitCamera';
 import { ProductModel } from './ProductModel';
@@ -17,13 +17,15 @@ export class Viewer {
   private readonly model = new ProductModel();
   private readonly shadow = new ContactShadow();
   private readonly orbit = new OrbitCamera(this.renderer.domElement, () => this.requestFrame());
-  private backdrop: Texture | null = null;
+  private isDark = false;
   private insets = { topInset: 0, bottomInset: 0 };
   private hasArtwork = false;
   private isFrameRequested = false;
 
   constructor(private readonly sendEvent: (event: ViewerEvent) => void) {
     this.scene.add(this.model.mesh, this.shadow.mesh);
+    // Compositing an empty canvas would delay the first frame.
+    this.renderer.domElement.style.display = 'none';
     document.body.append(this.renderer.domElement);
     this.renderer.domElement.addEventListener('webglcontextrestored', () => this.requestFrame());
     window.addEventListener('resize', () => this.fitWindow());
@@ -33,18 +35,15 @@ export class Viewer {
     switch (command.type) {
       case 'setProduct':
         this.setProduct(command.appearance);
-        break;
-      case 'setArtwork': {
-        const image = new Image();
-        image.src = command.dataUri;
-        await image.decode();
-        this.model.setArtwork(image);
+        return;
+      case 'setArtwork':
+        this.model.setArtwork(await new ImageLoader().loadAsync(command.dataUri));
         this.hasArtwork = true;
-        break;
-      }
+        this.requestFrame();
+        return;
       case 'setStage':
-        this.backdrop?.dispose();
-        this.backdrop = this.scene.background = createBackdrop(command.isDark);
+        this.isDark = command.isDark;
+        this.renderer.domElement.style.background = getBackdropGradient(command.isDark);
         this.insets = { topInset: command.topInset, bottomInset: command.bottomInset };
         break;
       case 'setAzimuth':
@@ -65,11 +64,18 @@ export class Viewer {
       this.model.bounds,
       appearance.type === 'tshirt' ? SHIRT_FLOOR_GAP_MM : 0,
     );
+    this.fitWindow();
+    // The GPU process compiles the shaders while the app is still drawing the artwork.
+    this.renderer.compile(this.scene, this.orbit.camera);
+    this.renderer.getContext().flush();
   }
 
   private captureView(): void {
     this.fitViewport(CAPTURE_VIEWPORT, 1);
+    this.scene.background = createBackdropTexture(this.isDark);
     this.renderer.render(this.scene, this.orbit.camera);
+    this.scene.background.dispose();
+    this.scene.background = null;
     const dataUri = this.renderer.domElement.toDataURL('image/jpeg', 0.92);
     this.sendEvent({ type: 'captured', jpegBase64: dataUri.slice(dataUri.indexOf(',') + 1) });
   }
@@ -100,6 +106,7 @@ export class Viewer {
       const isMoving = this.orbit.advanceTransition();
       this.isFrameRequested = false;
       this.renderer.render(this.scene, this.orbit.camera);
+      this.renderer.domElement.style.display = '';
       if (isMoving) {
         this.requestFrame();
       } else if (!this.orbit.isDragging) {

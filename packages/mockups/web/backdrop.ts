@@ -8,8 +8,17 @@ const BACKDROP_COLORS = {
   dark: ['#6E6E75', '#5E5E65', '#45454B', '#323237'],
 };
 
-/** Returns the picture of a studio wall, lit behind the product. */
-export function createBackdrop(isDark: boolean): CanvasTexture {
+function listBackdropColors(isDark: boolean): string[] {
+  return BACKDROP_COLORS[isDark ? 'dark' : 'light'];
+}
+
+/** Returns a studio wall, lit behind the product, as a CSS image. It costs nothing per frame. */
+export function getBackdropGradient(isDark: boolean): string {
+  return `radial-gradient(${listBackdropColors(isDark).join()})`;
+}
+
+/** Returns the same wall as a texture, for a capture. */
+export function createBackdropTexture(isDark: boolean): CanvasTexture {
   const canvas = document.createElement('canvas');
   canvas.width = canvas.height = TEXTURE_SIZE_PX;
   const context = canvas.getContext('2d');
@@ -25,7 +34,7 @@ export function createBackdrop(isDark: boolean): CanvasTexture {
     center,
     center * Math.SQRT2,
   );
-  const colors = BACKDROP_COLORS[isDark ? 'dark' : 'light'];
+  const colors = listBackdropColors(isDark);
   colors.forEach((color, index) => gradient.addColorStop(index / (colors.length - 1), color));
   context.fillStyle = gradient;
   context.fillRect(0, 0, TEXTURE_SIZE_PX, TEXTURE_SIZE_PX);

@@ -26,6 +26,7 @@ const int PRINTED = 0;
 const int RIB = 2;
 const int WEBBING = 3;
 const float TAU = 6.2831853;
+const float ARTWORK_MIP_BIAS = -0.4;
 const vec3 KEY_LIGHT = normalize(vec3(-0.66, 0.46, 0.6));
 const vec3 FILL_LIGHT = normalize(vec3(0.75, 0.05, 0.65));
 const vec3 RIM_LIGHT = normalize(vec3(0.7, 0.55, -0.45));
@@ -112,11 +113,15 @@ void main() {
 
   vec2 artworkPosition = (vPattern - printArea.xy) / printArea.zw;
   vec2 edgeDistance = (0.5 - abs(artworkPosition - 0.5)) * printArea.zw;
-  vec4 ink = texture2D(artwork, artworkPosition, -0.4);
+  vec4 artworkGradient = exp2(ARTWORK_MIP_BIAS) * vec4(dFdx(artworkPosition), dFdy(artworkPosition));
   float inkCoverage = material == PRINTED && gl_FrontFacing
     ? clamp(min(edgeDistance.x, edgeDistance.y) / pixelSize + 0.5, 0.0, 1.0)
     : 0.0;
-  ink *= inkCoverage;
+  vec4 ink = vec4(0.0);
+  // Anisotropic sampling is expensive, and most of the cloth is outside the print area.
+  if (inkCoverage > 0.0) {
+    ink = inkCoverage * textureGrad(artwork, artworkPosition, artworkGradient.xy, artworkGradient.zw);
+  }
   // Composited in sRGB, as the editor does. Ink fills the weave and hides most of its contrast.
   vec3 surfaceColor = sRGBTransferOETF(vec4(fabricColor, 1.0)).rgb * (1.0 - ink.a) + ink.rgb;
   vec3 albedo = sRGBTransferEOTF(vec4(surfaceColor, 1.0)).rgb;

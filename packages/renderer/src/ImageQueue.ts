@@ -21,7 +21,7 @@ export class ImageQueue {
   }
 
   /** Returns the image of the next layer, which the caller releases. */
-  takeImage(): Promise<ImageLease> {
+  dequeueImage(): Promise<ImageLease> {
     let byteCount = 0;
     this.requests.slice(0, MAX_LOADING_COUNT).forEach((request, index) => {
       byteCount += request.sidePx ** 2 * BYTES_PER_PIXEL;

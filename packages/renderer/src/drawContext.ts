@@ -1,3 +1,4 @@
+import type { ColorMatrix } from './effects/colorMatrices';
 import type {
   ColorFilterFactory,
   DataFactory,
@@ -9,6 +10,7 @@ import type {
   ShaderFactory,
   SkCanvas,
   SkHostRect,
+  SkImage,
   SkMatrix,
   SkPaint,
   SurfaceFactory,
@@ -30,6 +32,9 @@ export interface SkiaApi {
   XYWHRect(x: number, y: number, width: number, height: number): SkHostRect;
 }
 
+/** Returns a copy of `image` with `matrix` applied, which the caller disposes. */
+export type ApplyColorMatrix = (image: SkImage, matrix: ColorMatrix) => SkImage;
+
 interface Disposable {
   dispose(): void;
 }
@@ -39,22 +44,22 @@ export interface DrawContext {
   canvas: SkCanvas;
   /** Surface pixels per document pixel. */
   scale: number;
+  applyColorMatrix?: ApplyColorMatrix;
   /** Registers `resource` for disposal at the end of the drawing, and returns it. */
   trackResource<Resource extends Disposable>(resource: Resource): Resource;
 }
 
 /** Calls `draw`, then restores the canvas state and disposes every tracked resource. */
 export function withDrawContext(
-  { skia, canvas, scale }: Omit<DrawContext, 'trackResource'>,
+  target: Omit<DrawContext, 'trackResource'>,
   draw: (context: DrawContext) => void,
 ): void {
+  const { canvas } = target;
   const resources: Disposable[] = [];
   const saveCount = canvas.save();
   try {
     draw({
-      skia,
-      canvas,
-      scale,
+      ...target,
       trackResource(resource) {
         resources.push(resource);
         return resource;

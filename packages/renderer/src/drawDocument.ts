@@ -1,4 +1,5 @@
 import {
+  getDocumentRect,
   intersectRects,
   type DesignDocument,
   type ImageLayer,
@@ -9,7 +10,7 @@ import {
 import { FontLoadError, type FontRegistry } from '@surimono/typography';
 import { convertToSkColor } from './colors';
 import { findTextLayer, getDrawableBounds, listDrawables, type Drawable } from './drawables';
-import { drawBackground, getDocumentRect } from './drawBackground';
+import { drawBackground } from './drawBackground';
 import { withDrawContext, type DrawContext } from './drawContext';
 import { drawLayer } from './drawLayer';
 import { ImageQueue } from './ImageQueue';
@@ -44,7 +45,7 @@ export interface RenderOptions {
   signal?: AbortSignal;
 }
 
-export class RenderAbortedError extends Error {
+class RenderAbortedError extends Error {
   constructor() {
     super('The render was aborted');
     this.name = 'AbortError';
@@ -98,12 +99,12 @@ interface DrawJob {
   bands: Rect[];
 }
 
-async function takeLayerImage(
+async function dequeueLayerImage(
   { images, document }: DrawJob,
   layer: ImageLayer,
 ): Promise<ImageLease> {
   try {
-    return await images.takeImage();
+    return await images.dequeueImage();
   } catch (error) {
     throw new MissingResourceError(
       { kind: 'image', resourceId: layer.imageRef, layerId: layer.id },
@@ -115,7 +116,8 @@ async function takeLayerImage(
 
 async function loadAndDrawLayer(job: DrawJob, drawable: Drawable): Promise<void> {
   const { target, document, fonts, bands } = job;
-  const lease = drawable.layer.type === 'image' ? await takeLayerImage(job, drawable.layer) : null;
+  const lease =
+    drawable.layer.type === 'image' ? await dequeueLayerImage(job, drawable.layer) : null;
   try {
     const textLayer = findTextLayer(drawable);
     // A concurrent render can evict the font between `prepare` and the continuation of this one.
@@ -149,7 +151,7 @@ export async function drawDocument(
   const size = getOutputSize(region, options);
   const bands = splitIntoBands(region, size);
   const scale = size.width / region.w;
-  const { fonts } = resources;
+  const { skia, fonts, applyColorMatrix } = resources;
   const drawables = listDrawables(document).filter(
     ({ layer }) =>
       layer.opacity > 0 &&
@@ -158,10 +160,10 @@ export async function drawDocument(
   );
   const imageLayers = drawables.map(({ layer }) => layer).filter(layer => layer.type === 'image');
   const images = new ImageQueue(resources, imageLayers, scale);
-  const surface = createSurface(resources.skia, size);
+  const surface = createSurface(skia, size);
   try {
     const canvas = surface.getCanvas();
-    const target = { skia: resources.skia, canvas, scale };
+    const target = { skia, canvas, scale, applyColorMatrix };
     canvas.scale(scale, size.height / region.h);
     canvas.translate(-region.x, -region.y);
     if (matteColor) {

@@ -1,5 +1,5 @@
 import type { SizePx } from '@surimono/document';
-import type { SkiaApi } from './drawContext';
+import type { ApplyColorMatrix, SkiaApi } from './drawContext';
 import { FILTER_LINEAR, IMAGE_FORMATS, MIPMAP_NEAREST } from './skiaEnums';
 import type { SkImage } from './skiaTypes';
 import { rasterizeRegion } from './surfaces';
@@ -11,6 +11,8 @@ export interface ImageCodec {
   decodeImage(bytes: Uint8Array, maxSidePx: number): Promise<SkImage>;
   /** `quality` runs from 0 to 100; PNG ignores it. */
   encodeImage(image: SkImage, format: ImageFormat, quality?: number): Promise<Uint8Array>;
+  /** Provided where it is faster than Skia's color filter, which has no SIMD in WebAssembly. */
+  applyColorMatrix?: ApplyColorMatrix;
 }
 
 /** Reduces `size` proportionally so that its longer side is at most `maxSidePx`. */

@@ -1,6 +1,7 @@
 import type { DesignDocument } from '@surimono/document';
 import type { FontRegistry } from '@surimono/typography';
 import type { SkiaApi } from './drawContext';
+import type { ImageCodec } from './imageCodec';
 import type { SkImage } from './skiaTypes';
 
 /** A decoded image that stays valid until `release` is called. */
@@ -9,7 +10,7 @@ export interface ImageLease {
   release(): void;
 }
 
-export interface RenderResources {
+export interface RenderResources extends Pick<ImageCodec, 'applyColorMatrix'> {
   skia: SkiaApi;
   fonts: FontRegistry;
   /** Loads an image. The drawing has no use for a longer side above `maxSidePx`. */

@@ -146,10 +146,10 @@ describe('image effects', () => {
   it('screens 50% gray into equal areas of ink and paper', async () => {
     const filter = { type: 'halftone', cellSize: 0.1, inkColor: '#FF0000', paperColor: '#0000FF' };
     const { data } = await renderImage('gray', { filter });
-    const countPure = channel =>
+    const countPurePixels = channel =>
       data.filter((value, index) => index % 4 === channel && value === 255).length;
-    expect(countPure(0) / 200 ** 2).toBeCloseTo(0.42, 1);
-    expect(countPure(2) / 200 ** 2).toBeCloseTo(0.42, 1);
+    expect(countPurePixels(0) / 200 ** 2).toBeCloseTo(0.42, 1);
+    expect(countPurePixels(2) / 200 ** 2).toBeCloseTo(0.42, 1);
   });
 
   it('blurs inside the frame and keeps its edge opaque', async () => {

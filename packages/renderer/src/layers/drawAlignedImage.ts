@@ -1,5 +1,6 @@
 import { getUncroppedSize, inflateRect, type ImageLayer } from '@surimono/document';
 import type { DrawContext } from '../drawContext';
+import { getImageColorMatrix } from '../effects/colorMatrices';
 import { getRoundedFrame } from '../effects/imagePaint';
 import { containsRect } from '../rects';
 import { CLIP_INTERSECT } from '../skiaEnums';
@@ -13,7 +14,7 @@ const MAX_SIZE_ERROR_PX = 1.5;
  * second resampling would only blur it. Returns false, without drawing, for any other image.
  */
 export function drawAlignedImage(
-  { canvas, trackResource }: DrawContext,
+  { canvas, applyColorMatrix, trackResource }: DrawContext,
   layer: ImageLayer,
   image: SkImage,
   paint: SkPaint,
@@ -41,7 +42,13 @@ export function drawAlignedImage(
   canvas.save();
   canvas.clipRRect(getRoundedFrame(layer), CLIP_INTERSECT, layer.cornerRadius > 0);
   canvas.scale(1 / scaleX, 1 / scaleY);
-  canvas.drawImage(image, imageRect.x - frameX, imageRect.y - frameY, paint);
+  canvas.translate(imageRect.x - frameX, imageRect.y - frameY);
+  const colorMatrix = applyColorMatrix && getImageColorMatrix(layer.imageEffectParameters);
+  if (colorMatrix) {
+    canvas.drawImage(trackResource(applyColorMatrix(image, colorMatrix)), 0, 0);
+  } else {
+    canvas.drawImage(image, 0, 0, paint);
+  }
   canvas.restore();
   return true;
 }

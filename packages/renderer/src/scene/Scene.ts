@@ -11,7 +11,7 @@ import { SceneImages } from './SceneImages';
 import type { SceneNode } from './SceneNode';
 import { buildSceneNodes } from './sceneNodes';
 
-export const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
+const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
 /** A slider has stopped when its value has been constant for this long. */
 const SCRUB_SETTLE_MS = 200;
 /** The scene counts as busy for this long after a change. */

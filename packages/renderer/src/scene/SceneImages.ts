@@ -4,7 +4,7 @@ import type { SkImage } from '../skiaTypes';
 import { BYTES_PER_PIXEL } from '../surfaces';
 
 export const PROXY_SIDE_PX = 1280;
-export const SCENE_IMAGE_BUDGET_BYTES = 64 * 1024 * 1024;
+const SCENE_IMAGE_BUDGET_BYTES = 64 * 1024 * 1024;
 const RETRY_DELAY_MS = 3000;
 
 interface ImageSlot {

@@ -1,11 +1,10 @@
 import {
-  inflateRect,
+  getDocumentRect,
   intersectRects,
   uniteRects,
   type DesignDocument,
   type Rect,
 } from '@surimono/document';
-import { getDocumentRect } from '../drawBackground';
 import { containsRect, roundRectOut, scaleRect } from '../rects';
 import type { PixelGrid, PixelViewport } from './sceneFrame';
 import type { SceneNode } from './SceneNode';
@@ -16,7 +15,7 @@ const MAX_ACTIVE_SIDE_PX = 2048;
 const OVERVIEW_SIDE_PX = 512;
 
 function getPagePixelRect(document: DesignDocument, bleedPx: number, scale: number): Rect {
-  const { x, y, w, h } = scaleRect(inflateRect(getDocumentRect(document), bleedPx), scale);
+  const { x, y, w, h } = scaleRect(getDocumentRect(document, bleedPx), scale);
   return { x: Math.round(x), y: Math.round(y), w: Math.round(w), h: Math.round(h) };
 }
 
@@ -46,7 +45,7 @@ export function getOverviewGrid(
   }
   const scale = OVERVIEW_SIDE_PX / Math.max(document.width, document.height);
   return {
-    pixelRect: roundRectOut(scaleRect(inflateRect(getDocumentRect(document), bleedPx), scale)),
+    pixelRect: roundRectOut(scaleRect(getDocumentRect(document, bleedPx), scale)),
     scale,
   };
 }

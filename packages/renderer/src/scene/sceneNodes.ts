@@ -23,7 +23,7 @@ const PLACEHOLDER_FILL = { type: 'solid', color: '#8E8E9652' } as const;
 
 const placeholders = new WeakMap<ImageLayer, Layer>();
 
-/** Returns the grey frame that the editor shows while an image loads. */
+/** Returns the gray frame that the editor shows while an image loads. */
 function getPlaceholder(layer: ImageLayer): Layer {
   const placeholder =
     placeholders.get(layer) ?? createLayer('shape', { ...layer, fill: PLACEHOLDER_FILL });

@@ -1,23 +1,15 @@
-import type { ImageLayer } from '@surimono/document';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { SwitchField } from '@/components/common/SwitchField';
 import { PanelScrollView } from '../controls/PanelScrollView';
-import { EffectControls } from './EffectControls';
-import { FilterControls } from './FilterControls';
-import { PresetStrip } from './PresetStrip';
-import { useImageEffect } from './useImageEffect';
+import { ImageEffectControls, type ImageEffectSection } from './ImageEffectControls';
 
-const SECTIONS = ['filter', 'outline', 'shadow'] as const;
-const DEFAULT_OUTLINE = { color: '#FFFFFF', width: 0.03 };
-const DEFAULT_SHADOW = { color: '#00000073', offsetX: 0.02, offsetY: 0.03, blur: 0.02 };
+const SECTIONS: ImageEffectSection[] = ['filter', 'outline', 'shadow'];
 
-export function ImageEffectsPanel({ layer }: { layer: ImageLayer }) {
+/** It does not read the layer, so a slider step renders only the controls. */
+export function ImageEffectsPanel() {
   const { t } = useTranslation();
-  const [, changeParameters] = useImageEffect();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('filter');
-  const { filter, intensity, outline, shadow } = layer.imageEffectParameters;
+  const [section, setSection] = useState<ImageEffectSection>('filter');
   return (
     <PanelScrollView>
       <SegmentedControl
@@ -25,48 +17,7 @@ export function ImageEffectsPanel({ layer }: { layer: ImageLayer }) {
         value={section}
         onChange={value => setSection(value)}
       />
-      {section === 'filter' && (
-        <>
-          <PresetStrip layer={layer} />
-          {filter && (
-            <FilterControls filter={filter} intensity={intensity} onChange={changeParameters} />
-          )}
-        </>
-      )}
-      {section === 'outline' && (
-        <>
-          <SwitchField
-            label={t('effects.stickerOutline')}
-            description={t('effects.followsShape')}
-            value={outline !== null}
-            onChange={isOn => changeParameters({ outline: isOn ? DEFAULT_OUTLINE : null })}
-          />
-          {outline && (
-            <EffectControls
-              effect={outline}
-              maximums={{ width: 0.15 }}
-              onChange={changed => changeParameters({ outline: changed })}
-            />
-          )}
-        </>
-      )}
-      {section === 'shadow' && (
-        <>
-          <SwitchField
-            label={t('effects.dropShadow')}
-            description={t('effects.followsShape')}
-            value={shadow !== null}
-            onChange={isOn => changeParameters({ shadow: isOn ? DEFAULT_SHADOW : null })}
-          />
-          {shadow && (
-            <EffectControls
-              effect={shadow}
-              maximums={{ blur: 0.1, offsetX: 0.2, offsetY: 0.2 }}
-              onChange={changed => changeParameters({ shadow: changed })}
-            />
-          )}
-        </>
-      )}
+      <ImageEffectControls section={section} />
     </PanelScrollView>
   );
 }
