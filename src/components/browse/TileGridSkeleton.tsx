@@ -5,7 +5,7 @@ import { spacing } from '@/theme';
 export function TileGridSkeleton() {
   return (
     <View style={styles.grid}>
-      {Array.from({ length: 6 }, (_, index) => (
+      {Array.from({ length: 12 }, (_, index) => (
         <View key={index} style={styles.cell}>
           <Skeleton style={styles.tile} />
           <Skeleton width="60%" height={14} />
@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  cell: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm },
+  cell: { flexGrow: 1, flexBasis: '40%', maxWidth: 188, gap: spacing.sm },
   tile: { aspectRatio: 1 },
 });
