@@ -36,7 +36,6 @@ export function ConversationView({
     <>
       {!isOnline && shownHistory && (
         <Notice
-          tone="warning"
           icon={WifiOff}
           title={t('common.offlineTitle')}
           message={t('chat.offline')}
