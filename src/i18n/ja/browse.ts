@@ -65,7 +65,7 @@ export const browse: Translation<typeof english> = {
     emptyMessage: 'テンプレートや白紙から、\n最初の1枚をつくりましょう。',
     offlineMessage: 'ほかの端末のデザインは、接続後に表示されます。',
     noFavouritesTitle: 'お気に入りはありません',
-    noFavouritesMessage: 'テンプレートのハートをタップすると、ここに並びます。',
+    noFavouritesMessage: 'テンプレートのハートをタップすると\nここに並びます。',
     browseTemplates: 'テンプレートを見る',
     noMatchesTitle: '見つかりませんでした',
     noMatchesMessage: '名前の一部だけでも検索できます。',

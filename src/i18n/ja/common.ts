@@ -17,7 +17,7 @@ export const common: Translation<typeof english> = {
   clearSearch: '検索をクリア',
   select: '選択してください',
   offlineTitle: 'オフラインです',
-  offlineMessage: 'インターネットに接続すると自動で読み込みます。',
+  offlineMessage: '接続すると自動で読み込みます。',
   errorTitle: '読み込めませんでした',
   crashTitle: '問題が発生しました',
   crashMessage: 'デザインはこの端末に保存されています。',
