@@ -3,6 +3,8 @@ import { expect, test as base, type createEditorDriver } from '../support/editor
 
 const PHOTO_FRAME = { x: 90, y: 90, w: 900, h: 620 };
 
+const stallOriginals = page => page.route('**/media/catalog/**/*.jpg', () => {});
+
 const test = base.extend<{ editor: ReturnType<typeof createEditorDriver>; hasPresets: boolean }>({
   hasPresets: [true, { option: true }],
   editor: async ({ page, member, openEditor, hasPresets }, provide) => {
@@ -83,7 +85,7 @@ test('image tools', async ({ page, editor, t, captureScreen }) => {
   await captureScreen('editor-image-crop');
 });
 
-test('export', async ({ page, editor, t, captureScreen }) => {
+test('export', async ({ page, context, editor, t, captureScreen }) => {
   await editor.tapButtons(t('editor.export'));
   await expect(page.getByRole('img', { name: t('output.preview') })).toBeVisible();
   await captureScreen('export');
@@ -92,4 +94,24 @@ test('export', async ({ page, editor, t, captureScreen }) => {
   await editor.tapButtons(t('output.share'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('export-failed');
+  await context.setOffline(true);
+  await editor.tapButtons(t('output.share'));
+  await expect(page.getByRole('alert')).toHaveText(
+    t('output.failures.offlineImage', { position: 2 }),
+  );
+  await captureScreen('export-offline');
+  await stallOriginals(page);
+  await context.setOffline(false);
+  await editor.tapButtons(t('output.share'));
+  await captureScreen('export-progress', { isLoading: true });
+});
+
+test('brush without the original image', async ({ page, editor, t, captureScreen }) => {
+  await editor.tapCanvas({ x: 540, y: 400 });
+  await editor.tapButtons(t('images.cleanUp.title'), t('images.retouch.title'));
+  await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
+  await captureScreen('brush-error');
+  await stallOriginals(page);
+  await editor.tapButtons(t('common.retry'));
+  await captureScreen('brush-loading', { isLoading: true });
 });

@@ -2,7 +2,7 @@ import type { FormatGroup } from '@surimono/contracts/formats';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmailVerificationPrompt } from '@/components/account/EmailVerificationPrompt';
-import { QueryView } from '@/components/common/QueryView';
+import { InlineQueryStatus } from '@/components/common/InlineQueryStatus';
 import { DesignCard } from '@/components/designs/DesignCard';
 import { useDrafts } from '@/hooks/useDrafts';
 import { useCatalogRefresh } from '@/queries/catalogRefresh';
@@ -52,9 +52,13 @@ export function HomeFeed({ onSelectGroup }: { onSelectGroup(group: FormatGroup):
         </>
       }
       ListEmptyComponent={
-        <QueryView query={sectionsQuery} skeleton={<TileGridSkeleton />}>
-          {() => null}
-        </QueryView>
+        sectionsQuery.data ? null : (
+          <InlineQueryStatus
+            query={sectionsQuery}
+            skeleton={<TileGridSkeleton />}
+            noticeStyle={styles.prompt}
+          />
+        )
       }
       renderItem={({ item: { group, templates } }) => (
         <TileRow
