@@ -92,11 +92,15 @@ export function RetouchModal({ layer, onClose }: { layer: ImageLayer; onClose():
           <Button
             compact
             label={t('images.retouch.apply')}
+            disabled={!sources}
             loading={saving.isPending}
             onPress={() => (isEdited ? saving.mutate(strokes, { onSuccess: onClose }) : onClose())}
           />
         </View>
-        <View onLayout={event => setViewSize(event.nativeEvent.layout)} style={styles.stage}>
+        <View
+          onLayout={event => setViewSize(event.nativeEvent.layout)}
+          style={[styles.stage, !sources && styles.emptyStage]}
+        >
           {sources && viewSize && (
             <RetouchCanvas
               sources={sources}
@@ -148,6 +152,7 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceControl,
   },
+  emptyStage: { backgroundColor: colors.surfaceBase },
   controls: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
