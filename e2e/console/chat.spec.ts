@@ -30,13 +30,11 @@ test("acceptance 12: a member's image reaches the console, and the reply reaches
     orderNumber,
   );
 
-  await consolePage
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'sample.png',
-      mimeType: 'image/png',
-      buffer: await createPng(600, 400, '#20A060'),
-    });
+  await consolePage.locator('input[type=file]').setInputFiles({
+    name: 'sample.png',
+    mimeType: 'image/png',
+    buffer: await createPng(600, 400, '#20A060'),
+  });
   await consolePage.getByLabel('Remove the image').waitFor();
   await consolePage
     .getByRole('textbox', { name: 'Reply' })
