@@ -33,6 +33,11 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (details?.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);
   }
+  if (code === 'request_too_large') {
+    // Fastify would close the connection, and a client that is still sending would get EPIPE
+    // instead of this response. The rest of the body is discarded, within `requestTimeout`.
+    reply.removeHeader('connection');
+  }
   // The route may already have set the headers of the file that it failed to send.
   reply.header('cache-control', 'no-store').type('application/json');
   reply.status(status).send({ code, message, details } satisfies ErrorResponse);
