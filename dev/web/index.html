@@ -13,6 +13,11 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      /* As on a phone, only fields and `selectable` text can be selected. Elsewhere, a tap would
+         leave an invisible caret, which Chromium resolves again after every style change. */
+      body {
+        user-select: none;
+      }
       #root {
         display: flex;
         height: 100%;
