@@ -65,6 +65,36 @@ test('a drag renders no React component and commits one undo step on release', a
   });
 });
 
+test('a later drag shows the edits made since the last, and nothing beyond the page', async ({
+  openEditor,
+}) => {
+  const { dragCanvas, tapCanvas, tapButtons, readColors } = await openEditor({
+    background,
+    layers: [
+      createSquare('deleted', 100, 700),
+      createSquare('dragged', 100, 100),
+      createSquare('above', 800, 400, { w: 160, fill: createSolidFill(BLUE) }),
+    ],
+  });
+  const readProbes = () =>
+    readColors({ x: 220, y: 820 }, { x: 930, y: 470 }, { x: 1000, y: 480 }, { x: 220, y: 220 });
+  await expect.poll(readProbes).toEqual([RED, BLUE, WHITE, RED]);
+  await dragCanvas({ x: 220, y: 220 }, { x: 420, y: 220 });
+  await tapCanvas({ x: 220, y: 820 });
+  await tapButtons('Delete');
+  await dragCanvas(
+    { x: 420, y: 220 },
+    { x: 1000, y: 520 },
+    {
+      async beforeRelease() {
+        await expect.poll(readProbes).toEqual([WHITE, BLUE, RED, WHITE]);
+        expect(await readColors({ x: 1100, y: 480 })).not.toEqual([RED]);
+      },
+    },
+  );
+  await expect.poll(readProbes).toEqual([WHITE, BLUE, RED, WHITE]);
+});
+
 test('a drag near the center snaps to it, with a guide and a haptic tick', async ({
   page,
   openEditor,

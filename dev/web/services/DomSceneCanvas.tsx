@@ -2,7 +2,7 @@ import type { ScenePlane } from '@surimono/renderer';
 import { useEffect, useRef, type CSSProperties } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import type { SceneCanvasProps } from '@/platform/PlatformServices';
-import { readImageData } from './imageData';
+import { createBitmapView, createCanvasView } from './planeViews';
 
 const ORIGIN_STYLE: CSSProperties = {
   position: 'absolute',
@@ -12,68 +12,45 @@ const ORIGIN_STYLE: CSSProperties = {
 };
 
 const SELECTION_STYLE: CSSProperties = { ...ORIGIN_STYLE, willChange: 'transform' };
-
-/** Holds the pixels of a plane, and a snapshot of them for the duration of a gesture. */
-const PLANE_ELEMENT = (
-  <div data-plane style={ORIGIN_STYLE}>
-    <canvas width={0} height={0} style={ORIGIN_STYLE} />
-    <canvas width={0} height={0} style={ORIGIN_STYLE} hidden />
-  </div>
-);
-
-function copyToBitmap(source: HTMLCanvasElement): ImageBitmap {
-  const copy = new OffscreenCanvas(source.width, source.height);
-  copy.getContext('2d')!.drawImage(source, 0, 0);
-  return copy.transferToImageBitmap();
-}
-
-/**
- * Without a GPU, Chromium copies every visible 2D canvas on every frame, even an unchanged one.
- * It copies a bitmap only once, so a plane that `isStatic` is shown as a snapshot.
- */
-function showPlane(element: HTMLElement, plane: ScenePlane | null, isStatic: boolean) {
-  const canvas = element.firstChild as HTMLCanvasElement;
-  const snapshot = element.lastChild as HTMLCanvasElement;
-  const { x = 0, y = 0, w = 0, h = 0 } = plane?.pixelRect ?? {};
-  if (canvas.width !== w || canvas.height !== h) {
-    canvas.width = snapshot.width = w;
-    canvas.height = snapshot.height = h;
-  }
-  if (plane) {
-    element.style.transform = `scale(${1 / plane.scale}) translate(${x}px, ${y}px)`;
-    for (const rect of plane.changedRects) {
-      canvas
-        .getContext('2d')!
-        .putImageData(readImageData(plane.surface.getCanvas(), rect), rect.x, rect.y);
-    }
-  }
-  const snapshotContext = snapshot.getContext('bitmaprenderer')!;
-  if (isStatic || !snapshot.hidden) {
-    snapshotContext.transferFromImageBitmap(plane && isStatic ? copyToBitmap(canvas) : null);
-    canvas.hidden = isStatic;
-    snapshot.hidden = !isStatic;
-  }
-}
+const CLIP_STYLE: CSSProperties = { ...ORIGIN_STYLE, overflow: 'clip' };
+const CANVAS_PROPS = { width: 0, height: 0, style: ORIGIN_STYLE };
 
 /** Returns the outline of a plane as path data in document coordinates. */
 function getPlaneOutline({ pixelRect: { x, y, w, h }, scale }: ScenePlane) {
   return `M${x / scale} ${y / scale}h${w / scale}v${h / scale}h${-w / scale}z`;
 }
 
-/** Shows a scene's planes as 2D canvases, which need no WebGL context. */
+/** Fits `element` to `plane`, and keeps its child in document coordinates. */
+function clipToPlane(element: HTMLElement, { pixelRect: { x, y, w, h }, scale }: ScenePlane) {
+  element.style.width = `${w / scale}px`;
+  element.style.height = `${h / scale}px`;
+  element.style.translate = `${x / scale}px ${y / scale}px`;
+  (element.firstChild as HTMLElement).style.translate = `${-x / scale}px ${-y / scale}px`;
+}
+
+/** Shows a scene's planes as canvases, which need no WebGL context. */
 export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
   const pageRef = useRef<HTMLDivElement>(null);
+  const overviewRef = useRef<HTMLDivElement>(null);
+  const baseRef = useRef<HTMLCanvasElement>(null);
+  const splitRef = useRef<HTMLDivElement>(null);
   const selectionRef = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    const page = pageRef.current!;
-    const elements = page.querySelectorAll<HTMLElement>('[data-plane]');
-    return scene.attach(({ overview, base, active, above }) => {
-      [overview, base, active, above].forEach((plane, index) =>
-        showPlane(elements[index]!, plane, active !== null),
-      );
-      page.style.clipPath = base && active ? `path("${getPlaneOutline(base)}")` : '';
-      elements[0]!.parentElement!.style.clipPath =
+    const overviewElement = overviewRef.current!;
+    const baseElement = baseRef.current!;
+    const splitElement = splitRef.current!;
+    const views = [...pageRef.current!.querySelectorAll('canvas')].map(canvas =>
+      splitElement.contains(canvas) ? createBitmapView(canvas) : createCanvasView(canvas),
+    );
+    return scene.attach(({ overview, base, below, active, above }) => {
+      [overview, base, below, active, above].forEach((plane, index) => views[index]!(plane));
+      baseElement.toggleAttribute('hidden', active !== null);
+      splitElement.toggleAttribute('hidden', active === null);
+      if (base && active) {
+        clipToPlane(splitElement, base);
+      }
+      overviewElement.style.clipPath =
         base && overview
           ? `path(evenodd, "${getPlaneOutline(overview)}${getPlaneOutline(base)}")`
           : '';
@@ -101,12 +78,19 @@ export function DomSceneCanvas({ scene, viewport, activeTransform }: SceneCanvas
 
   return (
     <div ref={pageRef} style={ORIGIN_STYLE}>
-      <div style={ORIGIN_STYLE}>{PLANE_ELEMENT}</div>
-      {PLANE_ELEMENT}
-      <div ref={selectionRef} style={SELECTION_STYLE}>
-        {PLANE_ELEMENT}
+      <div ref={overviewRef} style={ORIGIN_STYLE}>
+        <canvas {...CANVAS_PROPS} />
       </div>
-      {PLANE_ELEMENT}
+      <canvas ref={baseRef} {...CANVAS_PROPS} />
+      <div ref={splitRef} style={CLIP_STYLE} hidden>
+        <div style={ORIGIN_STYLE}>
+          <canvas {...CANVAS_PROPS} />
+          <div ref={selectionRef} style={SELECTION_STYLE}>
+            <canvas {...CANVAS_PROPS} />
+          </div>
+          <canvas {...CANVAS_PROPS} />
+        </div>
+      </div>
     </div>
   );
 }

@@ -65,13 +65,10 @@ function openScene(
       acquireImage: (...parameters) => trackLoad(acquireCountedImage(...parameters)),
     },
   });
-  const detach = scene.attach(({ overview, base, active, above }) => {
-    state.frame = {
-      overview: copyPlane(overview),
-      base: copyPlane(base),
-      active: copyPlane(active),
-      above: copyPlane(above),
-    };
+  const detach = scene.attach(frame => {
+    state.frame = Object.fromEntries(
+      Object.entries(frame).map(([name, plane]) => [name, copyPlane(plane)]),
+    );
   });
   onTestFinished(detach);
   scene.setViewport(viewport);
@@ -253,22 +250,49 @@ describe('Scene', () => {
     },
   );
 
-  it('splits into below, active and above planes during a transform, and joins them afterwards', () => {
+  it('splits into below, active and above planes during a transform, then redraws only the moved layer', () => {
     const { scene, drawFrame } = openScene(stackedDocument);
     scene.beginTransform(['green']);
     scene.setDocument(updateLayer(stackedDocument, 'green', { x: 260 }));
-    const { base, active, above } = drawFrame();
-    expect(getInkBounds(base)).toEqual({ left: 20, top: 20, right: 120, bottom: 120 });
+    const { below, active, above } = drawFrame();
+    expect(getInkBounds(below)).toEqual({ left: 20, top: 20, right: 120, bottom: 120 });
     expect([active.pixelRect.x, getPixel(active, 50, 50)]).toEqual([59, GREEN]);
     expect([getPixel(above, 110, 110), getPixel(above, 130, 130)]).toEqual([CLEAR, BLUE]);
 
     scene.endTransform();
     const joined = drawFrame();
-    expect([joined.active, joined.above, getPixel(joined.base, 310, 110)]).toEqual([
-      null,
-      null,
-      GREEN,
+    expect([joined.active, getPixel(joined.base, 310, 110)]).toEqual([null, GREEN]);
+    expect(joined.base.changedRects).toEqual([
+      { x: 59, y: 59, w: 102, h: 102 },
+      { x: 259, y: 59, w: 102, h: 102 },
     ]);
+  });
+
+  it('reuses the below and above planes of the last transform, with the edits made since', () => {
+    const { scene, drawFrame } = openScene(stackedDocument);
+    scene.beginTransform(['green']);
+    drawFrame();
+    scene.endTransform();
+    scene.setDocument(updateLayer(stackedDocument, 'blue', { x: 280 }));
+    expect(drawFrame().above.changedRects).toEqual([]);
+
+    scene.beginTransform(['green']);
+    const { below, above } = drawFrame();
+    expect(below.changedRects).toEqual([]);
+    expect([getPixel(above, 130, 130), getPixel(above, 290, 130)]).toEqual([CLEAR, BLUE]);
+
+    scene.beginTransform(['blue']);
+    const topFrame = drawFrame();
+    expect([getPixel(topFrame.below, 110, 110), topFrame.above]).toEqual([GREEN, null]);
+  });
+
+  it('frees the below and above planes when the zoom changes after a transform', () => {
+    const { scene, drawFrame } = openScene(stackedDocument);
+    scene.beginTransform(['green']);
+    drawFrame();
+    scene.endTransform();
+    scene.setViewport({ ...FULL_VIEW, scale: 0.5 });
+    expect(drawFrame()).toMatchObject({ below: null, above: null });
   });
 
   it('keeps its surfaces screen-sized for 8000×8000 at 24× zoom', () => {

@@ -29,12 +29,13 @@ function takeSnapshot(plane: ScenePlane | null): PlaneSnapshot | null {
 function PlaneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
   const overview = usePlaneImage();
   const base = usePlaneImage();
+  const below = usePlaneImage();
   const active = usePlaneImage();
   const above = usePlaneImage();
   const pixelRatio = PixelRatio.get();
 
   useEffect(() => {
-    const planes = [overview, base, active, above];
+    const planes = [overview, base, below, active, above];
     const showSnapshots = (snapshots: (PlaneSnapshot | null)[]) => {
       'worklet';
       planes.forEach((plane, index) => {
@@ -50,14 +51,16 @@ function PlaneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
     const showPlanes = (scenePlanes: (ScenePlane | null)[]) =>
       scheduleOnUI(showSnapshots, scenePlanes.map(takeSnapshot));
     const detach = scene.attach(frame =>
-      showPlanes([frame.overview, frame.base, frame.active, frame.above]),
+      showPlanes([frame.overview, frame.base, frame.below, frame.active, frame.above]),
     );
     return () => {
       detach();
       showPlanes(planes.map(() => null));
     };
-  }, [scene, overview, base, active, above]);
+  }, [scene, overview, base, below, active, above]);
 
+  const baseOpacity = useDerivedValue(() => (active.image.get() ? 0 : 1));
+  const splitOpacity = useDerivedValue(() => (active.image.get() ? 1 : 0));
   const viewTransform = useDerivedValue(() => {
     const { scale, x, y } = viewport.get();
     // Whole physical pixels keep the planes sharp.
@@ -86,8 +89,11 @@ function PlaneCanvas({ scene, viewport, activeTransform }: SceneCanvasProps) {
         <Group clip={base.rect} invertClip>
           <Image {...overview} fit="fill" />
         </Group>
-        <Group clip={base.rect}>
+        <Group opacity={baseOpacity}>
           <Image {...base} fit="fill" />
+        </Group>
+        <Group clip={base.rect} opacity={splitOpacity}>
+          <Image {...below} fit="fill" />
           <Group transform={layerTransform}>
             <Image {...active} fit="fill" />
           </Group>

@@ -54,10 +54,13 @@ export class PlaneCompositor {
     changedRects.forEach(rect => this.drawRegion(nodes, rect));
     this.drawnNodes = nodes;
     return {
-      ...this.grid,
-      surface: this.surface,
+      ...this.getUnchangedPlane(),
       changedRects: changedRects.map(rect => translateRect(rect, -pixelRect.x, -pixelRect.y)),
     };
+  }
+
+  getUnchangedPlane(): ScenePlane {
+    return { ...this.grid, surface: this.surface, changedRects: [] };
   }
 
   dispose(): void {

@@ -6,10 +6,11 @@ import { BYTES_PER_PIXEL } from '../surfaces';
 import { LayerBitmapCache } from './LayerBitmapCache';
 import { getActiveGrid, getOverviewGrid, getPageGrid } from './pixelGrids';
 import { PlaneCompositor } from './PlaneCompositor';
-import type { PixelGrid, PixelViewport, SceneFrame, ScenePlane } from './sceneFrame';
+import type { PixelGrid, PixelViewport, SceneFrame } from './sceneFrame';
 import { SceneImages } from './SceneImages';
 import type { SceneNode } from './SceneNode';
-import { buildSceneNodes } from './sceneNodes';
+import { buildSceneNodes, splitNodes } from './sceneNodes';
+import { ScenePlanes } from './ScenePlanes';
 
 const LAYER_BITMAP_BUDGET_BYTES = 64 * 1024 * 1024;
 /** A slider has stopped when its value has been constant for this long. */
@@ -32,7 +33,7 @@ type FrameListener = (frame: SceneFrame) => void;
 export class Scene {
   private readonly bitmaps: LayerBitmapCache;
   private readonly images: SceneImages;
-  private readonly compositors = new Map<keyof SceneFrame, PlaneCompositor>();
+  private readonly planes: ScenePlanes;
   private listener: FrameListener | null = null;
   private document: DesignDocument | null = null;
   private viewport: PixelViewport | null = null;
@@ -48,6 +49,7 @@ export class Scene {
     const { resources, maxBitmapBytes = LAYER_BITMAP_BUDGET_BYTES } = options;
     this.bitmaps = new LayerBitmapCache(resources, maxBitmapBytes);
     this.images = new SceneImages(resources, () => this.invalidate());
+    this.planes = new ScenePlanes(resources.skia, this.bitmaps);
   }
 
   get bitmapByteCount(): number {
@@ -65,8 +67,7 @@ export class Scene {
       clearTimeout(this.scrubTimer);
       this.listener = null;
       this.nodes = [];
-      this.compositors.forEach(compositor => compositor.dispose());
-      this.compositors.clear();
+      this.planes.clear();
       this.bitmaps.retainLayers([]);
       this.images.synchronize([]);
     };
@@ -213,45 +214,19 @@ export class Scene {
   }
 
   private drawFrame(): SceneFrame {
+    const { document, planes } = this;
     const nodes = this.updateNodes();
     const pageGrid = this.getPageGrid();
-    const layerIds = this.transform?.layerIds;
-    const isActive = ({ layer, maskSource }: SceneNode) =>
-      layerIds && (layerIds.has(layer.id) || (maskSource && layerIds.has(maskSource.id)));
-    const activeNodes = nodes.filter(isActive);
-    // A selection that is not contiguous moves at the depth of its top layer.
-    const topNode = activeNodes[activeNodes.length - 1];
-    const splitIndex = topNode ? nodes.indexOf(topNode) : nodes.length;
-    const belowNodes = nodes.slice(0, splitIndex).filter(node => !isActive(node));
-    const aboveNodes = nodes.slice(splitIndex + 1);
-    const activeGrid = pageGrid && getActiveGrid(activeNodes, pageGrid.scale);
     const overviewGrid =
-      this.document &&
-      pageGrid &&
-      getOverviewGrid(this.document, this.options.bleedPx ?? 0, pageGrid);
+      document && pageGrid && getOverviewGrid(document, this.options.bleedPx ?? 0, pageGrid);
+    const split = this.transform && splitNodes(nodes, this.transform.layerIds);
+    const activeGrid = split && pageGrid && getActiveGrid(split.active, pageGrid.scale);
     return {
-      overview: this.drawPlane('overview', overviewGrid, nodes),
-      base: this.drawPlane('base', pageGrid, belowNodes),
-      active: this.drawPlane('active', activeGrid, activeNodes),
-      above: this.drawPlane('above', aboveNodes.length > 0 ? pageGrid : null, aboveNodes),
+      overview: planes.drawPlane('overview', overviewGrid, nodes, document),
+      base: planes.drawPlane('base', pageGrid, nodes, document),
+      below: planes.drawPlane('below', pageGrid, split?.below, document),
+      active: planes.drawPlane('active', activeGrid, split?.active),
+      above: planes.drawPlane('above', split?.above.length === 0 ? null : pageGrid, split?.above),
     };
-  }
-
-  private drawPlane(
-    name: keyof SceneFrame,
-    grid: PixelGrid | null,
-    nodes: readonly SceneNode[],
-  ): ScenePlane | null {
-    let compositor = this.compositors.get(name);
-    if (!grid || !compositor?.hasGrid(grid)) {
-      compositor?.dispose();
-      this.compositors.delete(name);
-      if (!grid) {
-        return null;
-      }
-      compositor = new PlaneCompositor(this.options.resources.skia, this.bitmaps, grid);
-      this.compositors.set(name, compositor);
-    }
-    return compositor.update(nodes, name === 'base' || name === 'overview' ? this.document : null);
   }
 }

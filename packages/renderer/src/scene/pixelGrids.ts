@@ -51,10 +51,7 @@ export function getOverviewGrid(
 }
 
 /** Returns a grid over all of `nodes`, since a gesture can bring any part of them into view. */
-export function getActiveGrid(nodes: readonly SceneNode[], viewScale: number): PixelGrid | null {
-  if (nodes.length === 0) {
-    return null;
-  }
+export function getActiveGrid(nodes: readonly SceneNode[], viewScale: number): PixelGrid {
   const { w, h } = uniteRects(nodes.map(node => node.bounds));
   const scale = Math.min(viewScale, MAX_ACTIVE_SIDE_PX / Math.max(w, h));
   return { pixelRect: uniteRects(nodes.map(node => getNodePixelRect(node, scale))), scale };

@@ -45,11 +45,15 @@ export interface ScenePlane extends PixelGrid {
   changedRects: Rect[];
 }
 
-/** What the view shows, bottom first. Outside a transform gesture, `base` has every layer. */
+/** What the view shows, bottom first. */
 export interface SceneFrame {
   /** The whole page at low resolution while zoomed in. A pan or pinch reveals it around `base`. */
   overview: ScenePlane | null;
+  /** Every layer. It is hidden while there is an `active` plane. */
   base: ScenePlane | null;
+  /** Shown only with `active`, as is `above`. Both outlast a gesture, so that the next reuses them. */
+  below: ScenePlane | null;
+  /** The layers that a gesture is transforming. */
   active: ScenePlane | null;
   above: ScenePlane | null;
 }

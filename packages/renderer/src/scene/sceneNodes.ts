@@ -66,6 +66,26 @@ export function hasPreparedFonts(drawable: Drawable, fonts: FontRegistry): boole
   return !textLayer || fonts.isPrepared(textLayer);
 }
 
+/**
+ * Separates the nodes of `layerIds`, and those that they mask, from the rest. A selection that is
+ * not contiguous takes the depth of its top layer. Returns null if none of them is drawn.
+ */
+export function splitNodes(nodes: readonly SceneNode[], layerIds: ReadonlySet<string>) {
+  const isActive = ({ layer, maskSource }: SceneNode) =>
+    layerIds.has(layer.id) || (maskSource && layerIds.has(maskSource.id));
+  const active = nodes.filter(isActive);
+  const topNode = active[active.length - 1];
+  if (!topNode) {
+    return null;
+  }
+  const topIndex = nodes.indexOf(topNode);
+  return {
+    below: nodes.slice(0, topIndex).filter(node => !isActive(node)),
+    active,
+    above: nodes.slice(topIndex + 1),
+  };
+}
+
 /** Returns the pixels that a node can touch at `scale`. */
 export function getNodePixelRect({ bounds }: SceneNode, scale: number): Rect {
   return roundRectOut(inflateRect(scaleRect(bounds, scale), PIXEL_MARGIN));
