@@ -38,7 +38,7 @@ interface SelectionHandleProps {
 
 export function SelectionHandle({ handleId, visibleIds }: SelectionHandleProps) {
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: visibleIds.get().split(',').includes(handleId) ? 1 : 0,
+    display: visibleIds.get().split(',').includes(handleId) ? 'flex' : 'none',
   }));
   return (
     <Animated.View aria-hidden style={[styles.handle, getHandleLayout(handleId), animatedStyle]}>

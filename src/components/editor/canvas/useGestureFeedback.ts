@@ -22,6 +22,8 @@ type Snaps = Pick<GestureFeedback, 'guideX' | 'guideY' | 'snappedAngle'>;
 
 const NO_SNAPS: Snaps = { guideX: null, guideY: null, snappedAngle: null };
 const SNAP_KEYS = ['guideX', 'guideY', 'snappedAngle'] as const;
+/** A drag across a crowded design meets a new line on nearly every frame, which would buzz. */
+const MIN_HAPTIC_INTERVAL_MS = 150;
 
 /** The shared values that show the selection and a gesture on it, without a React render. */
 export function useGestureFeedback(viewport: SharedValue<Viewport>) {
@@ -32,6 +34,7 @@ export function useGestureFeedback(viewport: SharedValue<Viewport>) {
   const selectionFrame = useSharedValue<Frame | null>(null);
   const handleIds = useSharedValue<HandleId[]>([]);
   const snaps = useSharedValue(NO_SNAPS);
+  const lastSnapTimeMs = useSharedValue(0);
 
   const feedback = useMemo(() => {
     const showGesture = (gesture: CanvasGesture, pointers: Pointers) => {
@@ -62,7 +65,11 @@ export function useGestureFeedback(viewport: SharedValue<Viewport>) {
         snaps.set(nextSnaps);
       }
       if (changedKeys.some(key => nextSnaps[key] !== null)) {
-        scheduleOnRN(playHapticTick);
+        const timeMs = Date.now();
+        if (timeMs - lastSnapTimeMs.get() >= MIN_HAPTIC_INTERVAL_MS) {
+          scheduleOnRN(playHapticTick);
+        }
+        lastSnapTimeMs.set(timeMs);
       }
     };
 
@@ -91,6 +98,7 @@ export function useGestureFeedback(viewport: SharedValue<Viewport>) {
     selectionFrame,
     handleIds,
     snaps,
+    lastSnapTimeMs,
   ]);
 
   useEffect(() => {
