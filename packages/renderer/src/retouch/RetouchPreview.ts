@@ -88,6 +88,7 @@ export class RetouchPreview {
     this.target?.listener({
       overview: null,
       base: { ...this.grid, surface: this.target.surface, changedRects },
+      below: null,
       active: null,
       above: null,
     });
