@@ -41,14 +41,14 @@ function createExternalPackagePlugin(outputDirectory: string): Plugin {
 
 /**
  * Keeps each module's `import.meta.url` pointing at its source file, which fonts and pages are
- * located from. `threadPool.ts` is exempt, because it locates the built thread modules.
+ * located from. `entryPoints.ts` is exempt, because it locates built modules.
  */
 function createSourceUrlPlugin(outputDirectory: string): Plugin {
   return {
     name: 'source-url',
     setup(builder) {
       builder.onLoad({ filter: /\.ts$/ }, async ({ path: filePath }) => {
-        if (path.basename(filePath) === 'threadPool.ts') {
+        if (path.basename(filePath) === 'entryPoints.ts') {
           return undefined;
         }
         const relativeUrl = getRelativeUrl(outputDirectory, filePath);
@@ -60,13 +60,18 @@ function createSourceUrlPlugin(outputDirectory: string): Plugin {
   };
 }
 
-/** Bundles the API, worker and thread modules with the workspace packages. Returns the input paths. */
+/** Bundles the API, worker and task modules with the workspace packages. Returns the input paths. */
 export async function buildServer(directoryName: string): Promise<string[]> {
   const outputDirectory = path.join(PACKAGE_DIRECTORY, directoryName);
   await rm(outputDirectory, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: PACKAGE_DIRECTORY,
-    entryPoints: ['src/main.ts', 'src/worker.ts', 'src/threads/*.ts'],
+    entryPoints: [
+      'src/main.ts',
+      'src/worker.ts',
+      'src/processPool/taskRunner.ts',
+      'src/tasks/*.ts',
+    ],
     // Every output is in one directory, so one relative URL is right for all of them.
     entryNames: '[name]',
     outdir: outputDirectory,

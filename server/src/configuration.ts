@@ -113,7 +113,7 @@ const serverEnvironmentSchema = z
     logLevel: variables.LOG_LEVEL,
     mail: { smtpUrl: variables.SMTP_URL, from: variables.MAIL_FROM },
     identityProviders: variables.OIDC_PROVIDERS,
-    imageThreadCount: variables.IMAGE_THREAD_COUNT,
+    imageProcessCount: variables.IMAGE_THREAD_COUNT,
     jobConcurrency: variables.JOB_CONCURRENCY,
     jobLeaseSeconds: variables.JOB_LEASE_SECONDS,
   }));

@@ -9,8 +9,8 @@ import type { Configuration } from './configuration';
 import { createDatabase } from './database/connection';
 import { createLogger, type Logger } from './logger';
 import type { Stores } from './stores';
-import { createThreadPool, type ThreadPool } from './threadPool';
-import type * as imageTasks from './threads/imageTasks';
+import { createProcessPool, type ProcessPool } from './processPool/createProcessPool';
+import type * as imageTasks from './tasks/imageTasks';
 
 const IMAGE_QUEUE_LENGTH = 24;
 
@@ -19,7 +19,7 @@ export interface Dependencies extends Stores, CommerceAdapters {
   logger: Logger;
   mailer: Mailer;
   identityVerifier: IdentityVerifier;
-  imagePool: ThreadPool<typeof imageTasks>;
+  imagePool: ProcessPool<typeof imageTasks>;
   segmenter: Segmenter;
   areas: readonly Area[];
 }
@@ -36,8 +36,8 @@ export function createDependencies(
     storage: createStorage(configuration.storage),
     mailer: createSmtpMailer(configuration.mail, logger),
     identityVerifier: createOidcVerifier(configuration.identityProviders),
-    imagePool: createThreadPool('imageTasks', {
-      threadCount: configuration.imageThreadCount,
+    imagePool: createProcessPool('imageTasks', {
+      processCount: configuration.imageProcessCount,
       maxQueueLength: IMAGE_QUEUE_LENGTH,
     }),
     segmenter: createOnnxSegmenter(configuration.segmentation),

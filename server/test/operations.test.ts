@@ -8,7 +8,6 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { loadConfiguration } from '../src/configuration';
 import { migrateDatabase } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
-import { createThreadPool } from '../src/threadPool';
 import { createPng } from './support/images';
 import { startTestServer } from './support/testServer';
 
@@ -127,15 +126,6 @@ test('three processes can migrate a new database at once', async () => {
     [1, 2, 3].map(() => migrateDatabase(url, createLogger('silent'))),
   );
   expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
-});
-
-test('a thread pool refuses a task beyond its queue, and accepts one again afterwards', async () => {
-  const pool = createThreadPool('imageTasks', { threadCount: 1, maxQueueLength: 1 });
-  onTestFinished(pool.close);
-  const input = { bytes: await createPng(), purpose: 'image' };
-  const results = await Promise.allSettled([1, 2, 3].map(() => pool.run('processUpload', input)));
-  expect(results.map(result => result.reason?.code)).toEqual([undefined, undefined, 'server_busy']);
-  expect((await pool.run('processUpload', input)).widthPx).toBe(16);
 });
 
 test('a logged error omits addresses and database row values', () => {

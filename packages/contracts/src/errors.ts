@@ -30,10 +30,6 @@ export const errorStatuses = {
 
 export type ErrorCode = keyof typeof errorStatuses;
 
-export function isErrorCode(code: string): code is ErrorCode {
-  return Object.keys(errorStatuses).includes(code);
-}
-
 export const errorResponseSchema = z.object({
   /** An `ErrorCode`; a newer server may return one that this client does not define. */
   code: z.string(),

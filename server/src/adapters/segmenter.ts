@@ -1,7 +1,7 @@
 import type { Configuration } from '../configuration';
 import type { ProcessedUpload } from '../modules/uploads/encodeUpload';
-import { createThreadPool } from '../threadPool';
-import type * as segmentationTasks from '../threads/segmentationTasks';
+import { createProcessPool } from '../processPool/createProcessPool';
+import type * as segmentationTasks from '../tasks/segmentationTasks';
 
 export interface Segmenter {
   /** Returns the stored image `bytes` without its background. Rejects as soon as `signal` aborts. */
@@ -11,31 +11,21 @@ export interface Segmenter {
   close(): Promise<void>;
 }
 
-/** Runs an ONNX salient-object model in worker threads, one image per thread at a time. */
+/** Runs an ONNX salient-object model in child processes, one image per process at a time. */
 export function createOnnxSegmenter({
   model,
   workerCount,
   maxQueueLength,
 }: Configuration['segmentation']): Segmenter {
-  // ONNX Runtime reads this as it loads, and a worker thread's `process.env` is only a copy.
+  // The pool's processes inherit this, and ONNX Runtime reads it as it loads.
   process.env.ORT_DISABLE_TELEMETRY = '1';
-  const pool = createThreadPool<typeof segmentationTasks>('segmentationTasks', {
-    threadCount: workerCount,
+  const pool = createProcessPool<typeof segmentationTasks>('segmentationTasks', {
+    processCount: workerCount,
     maxQueueLength,
   });
   return {
     assertCapacity: pool.assertCapacity,
     close: pool.close,
-    removeBackground: (bytes, signal) =>
-      new Promise((resolve, reject) => {
-        signal.throwIfAborted();
-        // Terminating the thread would unload its model, so it polls this flag between stages.
-        const cancellationFlag = new Uint8Array(new SharedArrayBuffer(1));
-        signal.addEventListener('abort', () => {
-          Atomics.store(cancellationFlag, 0, 1);
-          reject(signal.reason);
-        });
-        pool.run('createCutout', { bytes, model, cancellationFlag }).then(resolve, reject);
-      }),
+    removeBackground: (bytes, signal) => pool.run('createCutout', { bytes, model }, signal),
   };
 }

@@ -1,5 +1,5 @@
 import type { Artwork } from '@surimono/document';
-import { createThreadError } from '../http/apiError';
+import { ApiError } from '../http/apiError';
 import { convertSvgToArtwork } from '../modules/artwork/convertSvgToArtwork';
 import { SvgConversionError } from '../modules/artwork/svgConversionError';
 
@@ -7,8 +7,6 @@ export function convertSvgFile(bytes: Uint8Array): Artwork {
   try {
     return convertSvgToArtwork(new TextDecoder().decode(bytes));
   } catch (error) {
-    throw error instanceof SvgConversionError
-      ? createThreadError(error.code, error.message)
-      : error;
+    throw error instanceof SvgConversionError ? new ApiError(error.code, error.message) : error;
   }
 }

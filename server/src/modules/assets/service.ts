@@ -75,9 +75,7 @@ export function prepareMaterial(material: MaterialInput): NewAsset {
 /** Normalizes a photo as an upload would be, and stores it with its renditions under its digest. */
 export async function preparePhoto(storage: Storage, photo: PhotoInput): Promise<NewAsset> {
   const metadata = resolveMetadata(photo);
-  const image = await processUpload({ bytes: photo.bytes, purpose: 'image' }).catch(error => {
-    throw ApiError.restore(error);
-  });
+  const image = await processUpload({ bytes: photo.bytes, purpose: 'image' });
   const contentHash = computeDigest(photo.bytes);
   const storagePath = `catalog/photos/${contentHash.slice(0, 2)}/${contentHash}.${image.extension}`;
   await writeImage(storage, storagePath, image);

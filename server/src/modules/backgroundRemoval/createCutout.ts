@@ -12,25 +12,12 @@ interface CutoutInput {
   /** A stored image, which is upright and sRGB. */
   bytes: Uint8Array;
   model: ModelSettings;
-  /** Shared memory, whose first byte becomes 1 when the result is no longer needed. */
-  cancellationFlag: Uint8Array;
 }
 
 let session: InferenceSession | undefined;
 
-/** Removes the background of an image. The thread loads its model on the first call. */
-export async function createCutout({
-  bytes,
-  model,
-  cancellationFlag,
-}: CutoutInput): Promise<ProcessedUpload> {
-  function throwIfCanceled() {
-    if (Atomics.load(cancellationFlag, 0) === 1) {
-      throw new Error('Background removal was canceled');
-    }
-  }
-
-  throwIfCanceled();
+/** Removes the background of an image. The process loads its model on the first call. */
+export async function createCutout({ bytes, model }: CutoutInput): Promise<ProcessedUpload> {
   session ??= await loadModel(model);
   const { inputSizePx } = model;
 
@@ -41,7 +28,6 @@ export async function createCutout({
       .raw()
       .toBuffer();
     const mask = await predictMask(loadedSession, rgb, inputSizePx);
-    throwIfCanceled();
     return createMatteGuide(rgb, mask, inputSizePx);
   }
 
@@ -52,6 +38,5 @@ export async function createCutout({
   ]);
   const { buffer, byteOffset, length } = image.pixels;
   applyMatte(new Uint8ClampedArray(buffer, byteOffset, length), image, guide);
-  throwIfCanceled();
   return encodeUpload(image, 'png');
 }

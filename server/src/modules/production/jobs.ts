@@ -3,8 +3,8 @@ import type { ProductionFile } from '@surimono/contracts/staff/production';
 import { colord } from 'colord';
 import type { Storage } from '../../adapters/storage';
 import type { Stores } from '../../stores';
-import { createThreadPool } from '../../threadPool';
-import type * as productionTasks from '../../threads/productionTasks';
+import { createProcessPool } from '../../processPool/createProcessPool';
+import type * as productionTasks from '../../tasks/productionTasks';
 import { anonymizeOrderIfDue } from '../orders/anonymization';
 import { getOrderDirectory } from '../orders/orderFiles';
 import { getOrder, lockOrder } from '../orders/repository';
@@ -20,8 +20,8 @@ const MAX_UNDERBASE_BRIGHTNESS = 0.5;
 const BACKGROUND_PRIORITY = 20;
 const FILE_SUFFIXES = { png: '.png', pdf: '.pdf', underbase: '_white.png' };
 
-const productionPool = createThreadPool<typeof productionTasks>('productionTasks', {
-  threadCount: 1,
+const productionPool = createProcessPool<typeof productionTasks>('productionTasks', {
+  processCount: 1,
   // JOB_CONCURRENCY bounds the queue.
   maxQueueLength: Infinity,
 });

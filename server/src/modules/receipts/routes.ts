@@ -3,15 +3,15 @@ import { getReceiptFileName, receiptQuerySchema } from '@surimono/contracts/orde
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import type { App } from '../../http/types';
-import { createThreadPool } from '../../threadPool';
-import type * as receiptTasks from '../../threads/receiptTasks';
+import { createProcessPool } from '../../processPool/createProcessPool';
+import type * as receiptTasks from '../../tasks/receiptTasks';
 import { getOrder } from '../orders/repository';
 
 export function registerReceiptRoutes(app: App, dependencies: Dependencies): void {
   const { configuration, database } = dependencies;
   // Subsetting the Japanese fonts would block the event loop.
-  const receiptPool = createThreadPool<typeof receiptTasks>('receiptTasks', {
-    threadCount: 1,
+  const receiptPool = createProcessPool<typeof receiptTasks>('receiptTasks', {
+    processCount: 1,
     maxQueueLength: 50,
   });
   app.addHook('onClose', () => receiptPool.close());

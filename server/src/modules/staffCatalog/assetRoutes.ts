@@ -10,8 +10,8 @@ import type { Dependencies } from '../../dependencies';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
 import { readUploadedFile } from '../../http/uploadedFile';
-import { createThreadPool } from '../../threadPool';
-import type * as artworkTasks from '../../threads/artworkTasks';
+import { createProcessPool } from '../../processPool/createProcessPool';
+import type * as artworkTasks from '../../tasks/artworkTasks';
 import { convertArtworkToSvg } from '../artwork/convertArtworkToSvg';
 import { addUploadedAsset, editAsset, searchStaffAssets } from './assets';
 
@@ -19,8 +19,8 @@ export function registerStaffAssetRoutes(app: App, dependencies: Dependencies): 
   const { database, configuration } = dependencies;
   const config = { access: 'staff' } as const;
   // Converting a large SVG would block the event loop.
-  const artworkPool = createThreadPool<typeof artworkTasks>('artworkTasks', {
-    threadCount: 1,
+  const artworkPool = createProcessPool<typeof artworkTasks>('artworkTasks', {
+    processCount: 1,
     maxQueueLength: 24,
   });
   app.addHook('onClose', () => artworkPool.close());

@@ -6,16 +6,16 @@ import {
 import type { Dependencies } from '../../dependencies';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
-import { createThreadPool } from '../../threadPool';
-import type * as previewTasks from '../../threads/previewTasks';
+import { createProcessPool } from '../../processPool/createProcessPool';
+import type * as previewTasks from '../../tasks/previewTasks';
 import { createEffectSample, listStaffEffectPresets, saveEffectPreset } from './effects';
 
 export function registerStaffEffectRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
   const config = { access: 'staff' } as const;
-  // The thread, and the renderer with it, is loaded only while staff look at effects.
-  const previewPool = createThreadPool<typeof previewTasks>('previewTasks', {
-    threadCount: 1,
+  // The process, and the renderer with it, is loaded only while staff look at effects.
+  const previewPool = createProcessPool<typeof previewTasks>('previewTasks', {
+    processCount: 1,
     maxQueueLength: 200,
   });
   app.addHook('onClose', () => previewPool.close());

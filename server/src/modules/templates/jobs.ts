@@ -2,15 +2,15 @@ import { listImageRefs } from '@surimono/document';
 import type { CatalogJobPayloads } from '../../areas/catalog/jobs';
 import { computeDigest } from '../../digest';
 import type { Stores } from '../../stores';
-import { createThreadPool } from '../../threadPool';
-import type * as previewTasks from '../../threads/previewTasks';
+import { createProcessPool } from '../../processPool/createProcessPool';
+import type * as previewTasks from '../../tasks/previewTasks';
 import { analyzeImageColors } from '../assets/colorAnalysis';
 import { writeImage } from '../media/renditions';
 import { updateTemplate } from './service';
 
-// Drawing is synchronous and would stall other jobs. An idle thread does not keep the process alive.
-const previewPool = createThreadPool<typeof previewTasks>('previewTasks', {
-  threadCount: 1,
+// Drawing is synchronous and would stall other jobs.
+const previewPool = createProcessPool<typeof previewTasks>('previewTasks', {
+  processCount: 1,
   // JOB_CONCURRENCY bounds the queue.
   maxQueueLength: Infinity,
 });

@@ -1,7 +1,7 @@
 import type { FileType } from '@surimono/contracts/fileTypes';
 import { MAX_UPLOAD_PIXELS } from '@surimono/contracts/uploads';
 import sharp from 'sharp';
-import { createThreadError } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 import { limitLongEdge } from '../media/renditions';
 import { type DecodedImage, readPixels } from './decodedImage';
 import { decodeHeic } from './decodeHeic';
@@ -14,7 +14,7 @@ export async function decodeImage(
   maxEdgePx: number,
 ): Promise<DecodedImage> {
   function rejectCorruptFile(): never {
-    throw createThreadError('file_corrupt', `The ${fileType} file is corrupt`);
+    throw new ApiError('file_corrupt', `The ${fileType} file is corrupt`);
   }
 
   if (fileType === 'pdf') {
@@ -26,7 +26,7 @@ export async function decodeImage(
   const metadata = await file.metadata().catch(rejectCorruptFile);
   const { width, height } = metadata;
   if (width * height > MAX_UPLOAD_PIXELS) {
-    throw createThreadError(
+    throw new ApiError(
       'too_many_pixels',
       `${width}x${height} pixels exceeds the limit of ${MAX_UPLOAD_PIXELS / 1e6} megapixels`,
     );

@@ -6,7 +6,7 @@ import {
   type UploadPurpose,
 } from '@surimono/contracts/uploads';
 import sharp from 'sharp';
-import { createThreadError } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 import type { DecodedImage } from './decodedImage';
 import { decodeImage } from './decodeImage';
 import {
@@ -43,18 +43,18 @@ export async function processUpload(input: {
   const acceptedTypes = purpose === 'printRender' ? PRINT_RENDER_FILE_TYPES : FILE_TYPES;
   const fileType = detectFileType(bytes);
   if (!fileType || !acceptedTypes.includes(fileType)) {
-    throw createThreadError(
+    throw new ApiError(
       'unsupported_file_type',
       `The content of file is not one of: ${acceptedTypes.join(', ')}`,
     );
   }
   if (isFileTruncated(bytes, fileType)) {
-    throw createThreadError('file_corrupt', `The ${fileType} file is truncated`);
+    throw new ApiError('file_corrupt', `The ${fileType} file is truncated`);
   }
 
   const image = await decodeImage(bytes, fileType, DECODED_EDGE_PX[purpose]);
   if (fileType === 'pdf' && isFullyTransparent(image)) {
-    throw createThreadError('pdf_page_blank', 'Page 1 of the PDF is blank');
+    throw new ApiError('pdf_page_blank', 'Page 1 of the PDF is blank');
   }
   if (purpose === 'printRender') {
     const { width, height } = await sharp(bytes).metadata();

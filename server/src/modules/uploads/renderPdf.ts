@@ -1,5 +1,5 @@
 import { PDFiumModule } from '@hyzyla/pdfium';
-import { createThreadError } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 
 /** PDFium's C API, with the functions that the package exports but does not declare. */
 type Pdfium = Awaited<ReturnType<typeof PDFiumModule>> &
@@ -28,11 +28,11 @@ function loadFirstPage(pdfium: Pdfium, bytes: Uint8Array): number {
   pdfium.HEAPU8.set(bytes, pointer);
   const document = pdfium._FPDF_LoadMemDocument(pointer, bytes.length, 0);
   if (!document && [FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY].includes(pdfium._FPDF_GetLastError())) {
-    throw createThreadError('pdf_password_protected', 'The PDF is password-protected');
+    throw new ApiError('pdf_password_protected', 'The PDF is password-protected');
   }
   const page = document && pdfium._FPDF_LoadPage(document, 0);
   if (!page) {
-    throw createThreadError('file_corrupt', 'Page 1 of the PDF cannot be loaded');
+    throw new ApiError('file_corrupt', 'Page 1 of the PDF cannot be loaded');
   }
   return page;
 }
@@ -77,7 +77,7 @@ export async function renderFirstPdfPage(bytes: Uint8Array, edgePx: number) {
   pdfium._FPDF_InitLibrary();
   const page = loadFirstPage(pdfium, bytes);
   if (hasMissingGlyphs(pdfium, page)) {
-    throw createThreadError(
+    throw new ApiError(
       'pdf_fonts_not_embedded',
       'Page 1 uses a font that is not embedded; embed the fonts in the PDF',
     );

@@ -1,0 +1,61 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
+import { getEntryPointUrl, NODE_ARGUMENTS } from './entryPoints';
+import type { TaskRequest, TaskResponse } from './messages';
+
+/** Leaves a task about a tenth of a core that requests also need, so that it still finishes. */
+const NICENESS_INCREMENT = 10;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+
+/** A low-priority child process that runs one task at a time, and exits when it has been idle. */
+export class TaskProcess {
+  private readonly child = fork(getEntryPointUrl('processPool', 'taskRunner'), {
+    execArgv: NODE_ARGUMENTS,
+    serialization: 'advanced',
+  });
+  private readonly exitController = new AbortController();
+  private idleTimer: NodeJS.Timeout | undefined;
+
+  constructor() {
+    const { child, exitController } = this;
+    child.on('error', error => this.terminate(error));
+    child.on('exit', (code, signal) =>
+      exitController.abort(new Error(`The task process exited with ${signal ?? code}`)),
+    );
+    if (child.pid !== undefined) {
+      // Linux keeps a priority per thread, so it is set here, before the child starts its threads.
+      const niceness = getPriority() + NICENESS_INCREMENT;
+      setPriority(child.pid, Math.min(niceness, constants.priority.PRIORITY_LOW));
+    }
+  }
+
+  get isAlive(): boolean {
+    return !this.exitController.signal.aborted;
+  }
+
+  /** Rejects if the process exits first. Aborting `signal` terminates it. */
+  async runTask(request: TaskRequest, signal?: AbortSignal): Promise<TaskResponse> {
+    const { child } = this;
+    const terminate = () => this.terminate();
+    clearTimeout(this.idleTimer);
+    signal?.addEventListener('abort', terminate);
+    child.ref();
+    try {
+      child.send(request);
+      const [response] = await once(child, 'message', { signal: this.exitController.signal });
+      return response;
+    } finally {
+      signal?.removeEventListener('abort', terminate);
+      // An idle process does not keep its parent alive.
+      child.unref();
+      child.channel?.unref();
+      this.idleTimer = setTimeout(terminate, IDLE_TIMEOUT_MS).unref();
+    }
+  }
+
+  terminate(reason?: Error): void {
+    this.exitController.abort(reason);
+    this.child.kill('SIGKILL');
+  }
+}
