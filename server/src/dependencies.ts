@@ -24,7 +24,7 @@ export interface Dependencies extends Stores, CommerceAdapters {
   areas: readonly Area[];
 }
 
-/** Builds the production adapters. Connections and threads are opened on first use. */
+/** Builds the production adapters. Connections and child processes are opened on first use. */
 export function createDependencies(
   configuration: Configuration,
   logger = createLogger(configuration.logLevel),
@@ -32,7 +32,10 @@ export function createDependencies(
   return {
     configuration,
     logger,
-    database: createDatabase(configuration.database, logger),
+    database: createDatabase(
+      { ...configuration.database, queryTimeoutMs: configuration.queryTimeoutMs },
+      logger,
+    ),
     storage: createStorage(configuration.storage),
     mailer: createSmtpMailer(configuration.mail, logger),
     identityVerifier: createOidcVerifier(configuration.identityProviders),

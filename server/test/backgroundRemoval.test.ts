@@ -106,7 +106,8 @@ test('refuses a request while the queue is full, and accepts one once it has dra
   const { segmenter } = server.dependencies;
   const { body: upload } = await member.uploadFile(photo);
   const controller = new AbortController();
-  const tasks = [1, 2, 3].map(() => segmenter.removeBackground(photo, controller.signal));
+  const target = { storageOptions: server.dependencies.configuration.storage, basePath: 'cutout' };
+  const tasks = [1, 2, 3].map(() => segmenter.removeBackground(photo, target, controller.signal));
   await expect(tasks.pop()).rejects.toMatchObject({ code: 'server_busy', status: 503 });
 
   controller.abort();

@@ -1,13 +1,17 @@
+import { seedEssentials } from '@surimono/content/essentials/seedEssentials';
 import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '@surimono/dev/database';
-import { sql } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { parseEnv } from 'node:util';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { loadConfiguration } from '../src/configuration';
-import { migrateDatabase } from '../src/database/migrate';
+import { createDatabase } from '../src/database/connection';
+import { migrateDatabase, MIGRATIONS } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
+import { createCatalogService } from '../src/modules/catalog/service';
+import { createCatalogVersionReader } from '../src/modules/catalog/version';
 import { createPng } from './support/images';
 import { startTestServer } from './support/testServer';
 
@@ -118,10 +122,34 @@ test('a running API answers 503 once per connection after a migration changes it
   expect([await getStatus(), await getStatus()]).toEqual([503, 200]);
 });
 
-test('three processes can migrate a new database at once', async () => {
+async function createEmptyDatabase() {
   const url = getDatabaseUrl(`surimono_test_${randomBytes(8).toString('hex')}`);
   await createDatabaseIfAbsent(url);
   onTestFinished(() => dropDatabase(url));
+  return url;
+}
+
+test('a database of release 1.0.0 migrates with its catalog', async () => {
+  const url = await createEmptyDatabase();
+  const database = createDatabase({ url, poolSize: 2 }, createLogger('silent'));
+  onTestFinished(() => database.destroy());
+  const provider = { getMigrations: async () => MIGRATIONS };
+  await new Migrator({ db: database.withoutPlugins(), provider }).migrateTo('007_workerLeases');
+  const catalog = createCatalogService({ database, storage: server.storage });
+  await seedEssentials(catalog);
+  const products = await catalog.listProducts();
+
+  await migrateDatabase(url, createLogger('silent'));
+  expect(products).toHaveLength(4);
+  expect(await catalog.listProducts()).toEqual(products);
+  const readVersion = createCatalogVersionReader(database);
+  const version = await readVersion();
+  await database.updateTable('products').set({ productionDays: 9 }).execute();
+  expect(await readVersion()).not.toBe(version);
+});
+
+test('three processes can migrate a new database at once', async () => {
+  const url = await createEmptyDatabase();
   const results = await Promise.allSettled(
     [1, 2, 3].map(() => migrateDatabase(url, createLogger('silent'))),
   );

@@ -7,6 +7,7 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 /** Asia/Tokyo has no daylight saving time, so a fixed offset replaces Intl's time zone data. */
 const TOKYO_OFFSET_MS = 9 * HOUR_MS;
+const HOLIDAY_DATES_MS = new Set(Object.keys(holidayCalendar.holidays).map(Date.parse));
 
 /** Calendar dates in Asia/Tokyo, as YYYY-MM-DD. */
 interface DeliverySchedule {
@@ -19,21 +20,22 @@ export function getTokyoDate(instant: Date): string {
   return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString().slice(0, 10);
 }
 
-function isBusinessDay(date: string): boolean {
-  const weekdayIndex = new Date(date).getUTCDay();
-  return weekdayIndex !== 0 && weekdayIndex !== 6 && !(date in holidayCalendar.holidays);
+/** `dateMs` is a calendar date as `Date.parse` returns it. */
+function isBusinessDay(dateMs: number): boolean {
+  const weekdayIndex = new Date(dateMs).getUTCDay();
+  return weekdayIndex !== 0 && weekdayIndex !== 6 && !HOLIDAY_DATES_MS.has(dateMs);
 }
 
 function addBusinessDays(startDate: string, dayCount: number): string {
-  let date = startDate;
+  let dateMs = Date.parse(startDate);
   let remainingDayCount = dayCount;
   while (remainingDayCount > 0) {
-    date = getTokyoDate(new Date(Date.parse(date) + DAY_MS));
-    if (isBusinessDay(date)) {
+    dateMs += DAY_MS;
+    if (isBusinessDay(dateMs)) {
       remainingDayCount -= 1;
     }
   }
-  return date;
+  return getTokyoDate(new Date(dateMs));
 }
 
 /** Returns the arrival date of a parcel that ships on `shipDate`. */
@@ -51,7 +53,8 @@ export function calculateDeliverySchedule(
 ): DeliverySchedule {
   const orderDate = getTokyoDate(orderedAt);
   const tokyoHour = new Date(orderedAt.getTime() + TOKYO_OFFSET_MS).getUTCHours();
-  const isAcceptedOnOrderDate = isBusinessDay(orderDate) && tokyoHour < ORDER_CUTOFF_HOUR;
+  const isAcceptedOnOrderDate =
+    isBusinessDay(Date.parse(orderDate)) && tokyoHour < ORDER_CUTOFF_HOUR;
   const shipByDate = addBusinessDays(orderDate, productionDays + (isAcceptedOnOrderDate ? 0 : 1));
   return { shipByDate, arrivalDate: calculateArrivalDate(shipByDate) };
 }

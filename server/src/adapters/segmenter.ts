@@ -1,11 +1,15 @@
 import type { Configuration } from '../configuration';
-import type { ProcessedUpload } from '../modules/uploads/encodeUpload';
+import type { StoredImage, UploadTarget } from '../modules/uploads/uploadTarget';
 import { createProcessPool } from '../processPool/createProcessPool';
 import type * as segmentationTasks from '../tasks/segmentationTasks';
 
 export interface Segmenter {
-  /** Returns the stored image `bytes` without its background. Rejects as soon as `signal` aborts. */
-  removeBackground(bytes: Uint8Array, signal: AbortSignal): Promise<ProcessedUpload>;
+  /** Stores the image `bytes` at `target` without its background. Rejects as soon as `signal` aborts. */
+  removeBackground(
+    bytes: Uint8Array,
+    target: UploadTarget,
+    signal: AbortSignal,
+  ): Promise<StoredImage>;
   /** Throws `server_busy` when the queue is full. */
   assertCapacity(): void;
   close(): Promise<void>;
@@ -26,6 +30,7 @@ export function createOnnxSegmenter({
   return {
     assertCapacity: pool.assertCapacity,
     close: pool.close,
-    removeBackground: (bytes, signal) => pool.run('createCutout', { bytes, model }, signal),
+    removeBackground: (bytes, target, signal) =>
+      pool.run('storeCutout', { bytes, model, target }, signal),
   };
 }

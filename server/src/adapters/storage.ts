@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { rename } from 'node:fs/promises';
+import { Disk } from 'flydrive';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import { Disk } from 'flydrive';
-import { FSDriver } from 'flydrive/drivers/fs';
 import type { Configuration } from '../configuration';
 import { ApiError } from '../http/apiError';
+import { DirectoryDriver } from './DirectoryDriver';
 
 export interface StoredFile {
   stream: Readable;
@@ -39,22 +37,9 @@ const S3_ATTEMPT_COUNT = 2;
 /** A download holds its socket until the client has read it, so slow clients would exhaust any cap. */
 const S3_AGENT_OPTIONS = { maxSockets: Infinity };
 
-/** Writes through a temporary file, so that a concurrent reader never gets a partial one. */
-class AtomicDirectoryDriver extends FSDriver {
-  constructor(private readonly directory: string) {
-    super({ location: directory, visibility: 'private' });
-  }
-
-  override async put(key: string, contents: string | Uint8Array): Promise<void> {
-    const temporaryKey = `${key}.${randomUUID()}.tmp`;
-    await super.put(temporaryKey, contents);
-    await rename(path.join(this.directory, temporaryKey), path.join(this.directory, key));
-  }
-}
-
 async function createDisk(options: Configuration['storage']): Promise<Disk> {
   if (options.driver === 'directory') {
-    return new Disk(new AtomicDirectoryDriver(path.resolve(options.directory)));
+    return new Disk(new DirectoryDriver(path.resolve(options.directory)));
   }
   // The AWS SDK is slow to load, so it is imported only where it is used.
   const { S3Driver } = await import('flydrive/drivers/s3');
@@ -118,14 +103,19 @@ export function createStorage(options: Configuration['storage']): Storage {
         disk.put(storagePath, bytes, { contentType: getContentType(storagePath) }),
       ),
     readFile: storagePath =>
-      accessDisk(async disk => Buffer.from(await disk.getBytes(storagePath))).catch(
-        ignoreMissingFile,
-      ),
+      accessDisk(async disk => {
+        const { buffer, byteOffset, length } = await disk.getBytes(storagePath);
+        return Buffer.from(buffer, byteOffset, length);
+      }).catch(ignoreMissingFile),
     openFile: storagePath =>
-      accessDisk(async disk => ({
-        byteLength: (await disk.getMetaData(storagePath)).contentLength,
-        stream: await disk.getStream(storagePath),
-      })).catch(ignoreMissingFile),
+      accessDisk<StoredFile | null>(async disk =>
+        disk.driver instanceof DirectoryDriver
+          ? disk.driver.openFile(storagePath)
+          : {
+              byteLength: (await disk.getMetaData(storagePath)).contentLength,
+              stream: await disk.getStream(storagePath),
+            },
+      ).catch(ignoreMissingFile),
     copyFile: (sourcePath, destinationPath) =>
       accessDisk(disk => disk.copy(sourcePath, destinationPath)),
     deleteFile: storagePath => accessDisk(disk => disk.delete(storagePath)),

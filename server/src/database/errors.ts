@@ -12,6 +12,20 @@ export function isConnectionError(error: Error & { code?: string }): boolean {
   );
 }
 
+/** The server has not answered within node-postgres's `query_timeout`. */
+export function isReadTimeout(error: Error): boolean {
+  return error.message === 'Query read timeout';
+}
+
+export function isQueryTimeout(error: Error & { code?: string }): boolean {
+  return error.code === '57014' || isReadTimeout(error);
+}
+
+/** SQLSTATE class 22: a value is malformed or out of range. */
+export function isDataException(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && Boolean(error.code?.startsWith('22'));
+}
+
 /** A migration has changed the columns of a statement that the connection had prepared. */
 export function isStalePlanError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';

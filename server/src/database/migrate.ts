@@ -11,8 +11,9 @@ import * as commerce from './migrations/004_commerce';
 import * as chat from './migrations/005_chat';
 import * as staff from './migrations/006_staff';
 import * as workerLeases from './migrations/007_workerLeases';
+import * as catalogVersion from './migrations/008_catalogVersion';
 
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
   '002_catalog': catalog,
   '003_designs': designs,
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005_chat': chat,
   '006_staff': staff,
   '007_workerLeases': workerLeases,
+  '008_catalogVersion': catalogVersion,
 };
 
 /** Applies pending job queue and application migrations. Concurrent callers take turns. */

@@ -1,7 +1,7 @@
 import type { User } from '@surimono/contracts/users';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
-import { createSessionLoader } from '../modules/auth/sessions';
+import { findSessionUser } from '../modules/auth/sessions';
 import { ApiError } from './apiError';
 import type { App } from './types';
 
@@ -20,7 +20,6 @@ declare module 'fastify' {
   }
   interface FastifyInstance {
     routeTable: RouteEntry[];
-    sessionLoader: ReturnType<typeof createSessionLoader>;
   }
   interface FastifyRequest {
     /** The caller. It is not set on a `public` route. */
@@ -36,8 +35,11 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export async function authenticateRequest(request: FastifyRequest): Promise<User> {
-  const user = await request.server.sessionLoader.load(getBearerToken(request));
+export async function authenticateRequest(
+  database: Database,
+  request: FastifyRequest,
+): Promise<User> {
+  const user = await findSessionUser(database, getBearerToken(request));
   if (!user) {
     throw new ApiError('unauthenticated', 'The bearer token is expired, revoked or unknown');
   }
@@ -47,7 +49,6 @@ export async function authenticateRequest(request: FastifyRequest): Promise<User
 /** Enforces each route's `config.access` before its body is read, and rejects a route without one. */
 export function registerAccessControl(app: App, database: Database): void {
   app.decorate('routeTable', []);
-  app.decorate('sessionLoader', createSessionLoader(database));
   app.decorateRequest('user');
 
   app.addHook('onRoute', ({ method: methods, url, config }) => {
@@ -63,7 +64,7 @@ export function registerAccessControl(app: App, database: Database): void {
     if (access === 'public' || request.is404) {
       return;
     }
-    request.user = await authenticateRequest(request);
+    request.user = await authenticateRequest(database, request);
     if (access === 'staff' && request.user.role !== 'staff') {
       throw new ApiError('forbidden', 'The route requires the staff role');
     }

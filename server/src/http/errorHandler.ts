@@ -1,6 +1,11 @@
 import type { ErrorResponse } from '@surimono/contracts/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isConnectionError, isInvalidTextError, isStalePlanError } from '../database/errors';
+import {
+  isConnectionError,
+  isInvalidTextError,
+  isQueryTimeout,
+  isStalePlanError,
+} from '../database/errors';
 import { ApiError } from './apiError';
 
 const MAX_MESSAGE_LENGTH = 1000;
@@ -19,7 +24,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (isInvalidTextError(error)) {
     return new ApiError('invalid_request', 'Text must not contain the character U+0000');
   }
-  if (isConnectionError(error) || isStalePlanError(error)) {
+  if (isConnectionError(error) || isQueryTimeout(error) || isStalePlanError(error)) {
     return new ApiError('service_unavailable', 'The database is unavailable');
   }
   return new ApiError('internal_error', `Request ${request.id} failed unexpectedly`);

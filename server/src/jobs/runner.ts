@@ -80,7 +80,11 @@ async function runWorkerPool(dependencies: Dependencies, signal: AbortSignal): P
   });
   const { connectionString, maxPoolSize, ...options } = createRunnerOptions(dependencies);
   const pgPool = createConnectionPool(
-    { url: connectionString, poolSize: maxPoolSize },
+    {
+      url: connectionString,
+      poolSize: maxPoolSize,
+      queryTimeoutMs: dependencies.configuration.queryTimeoutMs,
+    },
     dependencies.logger,
   );
   try {

@@ -1,11 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { getEntryPointUrl, NODE_ARGUMENTS } from './entryPoints';
 import type { TaskRequest, TaskResponse } from './messages';
 
-/** Leaves a task about a tenth of a core that requests also need, so that it still finishes. */
-const NICENESS_INCREMENT = 10;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** A low-priority child process that runs one task at a time, and exits when it has been idle. */
@@ -25,8 +23,7 @@ export class TaskProcess {
     );
     if (child.pid !== undefined) {
       // Linux keeps a priority per thread, so it is set here, before the child starts its threads.
-      const niceness = getPriority() + NICENESS_INCREMENT;
-      setPriority(child.pid, Math.min(niceness, constants.priority.PRIORITY_LOW));
+      setPriority(child.pid, constants.priority.PRIORITY_LOW);
     }
   }
 

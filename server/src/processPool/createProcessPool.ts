@@ -58,7 +58,8 @@ export function createProcessPool<Tasks extends TaskModule<Tasks>>(
         { signal },
       );
       if ('refusal' in response) {
-        throw new ApiError(response.refusal.code, response.refusal.message);
+        const { code, message, cause } = response.refusal;
+        throw new ApiError(code, message, undefined, { cause });
       }
       if ('error' in response) {
         throw response.error;

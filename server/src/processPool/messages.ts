@@ -8,4 +8,6 @@ export interface TaskRequest {
 
 /** An `ApiError` is sent as `refusal`, because structured cloning drops its `code`. */
 export type TaskResponse =
-  { result: unknown } | { refusal: Pick<ApiError, 'code' | 'message'> } | { error: unknown };
+  | { result: unknown }
+  | { refusal: Pick<ApiError, 'code' | 'message' | 'cause'> }
+  | { error: unknown };

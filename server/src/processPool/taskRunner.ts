@@ -9,7 +9,7 @@ async function runTask({ moduleUrl, functionName, input }: TaskRequest): Promise
     return { result: await tasks[functionName](input) };
   } catch (error) {
     return error instanceof ApiError
-      ? { refusal: { code: error.code, message: error.message } }
+      ? { refusal: { code: error.code, message: error.message, cause: error.cause } }
       : { error };
   }
 }

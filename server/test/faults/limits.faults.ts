@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
@@ -23,13 +23,22 @@ beforeAll(async () => {
   member = await deployment.createCustomer();
 });
 
+/** Returns the peak resident memory of each API process and of each of its task processes. */
+async function listPeakMegabytes() {
+  const apiPids = deployment.apis.activeProcesses.map(({ pid }) => pid);
+  const pidPattern = new RegExp(`^P?Pid:\\s+(${apiPids.join('|')})$`, 'm');
+  const statuses = await Promise.all(
+    (await readdir('/proc')).map(name => readFile(`/proc/${name}/status`, 'utf8').catch(() => '')),
+  );
+  return statuses
+    .filter(status => pidPattern.test(status) && status.includes('VmHWM'))
+    .map(status => status.match(/VmHWM:\s+(\d+)/)[1] / 1024);
+}
+
 afterEach(async () => {
-  for (const { pid } of deployment.apis.activeProcesses) {
-    const [, peakKilobytes] = (await readFile(`/proc/${pid}/status`, 'utf8')).match(
-      /VmHWM:\s+(\d+)/,
-    );
-    expect(peakKilobytes / 1024).toBeLessThan(MAX_RESIDENT_MB);
-  }
+  const peakMegabytes = await listPeakMegabytes();
+  expect(peakMegabytes.length).toBeGreaterThanOrEqual(2);
+  expect(Math.max(...peakMegabytes)).toBeLessThan(MAX_RESIDENT_MB);
 });
 
 function putLayers(layers) {

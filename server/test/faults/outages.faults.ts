@@ -3,7 +3,10 @@ import { createPng } from '../support/images';
 import { requireBody } from '../support/testClient';
 import { setUpDeployment } from './support/deployment';
 
-const deployment = await setUpDeployment({ S3_TIMEOUT_MS: '4000' });
+const deployment = await setUpDeployment({
+  S3_TIMEOUT_MS: '4000',
+  DATABASE_QUERY_TIMEOUT_MS: '4000',
+});
 const { proxies, bucket, gateway, listJobs } = deployment;
 const anonymous = deployment.createClient();
 
@@ -69,28 +72,31 @@ test('SMTP: registration and payment succeed, and their mail arrives afterwards'
   await expect.poll(() => customer.listMail().at(-1).text).toContain(order.orderNumber);
 });
 
-test('database: requests fail with 503, and charges that were in flight are recorded afterwards', async () => {
-  const customers = await Promise.all(Array.from({ length: 8 }, deployment.createCustomer));
-  const charges = deployment.holdGateway();
-  const orders = await Promise.all(
-    customers.map(async customer => requireBody((await customer.prepareCheckout())())),
-  );
-  await expect
-    .poll(() => listJobs('chargeOrder'))
-    .toMatchObject(orders.map(() => ({ isLocked: true })));
+test.each(['refusing', 'unresponsive'])(
+  'database %s: requests fail with 503, and charges that were in flight are recorded afterwards',
+  async mode => {
+    const customers = await Promise.all(Array.from({ length: 8 }, deployment.createCustomer));
+    const charges = deployment.holdGateway();
+    const orders = await Promise.all(
+      customers.map(async customer => requireBody((await customer.prepareCheckout())())),
+    );
+    await expect
+      .poll(() => listJobs('chargeOrder'))
+      .toMatchObject(orders.map(() => ({ isLocked: true })));
 
-  proxies.database.setMode('refusing');
-  charges.release();
-  const requests = ['/health', '/ready', '/cart'].map(url => () => customers[0].get(url));
-  expect(await listOutcomes(requests)).toEqual(Array(3).fill('service_unavailable'));
-  for (const worker of deployment.workers.activeProcesses) {
-    await expect.poll(worker.getOutput).toContain('The job queue is unavailable');
-  }
+    proxies.database.setMode(mode);
+    charges.release();
+    const requests = ['/health', '/ready', '/cart'].map(url => () => customers[0].get(url));
+    expect(await listOutcomes(requests)).toEqual(Array(3).fill('service_unavailable'));
+    for (const worker of deployment.workers.activeProcesses) {
+      await expect.poll(worker.getOutput).toContain('The job queue is unavailable');
+    }
 
-  proxies.database.setMode('forwarding');
-  for (const [index, order] of orders.entries()) {
-    const getOrder = () => customers[index].getOrder(order);
-    await expect.poll(getOrder).toMatchObject({ status: 'paid' });
-    expect((await getOrder()).paymentId).toBe(gateway.ledger.charges.get(order.id).id);
-  }
-});
+    proxies.database.setMode('forwarding');
+    for (const [index, order] of orders.entries()) {
+      const getOrder = () => customers[index].getOrder(order);
+      await expect.poll(getOrder).toMatchObject({ status: 'paid' });
+      expect((await getOrder()).paymentId).toBe(gateway.ledger.charges.get(order.id).id);
+    }
+  },
+);

@@ -24,9 +24,11 @@ export function listRouteCases(casesByRule: Record<string, RouteCases>) {
         const { parameter = '', query, body, headers, caller } = await describeRequest(fixture);
         const url = `${pattern.replace(/:\w+|\*/, parameter)}?${new URLSearchParams(query)}`;
         return {
+          url,
           body,
           caller: caller ?? (rule === 'staff' ? fixture.staff : fixture.member),
-          sendRequest: (client: TestClient) => client.sendRequest(method, url, body, headers),
+          sendRequest: (client: TestClient, extraHeaders?: Record<string, string>) =>
+            client.sendRequest(method, url, body, { ...headers, ...extraHeaders }),
         };
       },
     })),

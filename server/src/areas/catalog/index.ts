@@ -1,4 +1,5 @@
 import { registerAssetRoutes } from '../../modules/assets/routes';
+import { registerCatalogResponseCache } from '../../modules/catalog/responseCache';
 import { registerEffectPresetRoutes } from '../../modules/effectPresets/routes';
 import { registerFavouriteRoutes } from '../../modules/favourites/routes';
 import { registerFormatRoutes } from '../../modules/formats/routes';
@@ -8,6 +9,7 @@ import type { Area } from '../area';
 
 export const catalogArea: Area = {
   registerRoutes(app, dependencies) {
+    registerCatalogResponseCache(app, dependencies.database);
     registerFormatRoutes(app, dependencies);
     registerProductRoutes(app, dependencies);
     registerAssetRoutes(app, dependencies);

@@ -72,6 +72,8 @@ export interface CatalogTables {
     termKeys: string[];
     narrowerTerms: Generated<string[]>;
   };
+  /** A trigger on every catalog table except `favourites` increments one of these rows. */
+  catalogWriteCounters: { id: number; writeCount: number };
   searchVocabulary: { scope: string; word: string; spelling: string; frequency: number };
   /** One row per asset or template, with its id. A lower rank is listed first. */
   searchEntries: { id: string; rank: number; visibleFrom: Date | null; lexemes: string };

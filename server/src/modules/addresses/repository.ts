@@ -4,19 +4,23 @@ import {
   type SavedAddress,
 } from '@surimono/contracts/addresses';
 import { sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
 import { acquireAdvisoryLock } from '../../database/locks';
 import { ApiError } from '../../http/apiError';
 
-/** The default is first: the address most recently chosen as such, or else the oldest. */
-export async function listAddresses(database: Database, userId: string): Promise<SavedAddress[]> {
-  const rows = await database
+const selectAddresses = prepareLookup(['uuid'], (database, userId) =>
+  database
     .selectFrom('addresses')
     .select(['id', 'address'])
     .where('userId', '=', userId)
     .orderBy('defaultedAt', order => order.desc().nullsLast())
-    .orderBy('createdAt')
-    .execute();
+    .orderBy('createdAt'),
+);
+
+/** The default is first: the address most recently chosen as such, or else the oldest. */
+export async function listAddresses(database: Database, userId: string): Promise<SavedAddress[]> {
+  const rows = await selectAddresses(database, userId);
   return rows.map(({ id, address }, index) => ({ ...address, id, isDefault: index === 0 }));
 }
 

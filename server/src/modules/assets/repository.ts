@@ -1,6 +1,7 @@
 import type { MaterialAsset, Orientation, PhotoAsset } from '@surimono/contracts/assets';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import type { CatalogTables } from '../../database/tables/catalog';
 import { getMediaUrl } from '../catalog/mediaUrls';
 import { getVisibleFrom } from '../catalog/publication';
@@ -36,29 +37,33 @@ export function toSearchEntry(asset: NewAsset): SearchEntry {
   };
 }
 
+/** The result keeps the private columns of `row`; the response schemas drop them. */
 export function toAsset(row: AssetRow, publicUrl: string): PhotoAsset | MaterialAsset {
-  const { kind, storagePath, artwork, ...fields } = row;
+  const { kind, storagePath, artwork } = row;
   const credit = formatCreditLine(row);
+  // Node 20 is many times slower at adding a key after a spread than before it.
   if (kind === 'stockImage' && storagePath) {
     const fileUrl = getMediaUrl(publicUrl, storagePath);
     const thumbnailUrl = getMediaUrl(publicUrl, storagePath, 'thumbnail');
-    return { ...fields, kind, credit, storagePath, fileUrl, thumbnailUrl, recolourable: false };
+    return { credit, fileUrl, thumbnailUrl, recolourable: false, ...row, kind, storagePath };
   }
   if (kind !== 'stockImage' && artwork) {
     const fileUrl = `${publicUrl}/assets/${row.id}/artwork.svg`;
-    return { ...fields, kind, credit, artwork, fileUrl, thumbnailUrl: fileUrl, recolourable: true };
+    return { credit, fileUrl, thumbnailUrl: fileUrl, recolourable: true, ...row, kind, artwork };
   }
   throw new Error(`Asset ${row.id} of kind ${kind} has no content`);
 }
 
-/** Returns rows in the order of `ids`, whether published or not. */
-export async function findAssetRows(database: Database, ids: readonly string[]) {
-  const rows = await database
+const selectAssets = prepareQuery((database, ids: RawBuilder<readonly string[]>) =>
+  database
     .selectFrom('assets')
     .selectAll()
-    .where('id', '=', sql<string>`any(${ids})`)
-    .execute();
-  return sortByIds(rows, ids);
+    .where('id', '=', sql<string>`any(${ids})`),
+);
+
+/** Returns rows in the order of `ids`, whether published or not. */
+export async function findAssetRows(database: Database, ids: readonly string[]) {
+  return sortByIds(await selectAssets(database, ids), ids);
 }
 
 export async function findAssets(database: Database, ids: readonly string[], publicUrl: string) {

@@ -11,6 +11,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import type { App } from '../../http/types';
 import { convertArtworkToSvg } from '../artwork/convertArtworkToSvg';
+import { CATALOG_READ_CONFIG } from '../catalog/responseCache';
 import { suggestQueries } from '../search/service';
 import { listCategories } from './categories';
 import { searchFonts } from './fonts';
@@ -22,7 +23,7 @@ export function registerAssetRoutes(app: App, { database, configuration }: Depen
   app.get(
     '/assets',
     {
-      config: { access: 'member' },
+      config: CATALOG_READ_CONFIG,
       schema: { querystring: assetQuerySchema, response: { 200: assetPageSchema } },
     },
     async ({ query }) =>
@@ -34,7 +35,7 @@ export function registerAssetRoutes(app: App, { database, configuration }: Depen
   app.get(
     '/assets/categories',
     {
-      config: { access: 'member' },
+      config: CATALOG_READ_CONFIG,
       schema: { querystring: assetScopeSchema, response: { 200: assetCategoryListSchema } },
     },
     async ({ query }) => (query.kind === 'font' ? [] : listCategories(database, query)),
@@ -43,7 +44,7 @@ export function registerAssetRoutes(app: App, { database, configuration }: Depen
   app.get(
     '/assets/suggestions',
     {
-      config: { access: 'member' },
+      config: CATALOG_READ_CONFIG,
       schema: { querystring: suggestionQuerySchema, response: { 200: suggestionListSchema } },
     },
     async ({ query }) =>

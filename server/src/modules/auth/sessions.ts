@@ -1,10 +1,9 @@
 import type { Session } from '@surimono/contracts/auth';
 import type { User } from '@surimono/contracts/users';
-import DataLoader from 'dataloader';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import { addToNow } from '../../database/time';
 import { computeDigest } from '../../digest';
 import { toUser, type UserRow } from '../account/repository';
@@ -26,47 +25,39 @@ export async function createSession(database: Database, user: UserRow): Promise<
   return { token, user: toUser(user) };
 }
 
-const selectSessions = prepareQuery((database, tokenHashes: RawBuilder<string[]>) =>
+const selectSession = prepareLookup(['text'], (database, tokenHash) =>
   database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select([
-      'tokenHash',
+    .select(
       sql<boolean>`expires_at < now() + ${sql.lit(`${SESSION_LIFETIME_DAYS - 1} days`)}`.as(
         'isRenewalDue',
       ),
-    ])
-    // The subquery hides the array's length, which would otherwise cause replanning on every call.
-    .where(sql<boolean>`token_hash = any((select ${tokenHashes}::text[])::text[])`)
+    )
+    .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', sql<Date>`now()`),
 );
 
-/** Returns the user of each unexpired session, and extends a session at most once a day. */
-async function findSessionUsers(database: Database, tokenHashes: string[]) {
-  const users = new Map<string, User>();
-  for (const { tokenHash, isRenewalDue, ...user } of await selectSessions(database, tokenHashes)) {
-    users.set(tokenHash, toUser(user));
-    if (isRenewalDue) {
-      await database
-        .updateTable('sessions')
-        .set({ expiresAt: addToNow(SESSION_LIFETIME_DAYS, 'days') })
-        .where('tokenHash', '=', tokenHash)
-        .execute();
-    }
-  }
-  return tokenHashes.map(tokenHash => users.get(tokenHash));
-}
-
 /**
- * Loads users by bearer token, with one query for the requests of one event loop turn. Nothing is
+ * Returns the user of an unexpired session, and extends the session at most once a day. Nothing is
  * cached, so a revocation applies to every process at once.
  */
-export function createSessionLoader(database: Database) {
-  return new DataLoader(
-    (tokens: readonly string[]) => findSessionUsers(database, tokens.map(computeDigest)),
-    { cache: false, batchScheduleFn: setImmediate },
-  );
+export async function findSessionUser(database: Database, token: string): Promise<User | null> {
+  const tokenHash = computeDigest(token);
+  const [row] = await selectSession(database, tokenHash);
+  if (!row) {
+    return null;
+  }
+  const { isRenewalDue, ...user } = row;
+  if (isRenewalDue) {
+    await database
+      .updateTable('sessions')
+      .set({ expiresAt: addToNow(SESSION_LIFETIME_DAYS, 'days') })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return toUser(user);
 }
 
 export async function revokeSession(database: Database, token: string): Promise<void> {

@@ -14,7 +14,7 @@ async function readSourceImage(
   source: BackgroundRemovalRequest,
 ): Promise<Uint8Array> {
   if ('uploadId' in source) {
-    const upload = await findOwnedUpload(database, ownerId, { id: source.uploadId });
+    const upload = await findOwnedUpload(database, ownerId, source.uploadId);
     const bytes = upload?.purpose === 'image' && (await storage.readFile(upload.storagePath));
     if (!bytes) {
       throw new ApiError(
@@ -49,13 +49,11 @@ export async function removeBackground(
   }, timeoutMs);
   try {
     const bytes = await readSourceImage(dependencies, ownerId, source);
-    const cutout = await segmenter.removeBackground(bytes, controller.signal);
-    return await storeUpload(dependencies, cutout, {
-      ownerId,
-      purpose: 'image',
-      bgRemoved: true,
-      idempotencyKey: null,
-    });
+    return await storeUpload(
+      dependencies,
+      { ownerId, purpose: 'image', bgRemoved: true, idempotencyKey: null },
+      target => segmenter.removeBackground(bytes, target, controller.signal),
+    );
   } catch (error) {
     throw controller.signal.reason ?? error;
   } finally {

@@ -2,9 +2,9 @@ import type { CartItem } from '@surimono/contracts/cart';
 import { calculateLineTotal } from '@surimono/contracts/pricing';
 import { productVariantSchema } from '@surimono/contracts/products';
 import { type RawBuilder, sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
 import { acquireAdvisoryLock } from '../../database/locks';
-import { prepareQuery } from '../../database/preparedQuery';
 
 /** Serializes cart edits, checkout and the removal of paid lines for one member. */
 export function lockCart(transaction: Transaction, userId: string): Promise<void> {
@@ -19,7 +19,7 @@ function buildPendingOrderQuery(database: Database, userId: RawBuilder<string>) 
     .where('status', '=', sql.lit('pending_payment'));
 }
 
-const selectCartItems = prepareQuery((database, userId: RawBuilder<string>) =>
+const selectCartItems = prepareLookup(['uuid'], (database, userId) =>
   database
     .selectFrom('cartItems')
     .innerJoin('productVariants', 'productVariants.id', 'cartItems.variantId')
@@ -86,7 +86,7 @@ export async function readCart(database: Database, userId: string) {
   return { items, pendingOrderId };
 }
 
-const selectPendingOrder = prepareQuery(buildPendingOrderQuery);
+const selectPendingOrder = prepareLookup(['uuid'], buildPendingOrderQuery);
 
 export async function findPendingOrderId(database: Database, userId: string) {
   const [order] = await selectPendingOrder(database, userId);

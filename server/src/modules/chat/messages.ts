@@ -5,9 +5,9 @@ import type {
   SendChatMessageRequest,
 } from '@surimono/contracts/chat';
 import type { Role } from '@surimono/contracts/users';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import type { Tables } from '../../database/tables';
 import { ApiError } from '../../http/apiError';
 import { type IdempotencyKey, runIdempotently } from '../../http/idempotency';
@@ -28,21 +28,15 @@ function toChatMessage(row: Selectable<Tables['chatMessages']>): ChatMessage {
 }
 
 function prepareMessageQuery(direction: 'asc' | 'desc') {
-  return prepareQuery(
-    (
-      database,
-      userId: RawBuilder<string>,
-      since: RawBuilder<Date | null>,
-      before: RawBuilder<Date | null>,
-    ) =>
-      database
-        .selectFrom('chatMessages')
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('sentAt', '>', sql<Date>`coalesce(${since}::timestamptz, '-infinity')`)
-        .where('sentAt', '<', sql<Date>`coalesce(${before}::timestamptz, 'infinity')`)
-        .orderBy('sentAt', direction)
-        .limit(sql.lit(PAGE_SIZE + 1)),
+  return prepareLookup(['uuid', 'timestamptz', 'timestamptz'], (database, userId, since, before) =>
+    database
+      .selectFrom('chatMessages')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('sentAt', '>', sql<Date>`coalesce(${since}, '-infinity')`)
+      .where('sentAt', '<', sql<Date>`coalesce(${before}, 'infinity')`)
+      .orderBy('sentAt', direction)
+      .limit(sql.lit(PAGE_SIZE + 1)),
   );
 }
 

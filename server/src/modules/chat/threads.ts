@@ -1,9 +1,9 @@
 import type { ChatThread } from '@surimono/contracts/chat';
 import type { Page } from '@surimono/contracts/paging';
 import type { Role, User } from '@surimono/contracts/users';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import { selectPage } from '../../database/selectPage';
 
 const PAGE_SIZE = 30;
@@ -15,7 +15,7 @@ function selectUnreadMessages(database: Database, senderRole: Role) {
     .where('isRead', '=', sql.lit(false));
 }
 
-const countUnreadReplies = prepareQuery((database, userId: RawBuilder<string>) =>
+const countUnreadReplies = prepareLookup(['uuid'], (database, userId) =>
   selectUnreadMessages(database, 'staff')
     .where('userId', '=', userId)
     .select(({ fn }) => fn.countAll<number>().as('unreadCount')),

@@ -1,8 +1,8 @@
 import type { Design, DesignChanges } from '@surimono/contracts/designs';
 import type { Page } from '@surimono/contracts/paging';
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
 import { ApiError } from '../../http/apiError';
@@ -33,7 +33,7 @@ export function createDesignNotFoundError(id: string): ApiError {
   return new ApiError('not_found', `Design ${id} does not exist`);
 }
 
-const selectDesign = prepareQuery((database, id: RawBuilder<string>, ownerId: RawBuilder<string>) =>
+const selectDesign = prepareLookup(['uuid', 'uuid'], (database, id, ownerId) =>
   database.selectFrom('designs').selectAll().where('id', '=', id).where('ownerId', '=', ownerId),
 );
 

@@ -8,7 +8,7 @@ import { authenticateRequest } from '../../http/accessControl';
 import { ApiError } from '../../http/apiError';
 import type { App } from '../../http/types';
 import { isCatalogPath, isValidFilePath } from './paths';
-import { canReadPrivateFile, openRendition } from './service';
+import { canReadPrivateFile, readRendition } from './service';
 
 const PUBLIC_CACHE_HEADERS = { 'cache-control': 'public, max-age=31536000, immutable' };
 const PRIVATE_CACHE_HEADERS = {
@@ -18,7 +18,7 @@ const PRIVATE_CACHE_HEADERS = {
 
 export function registerMediaRoutes(app: App, dependencies: Dependencies): void {
   async function isEntitled(request: FastifyRequest, storagePath: string): Promise<boolean> {
-    const user = await authenticateRequest(request);
+    const user = await authenticateRequest(dependencies.database, request);
     return isValidFilePath(storagePath) && canReadPrivateFile(dependencies, user, storagePath);
   }
 
@@ -36,7 +36,7 @@ export function registerMediaRoutes(app: App, dependencies: Dependencies): void 
       const file =
         (isPublic || (await isEntitled(request, storagePath))) &&
         (rendition
-          ? await openRendition(dependencies, storagePath, rendition)
+          ? await readRendition(dependencies, storagePath, rendition)
           : await dependencies.storage.openFile(storagePath));
       if (!file) {
         throw new ApiError('not_found', 'No file has this storage path');
@@ -45,7 +45,7 @@ export function registerMediaRoutes(app: App, dependencies: Dependencies): void 
         .type(rendition ? 'image/webp' : getContentType(storagePath))
         .header('content-length', file.byteLength)
         .headers(isPublic ? PUBLIC_CACHE_HEADERS : PRIVATE_CACHE_HEADERS)
-        .send(file.stream);
+        .send('stream' in file ? file.stream : file);
     },
   );
 }

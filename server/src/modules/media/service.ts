@@ -1,8 +1,8 @@
 import type { Rendition } from '@surimono/contracts/uploads';
 import type { User } from '@surimono/contracts/users';
-import { getContentType, type StoredFile } from '../../adapters/storage';
+import { getContentType } from '../../adapters/storage';
 import type { Dependencies } from '../../dependencies';
-import { findOwnedUpload } from '../uploads/repository';
+import { isUploadOwner } from '../uploads/repository';
 import { getRenditionPath, isRenditionPath } from './paths';
 
 export async function canReadPrivateFile(
@@ -10,7 +10,7 @@ export async function canReadPrivateFile(
   user: User,
   storagePath: string,
 ): Promise<boolean> {
-  if (await findOwnedUpload(database, user.id, { storagePath })) {
+  if (await isUploadOwner(database, user.id, storagePath)) {
     return true;
   }
   for (const area of areas) {
@@ -21,20 +21,20 @@ export async function canReadPrivateFile(
   return false;
 }
 
-/** Opens a rendition, generating it if the image was stored without one. Null if there is no image. */
-export async function openRendition(
+/** Reads a rendition, generating it if the image was stored without one. Null if there is no image. */
+export async function readRendition(
   { storage, imagePool }: Dependencies,
   storagePath: string,
   rendition: Rendition,
-): Promise<StoredFile | null> {
+): Promise<Uint8Array | null> {
   // Renditions of renditions would let anyone fill the storage.
   if (isRenditionPath(storagePath) || !getContentType(storagePath).startsWith('image/')) {
     return null;
   }
   const renditionPath = getRenditionPath(storagePath, rendition);
-  const file = await storage.openFile(renditionPath);
-  if (file) {
-    return file;
+  const storedBytes = await storage.readFile(renditionPath);
+  if (storedBytes) {
+    return storedBytes;
   }
   imagePool.assertCapacity();
   const bytes = await storage.readFile(storagePath);
@@ -43,5 +43,5 @@ export async function openRendition(
   }
   const renditionBytes = await imagePool.run('encodeRendition', { bytes, rendition });
   await storage.writeFile(renditionPath, renditionBytes);
-  return storage.openFile(renditionPath);
+  return renditionBytes;
 }

@@ -4,14 +4,14 @@ import {
   orderEventSchema,
   orderItemSchema,
   type OrderSummary,
+  orderSummarySchema,
 } from '@surimono/contracts/orders';
-import type { Page } from '@surimono/contracts/paging';
+import { createPage, type Page } from '@surimono/contracts/paging';
 import { calculateLineTotal } from '@surimono/contracts/pricing';
-import { type RawBuilder, type Selectable, sql, type Updateable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import type { z } from 'zod';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
-import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
 import { ApiError } from '../../http/apiError';
 
@@ -66,21 +66,25 @@ export const ORDER_ITEMS = aggregateChildRows<StoredItem>(
   Object.keys(storedItemSchema.shape),
 ).as('items');
 
-/** The result still has the private columns, which the response schemas drop. */
-export function toOrderSummary(row: OrderRow & { items: StoredItem[] }): OrderSummary {
+const SUMMARY_COLUMNS = orderSummarySchema.omit({ items: true }).keyof().options;
+
+/** The result keeps any private column of `row`; the response schemas drop it. */
+export function toOrderSummary(
+  row: Pick<OrderRow, (typeof SUMMARY_COLUMNS)[number]> & { items: StoredItem[] },
+): OrderSummary {
   return {
     ...row,
-    items: row.items.map(item => ({ ...item, lineTotalJpy: calculateLineTotal(item) })),
+    items: row.items.map(item => ({ lineTotalJpy: calculateLineTotal(item), ...item })),
     createdAt: row.createdAt.toISOString(),
   };
 }
 
 /** One statement, so that the status and the timeline come from the same snapshot. */
-const selectOrderDetail = prepareQuery((database, id: RawBuilder<string>) =>
+const selectOrderDetail = prepareLookup(['uuid'], (database, id) =>
   database
     .selectFrom('orders')
-    .selectAll()
     .select([
+      ...SUMMARY_COLUMNS,
       ORDER_ITEMS,
       aggregateChildRows<OrderEvent>('orderEvents', Object.keys(orderEventSchema.shape)).as(
         'events',
@@ -103,17 +107,22 @@ export async function getOrder(database: Database, reference: OrderReference): P
   return { ...toOrderSummary(row), events };
 }
 
-export function listMemberOrders(
+const selectMemberOrders = prepareLookup(['uuid', 'integer'], (database, userId, offset) =>
+  database
+    .selectFrom('orders')
+    .select([...SUMMARY_COLUMNS, ORDER_ITEMS])
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .offset(offset)
+    .limit(sql.lit(PAGE_SIZE + 1)),
+);
+
+export async function listMemberOrders(
   database: Database,
   userId: string,
   page: number,
 ): Promise<Page<OrderSummary>> {
-  const query = database
-    .selectFrom('orders')
-    .selectAll()
-    .select(ORDER_ITEMS)
-    .where('userId', '=', userId)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id');
-  return selectPage(query, { page, pageSize: PAGE_SIZE }, toOrderSummary);
+  const rows = await selectMemberOrders(database, userId, (page - 1) * PAGE_SIZE);
+  return createPage(rows.map(toOrderSummary), page, PAGE_SIZE);
 }

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import { analyzeText, getFilterLexeme, type SearchableText } from './lexemes';
 import { formatTsvector, matchAll, matchAny, quoteLexeme } from './textSearchSyntax';
 import { recordWords } from './vocabulary';
@@ -78,6 +79,19 @@ export async function saveEntries(
   await recordWords(transaction, analyzedEntries);
 }
 
+const selectMatches = prepareQuery(
+  (
+    _database,
+    queries: RawBuilder<string[]>,
+    offset: RawBuilder<number>,
+    limit: RawBuilder<number>,
+    includesUnpublished: RawBuilder<boolean>,
+  ) => sql<EntryMatches>`
+    select ids[${offset} + 1:] as ids, cardinality(ids) as match_count
+    from find_search_entries(${queries}, ${offset}::integer + ${limit}, ${includesUnpublished}) as ids
+  `,
+);
+
 /**
  * Lists the entries that match the first of `tsqueries` by rank, then those that match the next,
  * and so on; each must include the one before it. Without `tsqueries`, it lists every entry that passes the filter.
@@ -95,14 +109,12 @@ export async function findEntries(
   const queries = tsqueries
     ? [...new Set(tsqueries)].map(query => matchAll([filter, query]))
     : [filter];
-  const { rows } = await sql<EntryMatches>`
-    select ids[${offset + 1}:] as ids, cardinality(ids) as match_count
-    from find_search_entries(${queries}, ${offset + limit}, ${includesUnpublished}) as ids
-  `.execute(database);
-  return rows[0] ?? { ids: [], matchCount: 0 };
+  const [matches] = await selectMatches(database, queries, offset, limit, includesUnpublished);
+  return matches!;
 }
 
 /** Arranges `rows` in the order of `ids`. */
 export function sortByIds<Row extends { id: string }>(rows: Row[], ids: readonly string[]): Row[] {
-  return rows.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return ids.flatMap(id => rowsById.get(id) ?? []);
 }

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import type { SynonymGroupInput } from '../catalog/inputs';
 import { listTermKeys, parseQuery, type QueryTerm, removeStopWords } from './queryParser';
 import { getTermKey, type Token, tokenizeText } from './tokenizer';
@@ -39,16 +40,19 @@ export function insertSynonymGroups(
   });
 }
 
+const selectGroups = prepareQuery((database, termKeys: RawBuilder<string[]>) =>
+  database
+    .selectFrom('searchSynonyms')
+    .select(['terms', 'termKeys', 'narrowerTerms'])
+    .where('termKeys', '&&', termKeys),
+);
+
 /** Parses each of `queries` with the synonyms of its words, which are read in one statement. */
 export async function parseQueries(
   database: Database,
   queries: readonly (readonly Token[])[],
 ): Promise<QueryTerm[][]> {
-  const groups = await database
-    .selectFrom('searchSynonyms')
-    .select(['terms', 'termKeys', 'narrowerTerms'])
-    .where('termKeys', '&&', sql.val([...new Set(queries.flatMap(listTermKeys))]))
-    .execute();
+  const groups = await selectGroups(database, [...new Set(queries.flatMap(listTermKeys))]);
   const synonymMap = new Map<string, Token[][]>();
   for (const { terms, termKeys, narrowerTerms } of groups) {
     const synonyms = tokenizeTerms([...terms, ...narrowerTerms]);

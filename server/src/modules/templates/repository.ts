@@ -1,9 +1,10 @@
 import { DIGITAL_FORMAT_GROUPS } from '@surimono/contracts/formats';
 import { PRODUCT_TYPES } from '@surimono/contracts/products';
 import type { Template, TemplateDetail, TemplateSection } from '@surimono/contracts/templates';
-import { type InferResult, type NotNull, sql } from 'kysely';
+import { type InferResult, type NotNull, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { addToNow } from '../../database/time';
+import { prepareQuery } from '../../database/preparedQuery';
+import { addToNow, formatTimestamp } from '../../database/time';
 import { getMediaUrl } from '../catalog/mediaUrls';
 import { sortByIds } from '../search/entries';
 
@@ -36,29 +37,41 @@ export function selectPublishedTemplates(database: Database) {
       'tags',
       'previewPath',
       'dominantColor',
-      'publishedAt',
+      formatTimestamp('publishedAt').as('publishedAt'),
       'group',
       sql<boolean>`published_at > ${addToNow(-NEW_TEMPLATE_DAYS, 'days')}`.as('isNew'),
     ])
-    .$narrowType<{ previewPath: NotNull; publishedAt: NotNull }>();
+    .$narrowType<{ previewPath: NotNull }>();
 }
 
 type PublishedTemplateRow = InferResult<ReturnType<typeof selectPublishedTemplates>>[number];
 
 export function toTemplate(row: PublishedTemplateRow, publicUrl: string): Template {
   return {
-    ...row,
+    id: row.id,
+    formatId: row.formatId,
+    variantId: row.variantId,
+    title: row.title,
+    titleJa: row.titleJa,
+    tags: row.tags,
+    widthPx: row.widthPx,
+    heightPx: row.heightPx,
+    dominantColor: row.dominantColor,
+    isNew: row.isNew,
+    previewPath: row.previewPath,
     previewUrl: getMediaUrl(publicUrl, row.previewPath),
     thumbnailUrl: getMediaUrl(publicUrl, row.previewPath, 'thumbnail'),
-    publishedAt: row.publishedAt.toISOString(),
+    publishedAt: row.publishedAt,
   };
 }
 
+const selectTemplates = prepareQuery((database, ids: RawBuilder<readonly string[]>) =>
+  selectPublishedTemplates(database).where('templates.id', '=', sql<string>`any(${ids})`),
+);
+
 /** Returns the published templates among `ids`, in that order. */
 export async function findTemplates(database: Database, ids: readonly string[], publicUrl: string) {
-  const rows = await selectPublishedTemplates(database)
-    .where('templates.id', '=', sql<string>`any(${ids})`)
-    .execute();
+  const rows = await selectTemplates(database, ids);
   return sortByIds(rows, ids).map(row => toTemplate(row, publicUrl));
 }
 

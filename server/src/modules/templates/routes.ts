@@ -8,6 +8,7 @@ import {
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import type { App } from '../../http/types';
+import { CATALOG_READ_CONFIG } from '../catalog/responseCache';
 import { findTemplateDetail, listTemplateSections } from './repository';
 import { searchTemplates } from './service';
 
@@ -15,7 +16,7 @@ export function registerTemplateRoutes(app: App, { database, configuration }: De
   app.get(
     '/templates',
     {
-      config: { access: 'member' },
+      config: CATALOG_READ_CONFIG,
       schema: { querystring: templateQuerySchema, response: { 200: templatePageSchema } },
     },
     ({ query }) => searchTemplates(database, query, configuration.publicUrl),
@@ -23,14 +24,14 @@ export function registerTemplateRoutes(app: App, { database, configuration }: De
 
   app.get(
     '/templates/sections',
-    { config: { access: 'member' }, schema: { response: { 200: templateSectionListSchema } } },
+    { config: CATALOG_READ_CONFIG, schema: { response: { 200: templateSectionListSchema } } },
     () => listTemplateSections(database, configuration.publicUrl),
   );
 
   app.get(
     '/templates/:id',
     {
-      config: { access: 'member' },
+      config: CATALOG_READ_CONFIG,
       schema: { params: idParamsSchema, response: { 200: templateDetailSchema } },
     },
     async ({ params }) => {

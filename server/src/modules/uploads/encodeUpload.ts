@@ -19,6 +19,7 @@ const ENCODERS = {
 };
 
 export type StoredExtension = keyof typeof ENCODERS;
+export const STORED_EXTENSIONS = Object.keys(ENCODERS);
 
 export function isFullyTransparent({ pixels, channels }: DecodedImage): boolean {
   if (channels !== 4) {

@@ -1,6 +1,7 @@
 import type { Page } from '@surimono/contracts/paging';
 import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
 import { type Selectable, sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
 import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
@@ -9,7 +10,6 @@ import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/queue';
 
 type UploadRow = Selectable<Tables['uploads']>;
-type UploadReference = { id: string } | { storagePath: string };
 
 const PAGE_SIZE = 40;
 /** How long an offline device has to send the design, line or message that uses its upload. */
@@ -29,10 +29,17 @@ function selectOwnedUploads(database: Database, ownerId: string) {
   return database.selectFrom('uploads').selectAll().where('ownerId', '=', ownerId);
 }
 
-export function findOwnedUpload(database: Database, ownerId: string, reference: UploadReference) {
-  return selectOwnedUploads(database, ownerId)
-    .where(expression => expression.and(reference))
-    .executeTakeFirst();
+export function findOwnedUpload(database: Database, ownerId: string, id: string) {
+  return selectOwnedUploads(database, ownerId).where('id', '=', id).executeTakeFirst();
+}
+
+const selectUploadOwner = prepareLookup(['text'], (database, storagePath) =>
+  database.selectFrom('uploads').select('ownerId').where('storagePath', '=', storagePath),
+);
+
+export async function isUploadOwner(database: Database, userId: string, storagePath: string) {
+  const [upload] = await selectUploadOwner(database, storagePath);
+  return upload?.ownerId === userId;
 }
 
 /**

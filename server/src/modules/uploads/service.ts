@@ -6,9 +6,8 @@ import { ApiError } from '../../http/apiError';
 import { findRecordedOutcome, type IdempotencyKey, runIdempotently } from '../../http/idempotency';
 import { scheduleOrphanDeletion } from '../media/orphanDeletion';
 import { getUploadDirectory } from '../media/paths';
-import { writeImage } from '../media/renditions';
-import type { ProcessedUpload } from './encodeUpload';
 import { getCollectionTime, toUserUpload } from './repository';
+import { listPossiblePaths, type StoredImage, type UploadTarget } from './uploadTarget';
 
 interface UploadOptions {
   ownerId: string;
@@ -20,17 +19,21 @@ interface UploadOptions {
 /** A small PDF can describe a page that takes hours to draw. */
 const CONVERSION_TIMEOUT_MS = 60_000;
 
-/** Stores the files of a processed image, and then its row. */
+/** Has `writeFiles` store the files of a new upload, and then inserts its row. */
 export async function storeUpload(
-  { database, storage }: Dependencies,
-  image: ProcessedUpload,
+  { database, configuration }: Dependencies,
   { ownerId, purpose, bgRemoved, idempotencyKey }: UploadOptions,
+  writeFiles: (target: UploadTarget) => Promise<StoredImage>,
 ): Promise<UserUpload> {
   const id = randomUUID();
-  const storagePath = `${getUploadDirectory(ownerId)}/${id}.${image.extension}`;
-
-  const cancelDeletion = await scheduleOrphanDeletion(database, { storagePaths: [storagePath] });
-  await writeImage(storage, storagePath, image);
+  const target = {
+    storageOptions: configuration.storage,
+    basePath: `${getUploadDirectory(ownerId)}/${id}`,
+  };
+  const cancelDeletion = await scheduleOrphanDeletion(database, {
+    storagePaths: listPossiblePaths(target),
+  });
+  const image = await writeFiles(target);
 
   return runIdempotently(database, idempotencyKey, async transaction => {
     await cancelDeletion(transaction);
@@ -40,11 +43,8 @@ export async function storeUpload(
         id,
         ownerId,
         purpose,
-        storagePath,
         bgRemoved,
-        widthPx: image.widthPx,
-        heightPx: image.heightPx,
-        isBlank: image.isBlank,
+        ...image,
         collectAfter: purpose === 'image' ? null : getCollectionTime(),
       })
       .returningAll()
@@ -67,12 +67,11 @@ export async function createUpload(
   }
   const signal =
     detectFileType(bytes) === 'pdf' ? AbortSignal.timeout(CONVERSION_TIMEOUT_MS) : undefined;
-  const image = await dependencies.imagePool
-    .run('processUpload', { bytes, purpose }, signal)
-    .catch(error => {
+  return storeUpload(dependencies, options, target =>
+    dependencies.imagePool.run('storeImage', { bytes, purpose, target }, signal).catch(error => {
       throw signal?.aborted
         ? new ApiError('file_too_complex', `Conversion exceeded ${CONVERSION_TIMEOUT_MS} ms`)
         : error;
-    });
-  return storeUpload(dependencies, image, options);
+    }),
+  );
 }
