@@ -10,7 +10,9 @@ import { createPng } from './support/images';
 const directory = await mkdtemp(path.join(tmpdir(), 'surimono-pool-'));
 afterAll(() => rm(directory, { recursive: true }));
 const target = { storageOptions: { driver: 'directory', directory }, basePath: 'image' };
-const input = { bytes: await createPng(), purpose: 'image', target };
+const input = { purpose: 'image', target };
+const png = await createPng();
+const chunks = [png.subarray(0, 3), png.subarray(3)];
 
 /** Returns a pool of one process that has run a task, and every process that the pool starts. */
 async function startPool() {
@@ -20,7 +22,8 @@ async function startPool() {
   onTestFinished(() => unsubscribe('child_process', addChild));
   const pool = createProcessPool('imageTasks', { processCount: 1, maxQueueLength: 1 });
   onTestFinished(pool.close);
-  const readWidth = async signal => (await pool.run('storeImage', input, signal)).widthPx;
+  const readWidth = async signal =>
+    (await pool.run('storeImage', input, { chunks, signal })).widthPx;
   await readWidth();
   return { pool, children, readWidth };
 }
@@ -45,7 +48,7 @@ test('runs tasks at niceness 19', async () => {
 test('rejects with the code of a refusal, and with the message of any other error', async () => {
   const { pool } = await startPool();
   const bytes = Buffer.from('plain text');
-  await expect(pool.run('storeImage', { ...input, bytes })).rejects.toMatchObject({
+  await expect(pool.run('storeImage', input, { chunks: [bytes] })).rejects.toMatchObject({
     code: 'unsupported_file_type',
     status: 415,
   });

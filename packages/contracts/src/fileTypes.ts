@@ -9,7 +9,7 @@ const SIGNATURES = {
   pdf: /%PDF-\d/,
 };
 
-const HEADER_BYTE_LENGTH = 1024;
+export const HEADER_BYTE_LENGTH = 1024;
 
 export type FileType = keyof typeof SIGNATURES;
 

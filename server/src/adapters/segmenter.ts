@@ -31,6 +31,6 @@ export function createOnnxSegmenter({
     assertCapacity: pool.assertCapacity,
     close: pool.close,
     removeBackground: (bytes, target, signal) =>
-      pool.run('storeCutout', { bytes, model, target }, signal),
+      pool.run('storeCutout', { model, target }, { chunks: [bytes], signal }),
   };
 }

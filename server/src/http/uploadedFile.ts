@@ -17,7 +17,7 @@ function rejectOversizedFile(): never {
 }
 
 /** Reads the multipart field `file`, refusing one that is missing, empty or over the limit. */
-export async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
+export async function readUploadedChunks(request: FastifyRequest): Promise<Buffer[]> {
   if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + ENVELOPE_BYTES) {
     rejectOversizedFile();
   }
@@ -27,12 +27,16 @@ export async function readUploadedFile(request: FastifyRequest): Promise<Buffer>
   }
   // Past the limit, the parser discards bytes until the body ends, which a chunked one need not do.
   const limitEvent = new Promise<null>(resolve => part.file.once('limit', () => resolve(null)));
-  const bytes = await Promise.race([part.toBuffer(), limitEvent]).catch(rejectMalformedBody);
-  if (!bytes || part.file.truncated) {
+  const chunks = await Promise.race([part.file.toArray(), limitEvent]).catch(rejectMalformedBody);
+  if (!chunks || part.file.truncated) {
     rejectOversizedFile();
   }
-  if (bytes.length === 0) {
+  if (part.file.bytesRead === 0) {
     throw new ApiError('file_empty', 'file is empty');
   }
-  return bytes;
+  return chunks;
+}
+
+export async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
+  return Buffer.concat(await readUploadedChunks(request));
 }

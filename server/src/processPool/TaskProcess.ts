@@ -4,6 +4,14 @@ import { constants, setPriority } from 'node:os';
 import { getEntryPointUrl, NODE_ARGUMENTS } from './entryPoints';
 import type { TaskRequest, TaskResponse } from './messages';
 
+export type TaskCall = Omit<TaskRequest, 'byteCount'>;
+
+export interface TaskOptions {
+  /** Joined as the function's second argument. Unlike its input, they are not copied in this process. */
+  chunks?: readonly Uint8Array[];
+  signal?: AbortSignal;
+}
+
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** A low-priority child process that runs one task at a time, and exits when it has been idle. */
@@ -11,6 +19,7 @@ export class TaskProcess {
   private readonly child = fork(getEntryPointUrl('processPool', 'taskRunner'), {
     execArgv: NODE_ARGUMENTS,
     serialization: 'advanced',
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
   });
   private readonly exitController = new AbortController();
   private idleTimer: NodeJS.Timeout | undefined;
@@ -18,6 +27,7 @@ export class TaskProcess {
   constructor() {
     const { child, exitController } = this;
     child.on('error', error => this.terminate(error));
+    child.stdin?.on('error', error => this.terminate(error));
     child.on('exit', (code, signal) =>
       exitController.abort(new Error(`The task process exited with ${signal ?? code}`)),
     );
@@ -32,14 +42,16 @@ export class TaskProcess {
   }
 
   /** Rejects if the process exits first. Aborting `signal` terminates it. */
-  async runTask(request: TaskRequest, signal?: AbortSignal): Promise<TaskResponse> {
+  async runTask(call: TaskCall, { chunks = [], signal }: TaskOptions): Promise<TaskResponse> {
     const { child } = this;
     const terminate = () => this.terminate();
     clearTimeout(this.idleTimer);
     signal?.addEventListener('abort', terminate);
     child.ref();
     try {
-      child.send(request);
+      const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+      child.send({ ...call, byteCount } satisfies TaskRequest);
+      chunks.forEach(chunk => child.stdin!.write(chunk));
       const [response] = await once(child, 'message', { signal: this.exitController.signal });
       return response;
     } finally {

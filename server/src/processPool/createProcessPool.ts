@@ -1,10 +1,9 @@
 import PQueue from 'p-queue';
 import { ApiError } from '../http/apiError';
 import { getEntryPointUrl } from './entryPoints';
-import type { TaskRequest } from './messages';
-import { TaskProcess } from './TaskProcess';
+import { type TaskCall, type TaskOptions, TaskProcess } from './TaskProcess';
 
-type TaskModule<Tasks> = Record<keyof Tasks, (input: never) => unknown>;
+type TaskModule<Tasks> = Record<keyof Tasks, (input: never, bytes: Uint8Array) => unknown>;
 
 /**
  * Runs a module's exported functions in child processes. Worker threads would share libuv's pool,
@@ -15,7 +14,7 @@ export interface ProcessPool<Tasks extends TaskModule<Tasks>> {
   run<Name extends keyof Tasks & string>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
-    signal?: AbortSignal,
+    options?: TaskOptions,
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   /** Throws `server_busy` when the queue is full, so that a caller need not buffer its input. */
   assertCapacity(): void;
@@ -43,19 +42,19 @@ export function createProcessPool<Tasks extends TaskModule<Tasks>>(
     }
   }
 
-  async function runInProcess(request: TaskRequest, signal?: AbortSignal) {
+  async function runInProcess(call: TaskCall, options: TaskOptions) {
     idleProcesses = idleProcesses.filter(({ isAlive }) => isAlive);
     const taskProcess = idleProcesses.pop() ?? new TaskProcess();
-    return taskProcess.runTask(request, signal).finally(() => idleProcesses.push(taskProcess));
+    return taskProcess.runTask(call, options).finally(() => idleProcesses.push(taskProcess));
   }
 
   return {
     assertCapacity,
-    async run(functionName, input, signal) {
+    async run(functionName, input, options = {}) {
       assertCapacity();
       const response = await queue.add(
-        () => runInProcess({ moduleUrl, functionName, input }, signal),
-        { signal },
+        () => runInProcess({ moduleUrl, functionName, input }, options),
+        { signal: options.signal },
       );
       if ('refusal' in response) {
         const { code, message, cause } = response.refusal;

@@ -3,10 +3,27 @@ import type { TaskRequest, TaskResponse } from './messages';
 
 /* The entry point of a `TaskProcess`. */
 
-async function runTask({ moduleUrl, functionName, input }: TaskRequest): Promise<TaskResponse> {
+const inputChunks = process.stdin[Symbol.asyncIterator]();
+
+/** The parent sends one task at a time, so no chunk holds bytes of the next. */
+async function readInputBytes(byteCount: number): Promise<Buffer> {
+  const bytes = Buffer.alloc(byteCount);
+  for (let offset = 0; offset < byteCount;) {
+    offset += (await inputChunks.next()).value.copy(bytes, offset);
+  }
+  return bytes;
+}
+
+async function runTask({
+  moduleUrl,
+  functionName,
+  input,
+  byteCount,
+}: TaskRequest): Promise<TaskResponse> {
   try {
+    const bytes = await readInputBytes(byteCount);
     const tasks = await import(moduleUrl);
-    return { result: await tasks[functionName](input) };
+    return { result: await tasks[functionName](input, bytes) };
   } catch (error) {
     return error instanceof ApiError
       ? { refusal: { code: error.code, message: error.message, cause: error.cause } }

@@ -1,3 +1,4 @@
+import type { UploadPurpose } from '@surimono/contracts/uploads';
 import sharp from 'sharp';
 import { processUpload } from '../modules/uploads/processUpload';
 import { type UploadTarget, writeToTarget } from '../modules/uploads/uploadTarget';
@@ -8,7 +9,8 @@ sharp.cache(false);
 export { encodeRendition } from '../modules/media/renditions';
 
 export async function storeImage(
-  input: Parameters<typeof processUpload>[0] & { target: UploadTarget },
+  { purpose, target }: { purpose: UploadPurpose; target: UploadTarget },
+  bytes: Uint8Array,
 ) {
-  return writeToTarget(input.target, await processUpload(input));
+  return writeToTarget(target, await processUpload({ bytes, purpose }));
 }

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { getIdempotencyKey, idempotencyHeadersSchema } from '../../http/idempotency';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
-import { readUploadedFile } from '../../http/uploadedFile';
+import { readUploadedChunks } from '../../http/uploadedFile';
 import { listLibraryUploads, removeLibraryUpload } from './repository';
 import { createUpload } from './service';
 
@@ -27,9 +27,11 @@ export function registerUploadRoutes(app: App, dependencies: Dependencies): void
     async request => {
       imagePool.assertCapacity();
       const { purpose } = request.query;
-      const bytes = await readUploadedFile(request);
-      const idempotencyKey = getIdempotencyKey(request, [purpose, bytes.length, crc32(bytes)]);
-      return createUpload(dependencies, bytes, {
+      const chunks = await readUploadedChunks(request);
+      const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+      const checksum = chunks.reduce((value, chunk) => crc32(chunk, value), 0);
+      const idempotencyKey = getIdempotencyKey(request, [purpose, byteCount, checksum]);
+      return createUpload(dependencies, chunks, {
         ownerId: request.user.id,
         purpose,
         idempotencyKey,

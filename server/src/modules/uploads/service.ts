@@ -1,4 +1,4 @@
-import { detectFileType } from '@surimono/contracts/fileTypes';
+import { detectFileType, HEADER_BYTE_LENGTH } from '@surimono/contracts/fileTypes';
 import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
@@ -55,7 +55,7 @@ export async function storeUpload(
 
 export async function createUpload(
   dependencies: Dependencies,
-  bytes: Uint8Array,
+  chunks: Uint8Array[],
   options: UploadOptions,
 ): Promise<UserUpload> {
   const { purpose, idempotencyKey } = options;
@@ -66,12 +66,16 @@ export async function createUpload(
     return outcome.result;
   }
   const signal =
-    detectFileType(bytes) === 'pdf' ? AbortSignal.timeout(CONVERSION_TIMEOUT_MS) : undefined;
+    detectFileType(Buffer.concat(chunks, HEADER_BYTE_LENGTH)) === 'pdf'
+      ? AbortSignal.timeout(CONVERSION_TIMEOUT_MS)
+      : undefined;
   return storeUpload(dependencies, options, target =>
-    dependencies.imagePool.run('storeImage', { bytes, purpose, target }, signal).catch(error => {
-      throw signal?.aborted
-        ? new ApiError('file_too_complex', `Conversion exceeded ${CONVERSION_TIMEOUT_MS} ms`)
-        : error;
-    }),
+    dependencies.imagePool
+      .run('storeImage', { purpose, target }, { chunks, signal })
+      .catch(error => {
+        throw signal?.aborted
+          ? new ApiError('file_too_complex', `Conversion exceeded ${CONVERSION_TIMEOUT_MS} ms`)
+          : error;
+      }),
   );
 }
