@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { seedEssentials } from '@surimono/content/essentials/seedEssentials';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
@@ -102,4 +103,13 @@ test('collects expired uploads only while nothing refers to them', async () => {
   );
   await owner.delete(`/designs/${design.id}`);
   expect(await collectAndListOriginals()).toEqual(listPaths(libraryImage, attachment));
+});
+
+test.each([0, 1, 65_535, 65_536, 200_000])('serves a file of %i bytes whole', async byteCount => {
+  const storagePath = `catalog/sizes/${byteCount}.png`;
+  const bytes = randomBytes(byteCount);
+  await server.storage.writeFile(storagePath, bytes);
+  const response = await server.anonymous.get(`/media/${storagePath}`);
+  expect(response.headers['content-length']).toBe(String(byteCount));
+  expect(response.bytes.equals(bytes)).toBe(true);
 });

@@ -1,14 +1,18 @@
 import { KeyNormalizer } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { randomUUID } from 'node:crypto';
-import { createReadStream, readFile, stat } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { close, createReadStream, open, read, readFile } from 'node:fs';
+import { rename, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
 // For a small file, these are faster than `node:fs/promises`, which the base class uses.
 const readFileAsync = promisify(readFile);
-const statAsync = promisify(stat);
+const openAsync = promisify(open);
+const readAsync = promisify(read);
+
+const FIRST_READ_BYTE_LENGTH = 64 * 1024;
 
 const keyNormalizer = new KeyNormalizer();
 
@@ -29,14 +33,17 @@ export class DirectoryDriver extends FSDriver {
     return readFileAsync(this.resolvePath(key));
   }
 
-  /** Knowing its end, the stream needs no further read and buffer to find it. */
+  /** A small file fits in the first read, which then also gives its length. */
   async openFile(key: string) {
     const filePath = this.resolvePath(key);
-    const stats = await statAsync(filePath);
-    const end = Math.max(0, stats.size - 1);
-    return stats.isFile()
-      ? { byteLength: stats.size, stream: createReadStream(filePath, { end }) }
-      : null;
+    const descriptor = await openAsync(filePath, 'r');
+    const buffer = Buffer.allocUnsafe(FIRST_READ_BYTE_LENGTH);
+    const { bytesRead } = await readAsync(descriptor, buffer, 0, buffer.length, 0).finally(() =>
+      close(descriptor),
+    );
+    return bytesRead < buffer.length
+      ? { byteLength: bytesRead, stream: Readable.from(buffer.subarray(0, bytesRead)) }
+      : { byteLength: (await stat(filePath)).size, stream: createReadStream(filePath) };
   }
 
   /** Throws if `key` leads outside the directory. */

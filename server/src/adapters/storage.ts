@@ -70,8 +70,9 @@ function isMissingFileError(error: unknown): boolean {
   }
   const identifiers = [error.name, 'code' in error && error.code];
   return (
-    ['ENOENT', 'ENOTDIR', 'NoSuchKey', 'NotFound'].some(name => identifiers.includes(name)) ||
-    isMissingFileError(error.cause)
+    ['EISDIR', 'ENOENT', 'ENOTDIR', 'NoSuchKey', 'NotFound'].some(name =>
+      identifiers.includes(name),
+    ) || isMissingFileError(error.cause)
   );
 }
 
@@ -108,7 +109,7 @@ export function createStorage(options: Configuration['storage']): Storage {
         return Buffer.from(buffer, byteOffset, length);
       }).catch(ignoreMissingFile),
     openFile: storagePath =>
-      accessDisk<StoredFile | null>(async disk =>
+      accessDisk(async disk =>
         disk.driver instanceof DirectoryDriver
           ? disk.driver.openFile(storagePath)
           : {
