@@ -45,6 +45,16 @@ test('hides an upload and its renditions from other members and from staff', asy
   expect((await otherMember.get(`/media/catalog%2F..%2F${storagePath}`)).status).toBe(404);
 });
 
+test.each(['..%2F', '%2E%2E%2F', '...%2F', 'a%2F..%2F..%2F', 'a...%2F...%2F...%2F', '..%5C'])(
+  "does not serve another member's upload through the caller's directory and %s",
+  async separator => {
+    const owner = await server.createUser();
+    const { storagePath } = (await owner.uploadFile(await createPng())).body;
+    const url = storagePath.replace('uploads/', `/media/uploads/${member.user.id}/${separator}`);
+    expect((await member.get(url)).status).toBe(404);
+  },
+);
+
 test('serves a catalog file to anyone, and generates its missing rendition once', async () => {
   await server.storage.writeFile('catalog/test/sea.png', await createPng(800, 800));
   const { bytes, headers } = await server.anonymous.get(

@@ -17,7 +17,8 @@ const chunks = [png.subarray(0, 3), png.subarray(3)];
 /** Returns a pool of one process that has run a task, and every process that the pool starts. */
 async function startPool() {
   const children = [];
-  const addChild = message => children.push(message.process);
+  const addChild = ({ process: child }) =>
+    child.once('spawn', () => child.channel && children.push(child));
   subscribe('child_process', addChild);
   onTestFinished(() => unsubscribe('child_process', addChild));
   const pool = createProcessPool('imageTasks', { processCount: 1, maxQueueLength: 1 });

@@ -1,4 +1,4 @@
-import { fork } from 'node:child_process';
+import { execFile, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { getEntryPointUrl, NODE_ARGUMENTS } from './entryPoints';
@@ -13,6 +13,14 @@ export interface TaskOptions {
 }
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+
+/** Linux keeps a priority per thread, so this is called before the process starts its threads. */
+function lowerPriority(pid: number): void {
+  setPriority(pid, constants.priority.PRIORITY_LOW);
+  // Under Linux's idle policy, a request need not wait for the end of the task's time slice either.
+  // Where `chrt` is missing, the priority alone applies.
+  execFile('chrt', ['--idle', '--all-tasks', '--pid', '0', String(pid)], () => {});
+}
 
 /** A low-priority child process that runs one task at a time, and exits when it has been idle. */
 export class TaskProcess {
@@ -32,8 +40,7 @@ export class TaskProcess {
       exitController.abort(new Error(`The task process exited with ${signal ?? code}`)),
     );
     if (child.pid !== undefined) {
-      // Linux keeps a priority per thread, so it is set here, before the child starts its threads.
-      setPriority(child.pid, constants.priority.PRIORITY_LOW);
+      lowerPriority(child.pid);
     }
   }
 

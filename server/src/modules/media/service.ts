@@ -2,15 +2,15 @@ import type { Rendition } from '@surimono/contracts/uploads';
 import type { User } from '@surimono/contracts/users';
 import { getContentType } from '../../adapters/storage';
 import type { Dependencies } from '../../dependencies';
-import { isUploadOwner } from '../uploads/repository';
-import { getRenditionPath, isRenditionPath } from './paths';
+import { getRenditionPath, getUploadDirectory, isRenditionPath } from './paths';
 
+/** `storagePath` must have passed `isValidFilePath`. */
 export async function canReadPrivateFile(
   { database, areas }: Dependencies,
   user: User,
   storagePath: string,
 ): Promise<boolean> {
-  if (await isUploadOwner(database, user.id, storagePath)) {
+  if (storagePath.startsWith(`${getUploadDirectory(user.id)}/`)) {
     return true;
   }
   for (const area of areas) {

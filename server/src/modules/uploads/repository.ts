@@ -1,7 +1,6 @@
 import type { Page } from '@surimono/contracts/paging';
 import type { UploadPurpose, UserUpload } from '@surimono/contracts/uploads';
 import { type Selectable, sql } from 'kysely';
-import { prepareLookup } from '../../database/batchedLookup';
 import type { Database, Transaction } from '../../database/connection';
 import { selectPage } from '../../database/selectPage';
 import type { Tables } from '../../database/tables';
@@ -31,15 +30,6 @@ function selectOwnedUploads(database: Database, ownerId: string) {
 
 export function findOwnedUpload(database: Database, ownerId: string, id: string) {
   return selectOwnedUploads(database, ownerId).where('id', '=', id).executeTakeFirst();
-}
-
-const selectUploadOwner = prepareLookup(['text'], (database, storagePath) =>
-  database.selectFrom('uploads').select('ownerId').where('storagePath', '=', storagePath),
-);
-
-export async function isUploadOwner(database: Database, userId: string, storagePath: string) {
-  const [upload] = await selectUploadOwner(database, storagePath);
-  return upload?.ownerId === userId;
 }
 
 /**
