@@ -191,3 +191,25 @@ test('autosave starts 3,000 ms after the last change', async ({ onTestFinished }
     expect.anything(),
   );
 });
+
+test('a new device has the latest of 45 designs before it asks for the second page of changes', async () => {
+  const owner = await server.createUser();
+  const oldDevice = await new SimulatedDevice(server, owner).launchApp();
+  for (let index = 0; index < 45; index++) {
+    oldDevice.clockOffsetMs = (index - 45) * 60_000;
+    oldDevice.createDesign([], `Design ${index}`);
+  }
+  await oldDevice.syncDesigns();
+
+  const newDevice = await new SimulatedDevice(server, owner).launchApp();
+  const titlesAtRequests = [];
+  newDevice.interceptRequest = (request, deliver) => {
+    if (request === 'GET /designs/changes') {
+      titlesAtRequests.push(newDevice.listDrafts().map(draft => draft.title));
+    }
+    return deliver();
+  };
+  await newDevice.syncDesigns();
+  expect(titlesAtRequests[1]).toContain('Design 44');
+  expect(await newDevice.listDesigns()).toEqual(await oldDevice.listDesigns());
+});

@@ -5,10 +5,15 @@ import {
   type DeleteDesignQuery,
   type SaveDesignRequest,
 } from '@surimono/contracts/designs';
+import { createPageSchema } from '@surimono/contracts/paging';
 import type { HttpClient } from './httpClient';
 
 export function fetchDesign(http: HttpClient, designId: string) {
   return http.requestJson('GET', `/designs/${designId}`, designSchema);
+}
+
+export function fetchLatestDesigns(http: HttpClient) {
+  return http.requestJson('GET', '/designs', createPageSchema(designSchema));
 }
 
 export function fetchDesignChanges(http: HttpClient, cursor: number) {

@@ -5,6 +5,7 @@ import {
   deleteDesign,
   fetchDesign,
   fetchDesignChanges,
+  fetchLatestDesigns,
   saveDesign,
   setDesignFavourite,
 } from '@/api/designs';
@@ -129,7 +130,9 @@ export class DesignSync {
 
   private async pushContent(designId: string) {
     const { storage, uploads } = this.parts;
-    const current = await storage.readDraft(designId);
+    const current = storage.getDraft(designId)?.localDirty
+      ? await storage.readDraft(designId)
+      : null;
     if (!current?.draft.localDirty || current.draft.refusal) {
       return;
     }
@@ -252,6 +255,11 @@ export class DesignSync {
       const changes = await fetchDesignChanges(this.context.http, cursor);
       changes.designs.forEach(design => library.applyServerState(design.id, design));
       changes.deletedIds.forEach(designId => library.applyServerState(designId, null));
+      if (cursor === 0 && changes.hasMore) {
+        // Changes come oldest first, but a member on a new device looks for the latest designs.
+        const { items } = await fetchLatestDesigns(this.context.http);
+        items.forEach(design => library.applyServerState(design.id, design));
+      }
       // The stored cursor passes only changes that are on disk.
       if ((await storage.flushWrites()) && changes.cursor !== cursor) {
         await this.replica.updateState(state => ({ ...state, cursor: changes.cursor }));
