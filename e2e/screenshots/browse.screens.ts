@@ -1,4 +1,5 @@
 import { getButton } from '../support/controls';
+import { truncateStoredFiles } from '../support/deviceFiles';
 import { test } from '../support/fixtures';
 import { createPrintDesign } from '../support/ordering';
 
@@ -84,4 +85,12 @@ test('Home: loading, error and offline', async ({ page, context, openApp, t, cap
   await captureScreen('home-error');
   await context.setOffline(true);
   await captureScreen('home-offline');
+});
+
+test('Home after a start with a damaged file', async ({ page, openApp, t, captureScreen }) => {
+  await openApp();
+  await truncateStoredFiles(page, 'replica.json');
+  await page.reload();
+  await page.getByText(t('common.sync.fileDamaged')).waitFor();
+  await captureScreen('home-damaged-file');
 });

@@ -20,3 +20,17 @@ export async function receiveDeviceFile(page: Page, startDownload: () => Promise
   ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+/** Empties every stored file whose path contains `pathPart`, as a power cut can. */
+export function truncateStoredFiles(page: Page, pathPart: string): Promise<void> {
+  return page.evaluate(async part => {
+    const request = indexedDB.open('surimono-files');
+    await new Promise(resolve => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('files', 'readwrite');
+    const store = transaction.objectStore('files');
+    const keys = store.getAllKeys();
+    const listPaths = () => keys.result.map(String).filter(key => key.includes(part));
+    keys.onsuccess = () => listPaths().forEach(key => store.put(new File([], key), key));
+    await new Promise(resolve => (transaction.oncomplete = resolve));
+  }, pathPart);
+}

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { getButton } from '../support/controls';
 import { createDesign, openDesign } from '../support/designs';
-import { chooseDeviceFile, receiveDeviceFile } from '../support/deviceFiles';
-import { createEditorDriver } from '../support/editor';
+import { chooseDeviceFile, receiveDeviceFile, truncateStoredFiles } from '../support/deviceFiles';
+import { createEditorDriver, getCanvas } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { decodePixels } from '../support/pixels';
 
@@ -71,4 +71,30 @@ test('the app starts offline, edits, survives a kill, exports, and syncs on reco
       },
       { title: 'Cached design', documentJson: { layers: [{ shape: 'star' }, { shape: 'heart' }] } },
     ]);
+});
+
+test('a damaged document is reported, and Retry opens the version on the server', async ({
+  page,
+  member,
+  openApp,
+}) => {
+  await createDesign(member, { title: 'Poster' });
+  await openApp();
+  await getButton(page, 'Poster').waitFor();
+  // The design is listed before its file is written, so the first attempt can come too early.
+  await expect(async () => {
+    await page.reload();
+    await getButton(page, 'Poster').waitFor();
+    await truncateStoredFiles(page, '/documents/');
+    await getButton(page, 'Poster').tap();
+    await expect(page.getByText('Some data on this device was damaged')).toBeVisible({
+      timeout: 5000,
+    });
+  }).toPass();
+  await expect(async () => {
+    if (await getButton(page, 'Retry').isVisible()) {
+      await getButton(page, 'Retry').tap({ timeout: 2000 });
+    }
+    await expect(getCanvas(page)).toBeVisible({ timeout: 2000 });
+  }).toPass();
 });

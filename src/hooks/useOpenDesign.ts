@@ -38,7 +38,13 @@ export function useOpenDesign(designId: string) {
         });
         setResult({ designId, editor: openedEditor });
       },
-      readError => isOpen && setResult({ designId, error: readError }),
+      readError => {
+        // Lets a sync replace a damaged document before the member retries.
+        unlock();
+        if (isOpen) {
+          setResult({ designId, error: readError });
+        }
+      },
     );
     return () => {
       isOpen = false;

@@ -15,11 +15,13 @@ export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: In
 export async function loadQueryClient(userId: string, fileStorage: FileStorage) {
   const queryClient = createQueryClient();
   const path = `${getWorkspacePath(userId)}/${CACHE_FILE_NAME}`;
-  if (await fileStorage.hasFile(path)) {
+  try {
     hydrate(queryClient, JSON.parse(await fileStorage.readText(path)), {
       defaultOptions: { queries: PERSISTED_QUERY_OPTIONS },
     });
     await queryClient.invalidateQueries();
+  } catch {
+    // The file is missing or damaged, and the server has its data.
   }
 
   function writeCache() {

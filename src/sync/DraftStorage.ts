@@ -1,6 +1,7 @@
 import { parseDocument, type DesignDocument } from '@surimono/document';
 import { createStore } from 'zustand/vanilla';
 import { draftSchema, type Draft } from './draft';
+import { readJsonFile } from './readJsonFile';
 import { SerialTask } from './SerialTask';
 import type { SyncContext } from './syncContext';
 
@@ -62,6 +63,16 @@ export class DraftStorage {
     }
     if (result.status === 'rejected') {
       throw result.reason;
+    }
+    if (!result.value) {
+      // The next sync replaces it with the server's version.
+      this.patchDraft(designId, {
+        localDirty: false,
+        isStale: true,
+        baseUpdatedAt: null,
+        refusal: null,
+      });
+      throw new Error(`The document file of design ${designId} is damaged`);
     }
     return { draft, document: result.value };
   }
@@ -150,9 +161,8 @@ export class DraftStorage {
   }
 
   private async readDocumentFile(documentId: string) {
-    return parseDocument(
-      JSON.parse(await this.context.fileStorage.readText(this.getDocumentPath(documentId))),
-    );
+    const json = await readJsonFile(this.context, this.getDocumentPath(documentId));
+    return json === undefined ? null : parseDocument(json);
   }
 
   private getKey(designId: string) {

@@ -1,9 +1,10 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { readJsonFile } from './readJsonFile';
 import { SerialTask } from './SerialTask';
 import type { SyncContext } from './syncContext';
 
-/** Observable state that is kept in one JSON file. */
+/** Observable state that is kept in one JSON file. A damaged file starts afresh. */
 export class JsonFileStore<State> {
   readonly store: StoreApi<State>;
   private readonly writer: SerialTask;
@@ -26,10 +27,15 @@ export class JsonFileStore<State> {
     initialState: State,
   ) {
     const path = `${context.rootPath}/${fileName}`;
-    const state = (await context.fileStorage.hasFile(path))
-      ? schema.parse(JSON.parse(await context.fileStorage.readText(path)))
-      : initialState;
-    return new JsonFileStore(context, path, state);
+    if (!(await context.fileStorage.hasFile(path))) {
+      return new JsonFileStore(context, path, initialState);
+    }
+    const json = await readJsonFile(context, path);
+    const file = new JsonFileStore(context, path, schema.parse(json ?? initialState));
+    if (json === undefined) {
+      await file.updateState(() => initialState);
+    }
+    return file;
   }
 
   /** Changes the state at once and resolves after the write. A failed write is reported as an event. */

@@ -1,3 +1,4 @@
+import { detectFileType } from '@surimono/contracts/fileTypes';
 import {
   uploadPurposeSchema,
   uploadSchema,
@@ -81,19 +82,21 @@ export class UploadQueue {
       getLocalFilePath(this.context.rootPath, localRef),
       bytes,
     );
-    await this.file.updateState(entries => [
-      ...entries,
-      {
-        localRef,
-        purpose,
-        needsConversion,
-        size,
-        isListed: purpose === 'image',
-        upload: null,
-        refusal: null,
-      },
-    ]);
+    await this.addEntry({ localRef, purpose, needsConversion, size });
     return localRef;
+  }
+
+  /** Queues each local image of `imageRefs` whose entry was lost with a damaged queue file. */
+  async restoreImages(imageRefs: string[]): Promise<void> {
+    const { fileStorage, rootPath } = this.context;
+    for (const localRef of imageRefs.filter(isLocalRef)) {
+      const path = getLocalFilePath(rootPath, localRef);
+      if (!this.findEntry(localRef) && (await fileStorage.hasFile(path))) {
+        const fileType = detectFileType(await fileStorage.readBytes(path));
+        const needsConversion = fileType === 'pdf' || fileType === 'heic';
+        await this.addEntry({ localRef, purpose: 'image', needsConversion, size: null });
+      }
+    }
   }
 
   /** Uploads the file now unless that is done, and returns the upload. */
@@ -164,6 +167,13 @@ export class UploadQueue {
 
   private findEntry(localRef: string) {
     return this.store.getState().find(entry => entry.localRef === localRef);
+  }
+
+  private addEntry(
+    fields: Pick<QueuedUpload, 'localRef' | 'purpose' | 'needsConversion' | 'size'>,
+  ) {
+    const entry = { ...fields, isListed: fields.purpose === 'image', upload: null, refusal: null };
+    return this.file.updateState(entries => [...entries, entry]);
   }
 
   private updateEntry(localRef: string, changes: Partial<QueuedUpload>) {

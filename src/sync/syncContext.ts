@@ -26,7 +26,7 @@ export type SyncEvent =
   | { type: 'uploadCompleted'; localRef: string; upload: UserUpload }
   | { type: 'operationCompleted'; kind: string; result: unknown }
   | { type: 'designSynced' }
-  | { type: 'localWriteFailed' }
+  | { type: 'localWriteFailed' | 'fileDamaged' }
   | { type: 'conflictCopy' | 'recovered'; title: string }
   | { type: 'designRefused'; title: string; refusal: Refusal }
   | { type: 'uploadRefused' | 'operationRefused'; refusal: Refusal };

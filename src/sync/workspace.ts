@@ -33,6 +33,15 @@ export async function openWorkspace({ userId, renderThumbnail, ...services }: Wo
     rootPath: getWorkspacePath(userId),
     emitEvent: event => listeners.forEach(listener => listener(event)),
   };
+  /** `hasSynced` and `error` are the outcome of the latest design sync. */
+  const statusStore = createStore(() => ({
+    hasSynced: false,
+    error: null as unknown,
+    hasDamagedFile: false,
+  }));
+  listeners.add(
+    ({ type }) => type === 'fileDamaged' && statusStore.setState({ hasDamagedFile: true }),
+  );
   const media = new MediaCache(context);
   const storage = new DraftStorage(context);
   const designs = new DesignLibrary(context, storage, isEditing =>
@@ -44,6 +53,7 @@ export async function openWorkspace({ userId, renderThumbnail, ...services }: Wo
   ]);
   const designSync = await DesignSync.openReplica(context, { storage, library: designs, uploads });
   const outbox = await Outbox.openOutbox(context, { uploads, designSync });
+  await uploads.restoreImages(storage.listDrafts().flatMap(draft => draft.imageRefs));
 
   const referencedRefs = new Set([
     ...storage.listDrafts().flatMap(draft => draft.imageRefs.concat(draft.thumbnailRef ?? [])),
@@ -58,8 +68,6 @@ export async function openWorkspace({ userId, renderThumbnail, ...services }: Wo
   );
   void Promise.allSettled([media.evictFiles(referencedRefs)]);
 
-  /** The outcome of the latest design sync. */
-  const statusStore = createStore(() => ({ hasSynced: false, error: null as unknown }));
   const thumbnailTask = new SerialTask(() => refreshThumbnails(storage, uploads, renderThumbnail));
   const prefetchRefs = new Set<string>();
 

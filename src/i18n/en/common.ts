@@ -37,6 +37,7 @@ export const common = {
   },
   sync: {
     localWriteFailed: "Couldn't save on this device. Free up some storage to keep your changes.",
+    fileDamaged: 'Some data on this device was damaged. Please check your latest changes.',
     conflictCopy: '“{{title}}” was also edited on another device. Both versions are in My Designs.',
     recovered: '“{{title}}” was deleted on another device. Your changes are kept as a copy.',
     designRefused: "“{{title}}” couldn't be synced. {{reason}}",

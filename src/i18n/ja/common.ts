@@ -46,6 +46,7 @@ export const common: Translation<typeof english> = {
   },
   sync: {
     localWriteFailed: 'この端末に保存できませんでした。空き容量を増やしてください。',
+    fileDamaged: 'この端末のデータの一部が破損していました。直前の変更内容をご確認ください。',
     conflictCopy:
       '「{{title}}」は別の端末でも編集されていました。両方をマイデザインに残しています。',
     recovered: '「{{title}}」は別の端末で削除されました。編集内容はコピーとして残しています。',
