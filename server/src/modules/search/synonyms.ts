@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { prepareQuery } from '../../database/preparedQuery';
 import type { SynonymGroupInput } from '../catalog/inputs';
