@@ -19,7 +19,10 @@ const UNLOCKED_ACTION_COUNT = 4;
 /** Leaves the handles' touch areas free. */
 const SELECTION_GAP = 22;
 const EDGE_MARGIN = spacing.sm;
-const HIDDEN_STYLE = { display: 'none' } as const;
+const HIDDEN_STYLE = {
+  opacity: 0,
+  transform: [{ translateX: 0 }, { translateY: -TOUCH_TARGET_SIZE }],
+};
 
 interface SelectionActionsProps {
   isLocked: boolean;
@@ -55,7 +58,7 @@ export function SelectionActions({
     const topBelow = y + h + SELECTION_GAP;
     const top = topAbove < EDGE_MARGIN && topBelow <= maxTop ? topBelow : topAbove;
     return {
-      display: 'flex',
+      opacity: 1,
       transform: [
         {
           translateX: clampNumber(

@@ -38,7 +38,7 @@ interface SelectionHandleProps {
 
 export function SelectionHandle({ handleId, visibleIds }: SelectionHandleProps) {
   const animatedStyle = useAnimatedStyle(() => ({
-    display: visibleIds.get().split(',').includes(handleId) ? 'flex' : 'none',
+    opacity: visibleIds.get().split(',').includes(handleId) ? 1 : 0,
   }));
   return (
     <Animated.View aria-hidden style={[styles.handle, getHandleLayout(handleId), animatedStyle]}>
