@@ -160,7 +160,9 @@ test('reuses an upload, which a design keeps after its removal from My uploads',
 test('retries a failed upload on request', async ({ page, member, openEditor }) => {
   await page.clock.install();
   const editor = await openEditor();
-  await page.route('**/uploads?purpose=image', route => route.abort());
+  await page.route('**/uploads?purpose=image', async route =>
+    (await page.evaluate(() => window.hasTappedRetry)) ? route.continue() : route.abort(),
+  );
   await importFile(page, 'Photo library', await createPng());
   await editor.tapButtons('Undo', 'Images');
   await expect(getButton(page, 'Upload 1, not sent yet')).toBeVisible();
@@ -168,7 +170,8 @@ test('retries a failed upload on request', async ({ page, member, openEditor }) 
   // With the clock paused, the queue's own backoff cannot be what sends the file.
   await page.clock.pauseAt(Date.now() + 60_000);
   await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
+  // Advancing the clock starts one more attempt, which must fail too, or Retry would disappear.
+  await page.evaluate(() => addEventListener('click', () => (window.hasTappedRetry = true), true));
   await editor.tapButtons('Retry');
   await expectUploads(member).toHaveLength(1);
   await page.clock.resume();
