@@ -20,6 +20,9 @@ export const { s3: S3_VARIABLES } = parseEnvironment(
   process.env,
 );
 
+/** SeaweedFS can end a listing of nested keys after its first page, so one page holds a whole run. */
+const PAGE_SIZE = 10_000;
+
 export function createBucketClient() {
   const input = { Bucket: `surimono-test-${randomUUID()}` };
   const client = new S3Client({
@@ -37,7 +40,10 @@ export function createBucketClient() {
     create: () => client.send(new CreateBucketCommand(input)),
     async listFiles(prefix = '') {
       const keys = [];
-      for await (const page of paginateListObjectsV2({ client }, { ...input, Prefix: prefix })) {
+      for await (const page of paginateListObjectsV2(
+        { client, pageSize: PAGE_SIZE },
+        { ...input, Prefix: prefix },
+      )) {
         keys.push(...(page.Contents ?? []).map(({ Key }) => Key));
       }
       return keys.sort();
