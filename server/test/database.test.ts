@@ -34,6 +34,21 @@ describe('prepareLookup', () => {
     expect(queryCount).toBe(3);
   });
 
+  test('passes each call its own text array and boolean', async () => {
+    const echoValues = prepareLookup(
+      ['text[]', 'boolean'],
+      (_database, words, flag) => sql`(select ${words} as words, ${flag} as flag)`,
+    );
+    const calls = [
+      { words: [], flag: true },
+      { words: ['NULL', '', '"桜\\', '{a,b}'], flag: false },
+    ];
+    const results = await Promise.all(
+      calls.map(({ words, flag }) => echoValues(server.database, words, flag)),
+    );
+    expect(results.flat()).toEqual(calls);
+  });
+
   test('fails only the calls whose values PostgreSQL refuses', async () => {
     const results = await Promise.allSettled([
       listNumbers(server.database, 1, 'a\0'),

@@ -7,6 +7,8 @@ import { prepareQuery } from './preparedQuery';
 interface ValuesByType {
   uuid: string;
   text: string;
+  'text[]': string[];
+  boolean: boolean;
   integer: number;
   timestamptz: Date | null;
 }
@@ -30,41 +32,47 @@ export function prepareLookup<const Types extends ParameterTypes, Row extends ob
   buildQuery: (database: Database, ...references: References<Types>) => Expression<Row>,
 ) {
   // A subquery is evaluated once per call instead of once per row.
-  const references = types.map((type, index) => sql.raw(`(select (call ->> ${index})::${type})`));
-  const selectBatch = prepareQuery((database, calls: RawBuilder<string[]>) => {
+  const references = types.map((type, index) =>
+    sql.raw(
+      type === 'text[]'
+        ? `array(select json_array_elements_text(call -> ${index}))`
+        : `(select (call ->> ${index})::${type})`,
+    ),
+  );
+  const selectBatch = prepareQuery((database, calls: RawBuilder<string>) => {
     const query = buildQuery(database, ...(references as unknown as References<Types>));
     // The first subquery hides the array's length, which would cause replanning on every call, and
     // `offset 0` keeps the lookup a nested loop, which preserves the order of its rows.
     return sql<Row & { callNumber: number }>`
       select lookup.*, call_number
-      from unnest((select ${calls}::json[])) with ordinality as calls (call, call_number),
+      from unnest(array(select json_array_elements(${calls})))
+        with ordinality as calls (call, call_number),
       lateral (select * from ${query} as result offset 0) as lookup`;
   });
 
-  async function runBatch(database: Database, calls: readonly string[]) {
+  async function runBatch(database: Database, calls: readonly Values<Types>[]) {
     const results = calls.map((): Row[] => []);
-    for (const { callNumber, ...row } of await selectBatch(database, [...calls])) {
+    for (const { callNumber, ...row } of await selectBatch(database, JSON.stringify(calls))) {
       results[callNumber - 1]!.push(row as Row);
     }
     return results;
   }
 
-  const loaders = new WeakMap<Database, DataLoader<string, Row[]>>();
+  const loaders = new WeakMap<Database, DataLoader<Values<Types>, Row[]>>();
 
   return (database: Database, ...values: Values<Types>): Promise<Row[]> => {
     const loader =
       loaders.get(database) ??
-      new DataLoader((calls: readonly string[]) => runBatch(database, calls), {
+      new DataLoader((calls: readonly Values<Types>[]) => runBatch(database, calls), {
         cache: false,
         batchScheduleFn: setImmediate,
         maxBatchSize: MAX_BATCH_SIZE,
       });
     loaders.set(database, loader);
-    const call = JSON.stringify(values);
-    return loader.load(call).catch(async error => {
+    return loader.load(values).catch(async error => {
       // The invalid value may be another caller's.
       if (isDataException(error) && !database.isTransaction) {
-        return (await runBatch(database, [call]))[0]!;
+        return (await runBatch(database, [values]))[0]!;
       }
       throw error;
     });

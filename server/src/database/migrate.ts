@@ -12,6 +12,7 @@ import * as chat from './migrations/005_chat';
 import * as staff from './migrations/006_staff';
 import * as workerLeases from './migrations/007_workerLeases';
 import * as catalogVersion from './migrations/008_catalogVersion';
+import * as searchEntryExistence from './migrations/009_searchEntryExistence';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006_staff': staff,
   '007_workerLeases': workerLeases,
   '008_catalogVersion': catalogVersion,
+  '009_searchEntryExistence': searchEntryExistence,
 };
 
 /** Applies pending job queue and application migrations. Concurrent callers take turns. */

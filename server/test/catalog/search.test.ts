@@ -4,6 +4,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { updateAsset } from '../../src/modules/assets/service';
 import { insertSynonymGroups } from '../../src/modules/search/synonyms';
 import { createSolidImage } from '../support/images';
+import { requireBody } from '../support/testClient';
 import { SQUARE_ARTWORK, startCatalogServer } from './catalogServer';
 
 const { server, catalog, member, listAll } = await startCatalogServer();
@@ -160,13 +161,25 @@ describe('order', () => {
     expect((await searchNames('cat')).slice(0, 2)).toEqual(['Sleeping cats', 'Paw prints']);
   });
 
-  test('pages through prefix matches without repeating the whole-word ones', async () => {
-    const names = Array.from({ length: 70 }, (_, index) => `Inkstone ${index}`);
-    await addMaterials([...names, 'Ink and inkstone'], { kind: 'calligraphy' });
-    expect(await searchNames('ink', { kind: 'calligraphy' })).toEqual([
-      'Ink and inkstone',
-      ...names,
-    ]);
+  test.each([
+    ['ink', 1, 70],
+    ['oak', 0, 31],
+    ['elm', 29, 1],
+    ['ash', 29, 31],
+    ['fir', 29, 32],
+  ])('pages through %s: %i whole words, then %i prefix matches', async (q, ...counts) => {
+    const [wordNames, prefixNames] = [`${q} and ${q}stone`, `${q}stone`].map((name, group) =>
+      Array.from({ length: counts[group] }, (_, index) => `${name} ${index}`),
+    );
+    await addMaterials([...prefixNames, ...wordNames], { kind: 'calligraphy' });
+    const expectedNames = [...wordNames, ...prefixNames];
+    expect(await searchNames(q, { kind: 'calligraphy' })).toEqual(expectedNames);
+
+    const lastPage = Math.ceil(expectedNames.length / 30);
+    const getPage = async page =>
+      (await member.get(`/assets?kind=calligraphy&q=${q}&page=${page}`)).body;
+    expect((await getPage(lastPage)).next).toBeNull();
+    expect(await getPage(lastPage + 1)).toEqual({ items: [], next: null });
   });
 
   test('pages through every rank tier in the order of a plain sort', async () => {
@@ -243,6 +256,28 @@ describe('photos', async () => {
       ]);
     }
   });
+});
+
+test('suggests a word from every rank tier', async () => {
+  const names = ['quokka', 'quoin', 'quoll', 'quorum', 'quota', 'quotient'];
+  for (const [index, rank] of [1500, 5000, 20_000, 100_000, 400_000, 600_000].entries()) {
+    await sql`select setval('search_rank', ${rank})`.execute(server.database);
+    await addMaterials([names[index]]);
+  }
+  expect((await member.get('/assets/suggestions?q=quo')).body.sort()).toEqual(names.sort());
+});
+
+test('concurrent searches and suggestions give the results of sequential ones', async () => {
+  const urls = ['cat', 'ねこ', '京', 'su', 'flowr', "'n' r", 'black c', '\\', 'zzzz'].flatMap(q =>
+    ['/assets', '/assets/suggestions'].map(path => `${path}?${new URLSearchParams({ q })}`),
+  );
+  const getBody = url =>
+    requireBody(member.sendRequest('GET', url, undefined, { 'cache-control': 'no-cache' }));
+  const expectedBodies = [];
+  for (const url of urls) {
+    expectedBodies.push(await getBody(url));
+  }
+  expect(await Promise.all(urls.map(getBody))).toEqual(expectedBodies);
 });
 
 describe('publication', () => {

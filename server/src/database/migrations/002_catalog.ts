@@ -4,7 +4,7 @@ import { type Kysely, sql } from 'kysely';
  * A GIN index returns matches in no order, so one index would make a common word read every row
  * that has it. With one index per tier, a search reads a tier only if the earlier ones ran short.
  */
-const RANK_TIERS = [
+export const RANK_TIERS = [
   'rank < 2000',
   'rank >= 2000 and rank < 8000',
   'rank >= 8000 and rank < 32000',

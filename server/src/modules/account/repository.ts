@@ -7,8 +7,18 @@ import type { Tables } from '../../database/tables';
 export type UserRow = Selectable<Tables['users']>;
 type NewUser = Omit<Insertable<Tables['users']>, 'id' | 'authSubject'> & { authSubject?: string };
 
-export function toUser({ passwordHash, createdAt, ...fields }: UserRow): User {
-  return { ...fields, hasPassword: passwordHash !== null, createdAt: createdAt.toISOString() };
+export function toUser(row: UserRow): User {
+  return {
+    id: row.id,
+    authSubject: row.authSubject,
+    email: row.email,
+    displayName: row.displayName,
+    role: row.role,
+    emailVerified: row.emailVerified,
+    hasPassword: row.passwordHash !== null,
+    language: row.language,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 /** Resolves to undefined if `email` is already registered. */

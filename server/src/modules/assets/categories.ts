@@ -1,16 +1,12 @@
 import type { AssetCategory, AssetScope } from '@surimono/contracts/assets';
-import pMap, { pMapSkip } from 'p-map';
 import type { Database } from '../../database/connection';
 import type { CategoryInput } from '../catalog/inputs';
-import { matchAttributes } from '../search/entries';
+import { hasMatch, matchAttributes } from '../search/matches';
 import { formatTsquery, SYNONYM_LEVEL } from '../search/queryParser';
-import { hasEntry } from '../search/service';
 import { parseQueries } from '../search/synonyms';
 import { matchAny } from '../search/textSearchSyntax';
 import { tokenizeText } from '../search/tokenizer';
 import { listSearchScopes, listStoredKinds } from './scopes';
-
-const LOOKUP_CONCURRENCY = 4;
 
 export async function insertCategories(
   database: Database,
@@ -33,7 +29,7 @@ function selectCategories(database: Database, scope: AssetScope) {
 
 async function buildCondition(database: Database, key: string, keywords: readonly string[]) {
   const queries = keywords.map(tokenizeText).filter(tokens => tokens.length > 0);
-  const parsedQueries = queries.length > 0 ? await parseQueries(database, queries) : [];
+  const parsedQueries = await parseQueries(database, queries);
   return matchAny([
     ...matchAttributes({ category: key }),
     ...parsedQueries.map(terms => formatTsquery(terms, SYNONYM_LEVEL)),
@@ -53,13 +49,13 @@ export async function matchCategory(database: Database, scope: AssetScope, key: 
 /** Lists the categories that have a published asset in `scope`. */
 export async function listCategories(database: Database, scope: AssetScope) {
   const filter = { scopes: listSearchScopes(scope) };
-  const entries = await pMap(
-    await selectCategories(database, scope).execute(),
-    async ({ key, name, nameJa, keywords }): Promise<[string, AssetCategory] | typeof pMapSkip> =>
-      (await hasEntry(database, filter, await buildCondition(database, key, keywords)))
-        ? [key, { key, name, nameJa }]
-        : pMapSkip,
-    { concurrency: LOOKUP_CONCURRENCY },
+  const categories = await selectCategories(database, scope).execute();
+  const entries = await Promise.all(
+    categories.map(async ({ key, name, nameJa, keywords }): Promise<[string, AssetCategory][]> =>
+      (await hasMatch(database, filter, await buildCondition(database, key, keywords)))
+        ? [[key, { key, name, nameJa }]]
+        : [],
+    ),
   );
-  return [...new Map(entries).values()];
+  return [...new Map(entries.flat()).values()];
 }

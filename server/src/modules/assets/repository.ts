@@ -5,7 +5,8 @@ import { prepareQuery } from '../../database/preparedQuery';
 import type { CatalogTables } from '../../database/tables/catalog';
 import { getMediaUrl } from '../catalog/mediaUrls';
 import { getVisibleFrom } from '../catalog/publication';
-import { saveEntries, type SearchEntry, sortByIds } from '../search/entries';
+import { saveEntries, type SearchEntry } from '../search/entries';
+import { sortByIds } from '../search/matches';
 import { formatCreditLine } from './licenses';
 import { getSearchScope } from './scopes';
 
@@ -37,33 +38,75 @@ export function toSearchEntry(asset: NewAsset): SearchEntry {
   };
 }
 
-/** The result keeps the private columns of `row`; the response schemas drop them. */
-export function toAsset(row: AssetRow, publicUrl: string): PhotoAsset | MaterialAsset {
+const PUBLIC_COLUMNS = [
+  'id',
+  'kind',
+  'source',
+  'name',
+  'nameJa',
+  'tags',
+  'category',
+  'creator',
+  'license',
+  'provider',
+  'sourceUrl',
+  'widthPx',
+  'heightPx',
+  'dominantColor',
+  'storagePath',
+  'artwork',
+] as const;
+
+/**
+ * Extends `row` in place, because spreading it costs more than reading it. The response schemas drop
+ * any private column.
+ */
+export function toAsset(
+  row: Pick<AssetRow, (typeof PUBLIC_COLUMNS)[number]>,
+  publicUrl: string,
+): PhotoAsset | MaterialAsset {
   const { kind, storagePath, artwork } = row;
   const credit = formatCreditLine(row);
-  // Node 20 is many times slower at adding a key after a spread than before it.
   if (kind === 'stockImage' && storagePath) {
     const fileUrl = getMediaUrl(publicUrl, storagePath);
     const thumbnailUrl = getMediaUrl(publicUrl, storagePath, 'thumbnail');
-    return { credit, fileUrl, thumbnailUrl, recolourable: false, ...row, kind, storagePath };
+    return Object.assign(row, {
+      credit,
+      fileUrl,
+      thumbnailUrl,
+      recolourable: false,
+      kind,
+      storagePath,
+    });
   }
   if (kind !== 'stockImage' && artwork) {
     const fileUrl = `${publicUrl}/assets/${row.id}/artwork.svg`;
-    return { credit, fileUrl, thumbnailUrl: fileUrl, recolourable: true, ...row, kind, artwork };
+    return Object.assign(row, {
+      credit,
+      fileUrl,
+      thumbnailUrl: fileUrl,
+      recolourable: true,
+      kind,
+      artwork,
+    });
   }
   throw new Error(`Asset ${row.id} of kind ${kind} has no content`);
 }
 
-const selectAssets = prepareQuery((database, ids: RawBuilder<readonly string[]>) =>
-  database
+export function selectAssets(database: Database, ids: RawBuilder<readonly string[]>) {
+  return database
     .selectFrom('assets')
-    .selectAll()
-    .where('id', '=', sql<string>`any(${ids})`),
+    .select(PUBLIC_COLUMNS)
+    .where('id', '=', sql<string>`any(${ids})`);
+}
+
+const selectAssetRows = prepareQuery((database, ids: RawBuilder<readonly string[]>) =>
+  selectAssets(database, ids).select(['publishedAt', 'withdrawnAt']),
 );
 
 /** Returns rows in the order of `ids`, whether published or not. */
 export async function findAssetRows(database: Database, ids: readonly string[]) {
-  return sortByIds(await selectAssets(database, ids), ids);
+  return sortByIds(await selectAssetRows(database, ids), ids);
 }
 
 export async function findAssets(database: Database, ids: readonly string[], publicUrl: string) {

@@ -12,7 +12,7 @@ import { ApiError } from '../../http/apiError';
 import type { App } from '../../http/types';
 import { convertArtworkToSvg } from '../artwork/convertArtworkToSvg';
 import { CATALOG_READ_CONFIG } from '../catalog/responseCache';
-import { suggestQueries } from '../search/service';
+import { suggestQueries } from '../search/suggestions';
 import { listCategories } from './categories';
 import { searchFonts } from './fonts';
 import { findAssetRows } from './repository';

@@ -1,9 +1,9 @@
 import type { AssetQuery } from '@surimono/contracts/assets';
 import type { Database } from '../../database/connection';
-import { type EntryFilter, matchAttributes } from '../search/entries';
-import { searchEntries } from '../search/service';
+import { type EntryFilter, matchAttributes } from '../search/matches';
+import { prepareSearch } from '../search/service';
 import { matchCategory } from './categories';
-import { findAssets } from './repository';
+import { selectAssets, toAsset } from './repository';
 import { listSearchScopes } from './scopes';
 
 export async function buildAssetFilter(
@@ -20,11 +20,10 @@ export async function buildAssetFilter(
   };
 }
 
+const searchAssetRows = prepareSearch(selectAssets);
+
 export async function searchAssets(database: Database, query: AssetQuery, publicUrl: string) {
-  const { items, next } = await searchEntries(
-    database,
-    await buildAssetFilter(database, query),
-    query,
-  );
-  return { items: await findAssets(database, items, publicUrl), next };
+  const filter = await buildAssetFilter(database, query);
+  const { items, next } = await searchAssetRows(database, filter, query);
+  return { items: items.map(row => toAsset(row, publicUrl)), next };
 }

@@ -49,15 +49,14 @@ export async function findSessionUser(database: Database, token: string): Promis
   if (!row) {
     return null;
   }
-  const { isRenewalDue, ...user } = row;
-  if (isRenewalDue) {
+  if (row.isRenewalDue) {
     await database
       .updateTable('sessions')
       .set({ expiresAt: addToNow(SESSION_LIFETIME_DAYS, 'days') })
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return toUser(user);
+  return toUser(row);
 }
 
 export async function revokeSession(database: Database, token: string): Promise<void> {

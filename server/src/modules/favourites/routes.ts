@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { NO_CONTENT_RESPONSE } from '../../http/responses';
 import type { App } from '../../http/types';
-import { findTemplates } from '../templates/repository';
+import { isTemplatePublished } from '../templates/repository';
 import { deleteFavourite, insertFavourite, listFavourites } from './repository';
 
 const writeSchema = { params: z.object({ templateId: idSchema }), response: NO_CONTENT_RESPONSE };
@@ -21,8 +21,7 @@ export function registerFavouriteRoutes(app: App, { database, configuration }: D
     '/favourites/:templateId',
     { config: { access: 'member' }, schema: writeSchema },
     async ({ user, params: { templateId } }, reply) => {
-      const [template] = await findTemplates(database, [templateId], configuration.publicUrl);
-      if (!template) {
+      if (!(await isTemplatePublished(database, templateId))) {
         throw new ApiError('not_found', `No published template has id ${templateId}`);
       }
       await insertFavourite(database, { userId: user.id, templateId });

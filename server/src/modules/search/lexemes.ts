@@ -1,5 +1,5 @@
 import { PREFECTURES } from '@surimono/contracts/prefectures';
-import { getStem, segmentToken, splitTokenByScript, tokenizeText, type Token } from './tokenizer';
+import { segmentToken, splitTokenByScript, tokenizeText, type Token } from './tokenizer';
 
 export interface SearchableText {
   titles: readonly string[];
@@ -7,7 +7,9 @@ export interface SearchableText {
 }
 
 const KANJI_PATTERN = /\p{sc=Han}/gu;
-const PREFECTURE_NAMES = PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, ''));
+const PREFECTURE_NAMES = new Set(
+  PREFECTURES.map(prefecture => prefecture.replace(/[都府県]$/, '')),
+);
 const IDIOMATIC_COMPOUNDS = [
   '花火',
   '雲海',
@@ -27,17 +29,17 @@ const OPAQUE_WORD_PATTERN = new RegExp(
 );
 
 export function isPrefectureName({ text }: Token): boolean {
-  return PREFECTURE_NAMES.includes(text);
+  return PREFECTURE_NAMES.has(text);
 }
 
 /** Returns the lexeme of a whole word in any field. */
 export function getWordLexeme(token: Token): string {
-  return `=${getStem(token)}`;
+  return `=${token.stem}`;
 }
 
 /** Returns the lexeme of a whole word in a title. */
 export function getTitleLexeme(token: Token): string {
-  return `^${getStem(token)}`;
+  return `^${token.stem}`;
 }
 
 /** Returns the lexeme of a filter value. No token contains `#`, so text cannot produce one. */

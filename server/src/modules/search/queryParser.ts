@@ -157,9 +157,11 @@ function matchLexemes(lexemes: readonly string[]): string {
 
 function formatAlternatives({ synonyms, transliteration, parts }: QueryTerm, level: MatchLevel) {
   // "Kyoto" must not find 東京都 through its synonym 京都.
-  const getSynonymLexemes = (token: Token) =>
-    isPrefectureName(token) ? level.getWholeWordLexeme(token) : level.getLexemes(token);
-  const alternatives = synonyms.map(phrase => matchLexemes(phrase.flatMap(getSynonymLexemes)));
+  const matchSynonym = (token: Token) =>
+    matchLexemes(
+      isPrefectureName(token) ? [level.getWholeWordLexeme(token)] : level.getLexemes(token),
+    );
+  const alternatives = synonyms.map(phrase => matchAll(phrase.map(matchSynonym)));
   if (transliteration.length > 0) {
     alternatives.push(matchLexemes(transliteration.map(level.getWholeWordLexeme)));
   }

@@ -1,6 +1,14 @@
-import { createPage, type Page } from '@surimono/contracts/paging';
+import type { Page } from '@surimono/contracts/paging';
 import type { Database } from '../../database/connection';
-import { type EntryFilter, type EntryMatches, type EntryRange, findEntries } from './entries';
+import {
+  type EntryFilter,
+  hasMatch,
+  type Matches,
+  type MatchFinder,
+  type MatchRange,
+  prepareMatchFinder,
+  type RowSelector,
+} from './matches';
 import {
   EXACT_LEVEL,
   EXACT_TITLE_LEVEL,
@@ -14,9 +22,9 @@ import {
   SYNONYM_TITLE_LEVEL,
 } from './queryParser';
 import { parseQueries } from './synonyms';
-import { matchAny } from './textSearchSyntax';
-import { getStem, type Token, tokenizeQuery } from './tokenizer';
-import { correctSpelling, findCompletions } from './vocabulary';
+import { matchAll, matchAny, matchNot } from './textSearchSyntax';
+import { type Token, tokenizeQuery } from './tokenizer';
+import { completeQuery, correctSpelling, MAX_TYPED_TOKEN_COUNT } from './vocabulary';
 
 export const SEARCH_PAGE_SIZE = 30;
 
@@ -29,8 +37,14 @@ const WORD_LEVELS = [
 ];
 const COMPLETION_LEVELS = [EXACT_TITLE_LEVEL, SYNONYM_LEVEL];
 
-/** A longer query is pasted text, and is neither completed nor corrected. */
-const MAX_TYPED_TOKEN_COUNT = 8;
+const NO_MATCHES: Matches<never> = { rows: [], matchCount: 0 };
+
+interface Search<Row> {
+  database: Database;
+  filter: EntryFilter;
+  range: MatchRange;
+  findMatches: MatchFinder<Row>;
+}
 
 /** Returns one `tsquery` per level, which matches any of `queries`. */
 async function buildTsqueries(
@@ -55,131 +69,93 @@ async function buildWordTsqueries(database: Database, tokens: Token[]): Promise<
   ];
 }
 
-/** Returns the queries that result from completing the last token. */
-async function completeQuery(database: Database, { scopes }: EntryFilter, tokens: Token[]) {
-  const prefix = tokens.at(-1);
-  if (!prefix || tokens.length > MAX_TYPED_TOKEN_COUNT) {
-    return [];
-  }
-  const completions = await findCompletions(database, scopes, prefix);
-  return completions.map(completion => [...tokens.slice(0, -1), completion]);
-}
-
 /** Finds the tokens as typed. If those matches do not fill a page, prefix matches follow them. */
-async function findTokens(
-  database: Database,
-  filter: EntryFilter,
-  range: EntryRange,
+async function findTokens<Row>(
+  { database, filter, range, findMatches }: Search<Row>,
   tokens: Token[],
-): Promise<EntryMatches> {
+): Promise<Matches<Row>> {
   const tsqueries = await buildWordTsqueries(database, tokens);
-  const matches = await findEntries(database, filter, range, tsqueries);
+  const matches = await findMatches(database, filter, range, tsqueries);
+  const { rows, matchCount } = matches;
   const completions =
-    matches.matchCount < SEARCH_PAGE_SIZE ? await completeQuery(database, filter, tokens) : [];
+    matchCount < SEARCH_PAGE_SIZE ? await completeQuery(database, filter.scopes, tokens) : [];
   if (completions.length === 0) {
     return matches;
   }
-  const fullRange = { offset: 0, limit: range.offset + range.limit };
-  const wordMatches =
-    range.offset === 0 ? matches : await findEntries(database, filter, fullRange, tsqueries);
-  const prefixMatches = await findEntries(
+  const exclusions = matchCount > 0 ? tsqueries.slice(-1).map(matchNot) : [];
+  const prefixTsqueries = await buildTsqueries(database, completions, COMPLETION_LEVELS);
+  const prefixMatches = await findMatches(
     database,
     filter,
-    fullRange,
-    await buildTsqueries(database, completions, COMPLETION_LEVELS),
+    { offset: Math.max(range.offset - matchCount, 0), limit: range.limit - rows.length },
+    prefixTsqueries.map(tsquery => matchAll([tsquery, ...exclusions])),
   );
-  const ids = [...new Set([...wordMatches.ids, ...prefixMatches.ids])].slice(0, fullRange.limit);
-  return { ids: ids.slice(range.offset), matchCount: ids.length };
+  return {
+    rows: [...rows, ...prefixMatches.rows],
+    matchCount: matchCount + prefixMatches.matchCount,
+  };
 }
 
 /** Finds a subset of the words: each is kept, in order of importance, if a match remains. */
-async function findSomeTokens(
-  database: Database,
-  filter: EntryFilter,
-  range: EntryRange,
+async function findSomeTokens<Row>(
+  { database, filter, range, findMatches }: Search<Row>,
   tokens: Token[],
-): Promise<string[]> {
+): Promise<Matches<Row>> {
   const terms = sortTermsByImportance((await parseQueries(database, [tokens])).flat());
   if (terms.length < 2 || terms.length > MAX_TYPED_TOKEN_COUNT) {
-    return [];
+    return NO_MATCHES;
   }
   const matchingTerms: QueryTerm[] = [];
   for (const term of terms) {
     if (
-      await hasEntry(database, filter, formatTsquery([...matchingTerms, term], SUBSTRING_LEVEL))
+      await hasMatch(database, filter, formatTsquery([...matchingTerms, term], SUBSTRING_LEVEL))
     ) {
       matchingTerms.push(term);
     }
   }
   if (matchingTerms.length === 0) {
-    return [];
+    return NO_MATCHES;
   }
   const tsqueries = WORD_LEVELS.map(level => formatTsquery(matchingTerms, level));
-  return (await findEntries(database, filter, range, tsqueries)).ids;
+  return findMatches(database, filter, range, tsqueries);
 }
 
-async function findText(database: Database, filter: EntryFilter, range: EntryRange, text: string) {
+async function findText<Row>(search: Search<Row>, text: string): Promise<Matches<Row>> {
   const tokens = tokenizeQuery(text);
   if (tokens.length === 0) {
-    return [];
+    return NO_MATCHES;
   }
-  const { ids, matchCount } = await findTokens(database, filter, range, tokens);
-  if (matchCount > 0 || tokens.length > MAX_TYPED_TOKEN_COUNT) {
-    return ids;
+  const matches = await findTokens(search, tokens);
+  if (matches.matchCount > 0 || tokens.length > MAX_TYPED_TOKEN_COUNT) {
+    return matches;
   }
   const correctedTokens = await Promise.all(
-    tokens.map(token => correctSpelling(database, filter.scopes, token)),
+    tokens.map(token => correctSpelling(search.database, search.filter.scopes, token)),
   );
   if (correctedTokens.some(token => !tokens.includes(token))) {
-    const correctedMatches = await findTokens(database, filter, range, correctedTokens);
+    const correctedMatches = await findTokens(search, correctedTokens);
     if (correctedMatches.matchCount > 0) {
-      return correctedMatches.ids;
+      return correctedMatches;
     }
   }
-  return findSomeTokens(
-    database,
-    filter,
-    range,
-    removeMoodWords(correctedTokens) ?? correctedTokens,
-  );
+  return findSomeTokens(search, removeMoodWords(correctedTokens) ?? correctedTokens);
 }
 
-/** Returns a page of the ids that match `q`, best first. An empty `q` lists every entry by rank. */
-export async function searchEntries(
-  database: Database,
-  filter: EntryFilter,
-  { q, page }: { q: string; page: number },
-): Promise<Page<string>> {
-  const range = { offset: (page - 1) * SEARCH_PAGE_SIZE, limit: SEARCH_PAGE_SIZE + 1 };
-  const ids = q
-    ? await findText(database, filter, range, q)
-    : (await findEntries(database, filter, range)).ids;
-  return createPage(ids, page, SEARCH_PAGE_SIZE);
-}
-
-export async function hasEntry(database: Database, filter: EntryFilter, tsquery: string) {
-  const { matchCount } = await findEntries(database, filter, { offset: 0, limit: 1 }, [tsquery]);
-  return matchCount > 0;
-}
-
-/** Returns completions of `text` that have a result, so none reveals an unpublished entry. */
-export async function suggestQueries(
-  database: Database,
-  filter: EntryFilter,
-  text: string,
-): Promise<string[]> {
-  const typedTokens = tokenizeQuery(text);
-  const completions = await completeQuery(database, filter, typedTokens);
-  const parsedCompletions = await parseQueries(database, completions);
-  const seenStems = new Set(typedTokens.map(getStem));
-  const suggestions: string[] = [];
-  for (const [index, tokens] of completions.entries()) {
-    const tsquery = formatTsquery(parsedCompletions[index] ?? [], SYNONYM_LEVEL);
-    const newStem = tokens.map(getStem).find(stem => !seenStems.has(stem));
-    if (newStem && (await hasEntry(database, filter, tsquery))) {
-      seenStems.add(newStem);
-      suggestions.push(tokens.map(token => token.spelling).join(' '));
-    }
-  }
-  return suggestions;
+/**
+ * Returns a function that lists a page of the rows that match `q`, best first. An empty `q` lists
+ * every row by rank.
+ */
+export function prepareSearch<Row extends { id: string }>(selectRows: RowSelector<Row>) {
+  const findMatches = prepareMatchFinder(selectRows);
+  return async (
+    database: Database,
+    filter: EntryFilter,
+    { q, page }: { q: string; page: number },
+  ): Promise<Page<Row>> => {
+    const range = { offset: (page - 1) * SEARCH_PAGE_SIZE, limit: SEARCH_PAGE_SIZE };
+    const { rows, matchCount } = await (q
+      ? findText({ database, filter, range, findMatches }, q)
+      : findMatches(database, filter, range));
+    return { items: rows, next: matchCount > page * SEARCH_PAGE_SIZE ? page + 1 : null };
+  };
 }

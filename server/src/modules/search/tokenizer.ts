@@ -6,6 +6,8 @@ export interface Token {
   text: string;
   /** As `text`, but with its katakana. */
   spelling: string;
+  /** The form that every inflection of the word shares. */
+  stem: string;
   /** True for a run of kanji and kana, which may hold several words. */
   isJapanese: boolean;
 }
@@ -28,8 +30,10 @@ const ATTACHED_PARTICLE_BOUNDARY = /(?<=\P{sc=Hiragana})(?=の$)/u;
 
 const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
-function createToken(spelling: string, isJapanese: boolean): Token {
-  return { text: foldKatakana(spelling), spelling, isJapanese };
+export function createToken(spelling: string, isJapanese: boolean): Token {
+  const text = isJapanese ? foldKatakana(spelling) : spelling;
+  const stem = isLatinWord(text) && !UNSTEMMED_WORDS.has(text) ? stemmer(text) : text;
+  return { text, spelling, stem, isJapanese };
 }
 
 /** Splits text into words and Japanese runs. Punctuation and symbols only separate tokens. */
@@ -77,12 +81,7 @@ export function isLatinWord(text: string): boolean {
   return /^[a-z]+$/.test(text);
 }
 
-/** Returns the form that every inflection of a word shares. */
-export function getStem({ text }: Token): string {
-  return isLatinWord(text) && !UNSTEMMED_WORDS.has(text) ? stemmer(text) : text;
-}
-
 /** Returns the key under which a word or phrase is stored in the synonym table. */
 export function getTermKey(tokens: readonly Token[]): string {
-  return tokens.map(getStem).join(' ');
+  return tokens.map(token => token.stem).join(' ');
 }

@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
+import { prepareLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
 import type { CatalogTables } from '../../database/tables/catalog';
 import { listSpellingVariants } from './spellingVariants';
-import { isLatinWord, type Token } from './tokenizer';
+import { createToken, isLatinWord, type Token } from './tokenizer';
 
 /** The scope of the words in the synonym table, which every search consults. */
 export const SYNONYM_SCOPE = 'synonym';
+
+/** A longer query is pasted text, and is neither completed nor corrected. */
+export const MAX_TYPED_TOKEN_COUNT = 8;
 
 const MAX_WORD_LENGTH = 24;
 const MIN_CORRECTABLE_LENGTH = 4;
@@ -35,26 +39,36 @@ export async function recordWords(
   `.execute(database);
 }
 
-/** Returns the most frequent words that extend `prefix`: those of `scopes`, then synonyms. */
-export async function findCompletions(
-  database: Database,
-  scopes: readonly string[],
-  prefix: Token,
-): Promise<Token[]> {
-  const { rows } = await sql<{ word: string; spelling: string }>`
+/** Selects the most frequent words that extend `prefix`: those of the catalog, then synonyms. */
+const selectCompletions = prepareLookup(
+  ['text[]', 'text'],
+  (_database, scopes, prefix) => sql<{ word: string; spelling: string }>`(
     select word, spelling
-    from unnest(${[...scopes, SYNONYM_SCOPE]}::text[]) as scopes (name),
+    from unnest(${scopes}) as scopes (name),
     lateral (
       select * from search_vocabulary
-      where scope = scopes.name and word > ${prefix.text} and word < ${prefix.text + MAX_CODE_POINT}
+      where scope = scopes.name and word > ${prefix} and word < ${prefix} || ${sql.lit(MAX_CODE_POINT)}
       order by frequency desc, length(word), word
-      limit ${MAX_COMPLETION_COUNT_PER_SCOPE}
+      limit ${sql.lit(MAX_COMPLETION_COUNT_PER_SCOPE)}
     ) as completions
-    order by scope = ${SYNONYM_SCOPE}, frequency desc, length(word), word
-  `.execute(database);
+    order by scope = ${sql.lit(SYNONYM_SCOPE)}, frequency desc, length(word), word
+  )`,
+);
+
+/** Returns the queries that result from completing the last of `tokens`. */
+export async function completeQuery(
+  database: Database,
+  scopes: readonly string[],
+  tokens: readonly Token[],
+): Promise<Token[][]> {
+  const prefix = tokens.at(-1);
+  if (!prefix || tokens.length > MAX_TYPED_TOKEN_COUNT) {
+    return [];
+  }
+  const rows = await selectCompletions(database, [...scopes, SYNONYM_SCOPE], prefix.text);
   return rows
     .filter((row, index) => rows.findIndex(({ word }) => word === row.word) === index)
-    .map(({ word, spelling }) => ({ ...prefix, text: word, spelling }));
+    .map(({ spelling }) => [...tokens.slice(0, -1), createToken(spelling, prefix.isJapanese)]);
 }
 
 function includeSingular(word: string): string[] {
@@ -85,5 +99,5 @@ export async function correctSpelling(
     limit 1
   `.execute(database);
   const word = rows[0]?.word;
-  return word && !typedForms.includes(word) ? { ...token, text: word, spelling: word } : token;
+  return word && !typedForms.includes(word) ? createToken(word, false) : token;
 }

@@ -13,16 +13,15 @@ import type { Stores } from '../../stores';
 import { findAssetRows, toAsset } from '../assets/repository';
 import { buildAssetFilter } from '../assets/search';
 import { addMaterials, addPhoto, updateAsset } from '../assets/service';
-import { searchEntries } from '../search/service';
 import { findPublication, resolvePublication, toPublicationFields } from './publicationState';
+import { searchIds } from './searchIds';
 
 export async function searchStaffAssets(
   database: Database,
   query: StaffAssetQuery,
   publicUrl: string,
 ): Promise<Page<StaffAsset>> {
-  const filter = { ...(await buildAssetFilter(database, query)), includesUnpublished: true };
-  const { items: ids, next } = await searchEntries(database, filter, query);
+  const { ids, next } = await searchIds(database, await buildAssetFilter(database, query), query);
   const items = (await findAssetRows(database, ids)).map(row => ({
     ...toAsset(row, publicUrl),
     ...toPublicationFields(row),

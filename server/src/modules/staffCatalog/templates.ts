@@ -12,17 +12,16 @@ import { ApiError } from '../../http/apiError';
 import type { Stores } from '../../stores';
 import { createDesignNotFoundError } from '../designs/repository';
 import { isCatalogPath } from '../media/paths';
-import { sortByIds } from '../search/entries';
-import { searchEntries } from '../search/service';
+import { sortByIds } from '../search/matches';
 import { addTemplate, buildTemplateFilter } from '../templates/service';
 import { resolvePublication, toPublicationFields } from './publicationState';
+import { searchIds } from './searchIds';
 
 export async function searchStaffTemplates(
   database: Database,
   query: TemplateQuery,
 ): Promise<Page<StaffTemplate>> {
-  const filter = { ...buildTemplateFilter(query), includesUnpublished: true };
-  const { items: ids, next } = await searchEntries(database, filter, query);
+  const { ids, next } = await searchIds(database, buildTemplateFilter(query), query);
   const rows = await database
     .selectFrom('templates')
     .select(['id', 'formatId', 'variantId', 'title', 'titleJa', 'tags', 'previewPath'])

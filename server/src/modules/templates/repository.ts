@@ -1,12 +1,10 @@
 import { DIGITAL_FORMAT_GROUPS } from '@surimono/contracts/formats';
 import { PRODUCT_TYPES } from '@surimono/contracts/products';
 import type { Template, TemplateDetail, TemplateSection } from '@surimono/contracts/templates';
-import { type InferResult, type NotNull, type RawBuilder, sql } from 'kysely';
+import { type InferResult, type NotNull, sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import { addToNow, formatTimestamp } from '../../database/time';
 import { getMediaUrl } from '../catalog/mediaUrls';
-import { sortByIds } from '../search/entries';
 
 const NEW_TEMPLATE_DAYS = 14;
 const SECTION_LENGTH = 10;
@@ -19,13 +17,10 @@ const SIMILAR_TEMPLATE_COUNT = 10;
 /** A template of the same format group is as similar as one that shares this many tags. */
 const SAME_GROUP_SCORE = 3;
 
-/** Selects the templates that members can see, without their documents. */
-export function selectPublishedTemplates(database: Database) {
+/** Selects templates without their documents. The caller must restrict it to published ones. */
+export function selectTemplates(database: Database) {
   return database
     .selectFrom('templates')
-    .innerJoin('searchEntries', 'searchEntries.id', 'templates.id')
-    .innerJoin('formats', 'formats.id', 'templates.formatId')
-    .where('visibleFrom', '<=', sql<Date>`now()`)
     .select([
       'templates.id',
       'templates.widthPx',
@@ -38,13 +33,20 @@ export function selectPublishedTemplates(database: Database) {
       'previewPath',
       'dominantColor',
       formatTimestamp('publishedAt').as('publishedAt'),
-      'group',
       sql<boolean>`published_at > ${addToNow(-NEW_TEMPLATE_DAYS, 'days')}`.as('isNew'),
     ])
     .$narrowType<{ previewPath: NotNull }>();
 }
 
-type PublishedTemplateRow = InferResult<ReturnType<typeof selectPublishedTemplates>>[number];
+export function selectPublishedTemplates(database: Database) {
+  return selectTemplates(database)
+    .innerJoin('searchEntries', 'searchEntries.id', 'templates.id')
+    .innerJoin('formats', 'formats.id', 'templates.formatId')
+    .where('visibleFrom', '<=', sql<Date>`now()`)
+    .select('group');
+}
+
+type PublishedTemplateRow = InferResult<ReturnType<typeof selectTemplates>>[number];
 
 export function toTemplate(row: PublishedTemplateRow, publicUrl: string): Template {
   return {
@@ -65,14 +67,11 @@ export function toTemplate(row: PublishedTemplateRow, publicUrl: string): Templa
   };
 }
 
-const selectTemplates = prepareQuery((database, ids: RawBuilder<readonly string[]>) =>
-  selectPublishedTemplates(database).where('templates.id', '=', sql<string>`any(${ids})`),
-);
-
-/** Returns the published templates among `ids`, in that order. */
-export async function findTemplates(database: Database, ids: readonly string[], publicUrl: string) {
-  const rows = await selectTemplates(database, ids);
-  return sortByIds(rows, ids).map(row => toTemplate(row, publicUrl));
+export async function isTemplatePublished(database: Database, id: string): Promise<boolean> {
+  const row = await selectPublishedTemplates(database)
+    .where('templates.id', '=', id)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function findTemplateDetail(

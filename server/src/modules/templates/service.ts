@@ -1,7 +1,7 @@
 import { CUSTOM_FORMAT_KEY, type Format } from '@surimono/contracts/formats';
 import type { TemplateQuery } from '@surimono/contracts/templates';
 import { type DesignDocument, listImageRefs, parseDocument } from '@surimono/document';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import type { CatalogTables, Publication } from '../../database/tables/catalog';
 import { ApiError } from '../../http/apiError';
@@ -11,9 +11,10 @@ import type { TemplateInput } from '../catalog/inputs';
 import { createPublication, getVisibleFrom } from '../catalog/publication';
 import { findFormat } from '../formats/repository';
 import { isCatalogPath } from '../media/paths';
-import { type EntryFilter, matchAttributes, saveEntries } from '../search/entries';
-import { searchEntries } from '../search/service';
-import { findTemplates } from './repository';
+import { saveEntries } from '../search/entries';
+import { type EntryFilter, matchAttributes } from '../search/matches';
+import { prepareSearch } from '../search/service';
+import { selectTemplates, toTemplate } from './repository';
 
 type TemplateRow = Selectable<CatalogTables['templates']>;
 
@@ -133,7 +134,11 @@ export function buildTemplateFilter({ formatId, group }: TemplateQuery): EntryFi
   return { scopes: [TEMPLATE_SCOPE], conditions: matchAttributes({ formatId, group }) };
 }
 
+const searchTemplateRows = prepareSearch((database, ids) =>
+  selectTemplates(database).where('id', '=', sql<string>`any(${ids})`),
+);
+
 export async function searchTemplates(database: Database, query: TemplateQuery, publicUrl: string) {
-  const { items, next } = await searchEntries(database, buildTemplateFilter(query), query);
-  return { items: await findTemplates(database, items, publicUrl), next };
+  const { items, next } = await searchTemplateRows(database, buildTemplateFilter(query), query);
+  return { items: items.map(row => toTemplate(row, publicUrl)), next };
 }
