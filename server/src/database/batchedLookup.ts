@@ -20,7 +20,7 @@ type References<Types extends ParameterTypes> = {
 };
 
 /** Under load, PostgreSQL runs one batch while this process answers the previous one. */
-const MAX_BATCH_SIZE = 16;
+const DEFAULT_MAX_BATCH_SIZE = 16;
 
 /**
  * As `prepareQuery`, but the calls of one event loop turn share a round trip, which costs this
@@ -30,6 +30,7 @@ const MAX_BATCH_SIZE = 16;
 export function prepareLookup<const Types extends ParameterTypes, Row extends object>(
   types: Types,
   buildQuery: (database: Database, ...references: References<Types>) => Expression<Row>,
+  { maxBatchSize = DEFAULT_MAX_BATCH_SIZE } = {},
 ) {
   // A subquery is evaluated once per call instead of once per row.
   const references = types.map((type, index) =>
@@ -66,7 +67,7 @@ export function prepareLookup<const Types extends ParameterTypes, Row extends ob
       new DataLoader((calls: readonly Values<Types>[]) => runBatch(database, calls), {
         cache: false,
         batchScheduleFn: setImmediate,
-        maxBatchSize: MAX_BATCH_SIZE,
+        maxBatchSize,
       });
     loaders.set(database, loader);
     return loader.load(values).catch(async error => {

@@ -2,7 +2,6 @@ import { type RawBuilder, sql } from 'kysely';
 import { aggregateRows, type JsonQuery } from '../../database/aggregateRows';
 import { prepareLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/connection';
-import { prepareQuery } from '../../database/preparedQuery';
 import { getFilterLexeme } from './lexemes';
 import { matchAll, matchAny, quoteLexeme } from './textSearchSyntax';
 
@@ -42,6 +41,9 @@ export type RowSelector<Row> = (
   ids: RawBuilder<readonly string[]>,
 ) => JsonQuery<Row>;
 
+/** Small, because a search can take tens of milliseconds and delays the rest of its batch. */
+const MAX_SEARCH_BATCH_SIZE = 4;
+
 function matchAttribute(name: string, value: string): string {
   return quoteLexeme(getFilterLexeme(name, value));
 }
@@ -67,21 +69,18 @@ export function sortByIds<Row extends { id: string }>(rows: Row[], ids: readonly
 export function prepareMatchFinder<Row extends { id: string }>(
   selectRows: RowSelector<Row>,
 ): MatchFinder<Row> {
-  const selectMatches = prepareQuery(
-    (
-      database,
-      queries: RawBuilder<string[]>,
-      offset: RawBuilder<number>,
-      end: RawBuilder<number>,
-      includesUnpublished: RawBuilder<boolean>,
-    ) => {
+  const selectMatches = prepareLookup(
+    ['text[]', 'integer', 'integer', 'boolean'],
+    (database, queries, offset, end, includesUnpublished) => {
       // A subquery is evaluated once instead of once per row.
       const ids = sql<string[]>`(select ids[${offset} + 1:${end}])::uuid[]`;
       const rows = aggregateRows(database, builder => selectRows(builder, ids));
-      return sql<Matches<Row> & { ids: string[] }>`
+      return sql<Matches<Row> & { ids: string[] }>`(
         select to_json(${ids}) as ids, cardinality(ids) as match_count, ${rows} as rows
-        from find_search_entries(${queries}, ${end} + 1, ${includesUnpublished}) as ids`;
+        from find_search_entries(${queries}::tsquery[], ${end} + 1, ${includesUnpublished}) as ids
+      )`;
     },
+    { maxBatchSize: MAX_SEARCH_BATCH_SIZE },
   );
   return async (database, filter, { offset, limit }, tsqueries) => {
     const condition = formatFilter(filter);
