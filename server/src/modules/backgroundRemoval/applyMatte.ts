@@ -8,20 +8,69 @@ const MIN_NOISE = 300;
 /** An estimate within this distance of 0 or 1 becomes fully transparent or opaque. */
 const ALPHA_MARGIN = 0.25;
 
-/** Returns each pixel's preceding sample in a guide of `sidePx`, and its distance from it. */
+/**
+ * Returns each pixel's preceding sample in a guide of `sidePx`, its distance from that sample, and
+ * the spans of pixels that share one.
+ */
 function mapAxis(lengthPx: number, sidePx: number) {
   const positions = Float32Array.from({ length: lengthPx }, (_, index) =>
     clampNumber(((index + 0.5) * sidePx) / lengthPx - 0.5, 0, sidePx - 1),
   );
   const indices = Int32Array.from(positions, position => Math.min(position, sidePx - 2));
-  return { indices, fractions: positions.map((position, index) => position - indices[index]!) };
+  const spans = Array.from(new Set(indices), sampleIndex => ({
+    sampleIndex,
+    start: indices.indexOf(sampleIndex),
+    end: indices.lastIndexOf(sampleIndex) + 1,
+  }));
+  return {
+    indices,
+    spans,
+    fractions: positions.map((position, index) => position - indices[index]!),
+  };
 }
 
+/** The positions of the guide's planes in a sample. A color takes three, followed by its variance. */
+const FOREGROUND = 0;
+const BACKGROUND = 4;
+const VARIANCE = 3;
+const BAND = 8;
+const PRIOR = 9;
+
 /**
- * Makes the background of RGBA `pixels` transparent, in place. Near the contour, a pixel's alpha is
- * its position between the local background and foreground colors, as far as those two are
- * distinct; otherwise it is the model's. The background's share is then removed from its color.
+ * A pixel's alpha is its position between the local background and foreground colors, as far as
+ * those two are distinct; otherwise it is the model's. The background's share is then removed from
+ * its color.
  */
+function refinePixel(pixels: Uint8ClampedArray, offset: number, sample: Float64Array): void {
+  let contrast = Number.EPSILON;
+  let projection = 0;
+  let distance = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    const axis = sample[FOREGROUND + channel]! - sample[BACKGROUND + channel]!;
+    const difference = pixels[offset + channel]! - sample[BACKGROUND + channel]!;
+    contrast += axis * axis;
+    projection += axis * difference;
+    distance += difference * difference;
+  }
+  const colorAlpha = clampNumber(projection / contrast, 0, 1);
+  const residual = distance - (projection * projection) / contrast;
+  const noise =
+    MIN_NOISE + residual + sample[FOREGROUND + VARIANCE]! + sample[BACKGROUND + VARIANCE]!;
+  const confidence = (sample[BAND]! * contrast) / (contrast + NOISE_FACTOR * noise);
+  const estimate = confidence * colorAlpha + (1 - confidence) * sample[PRIOR]!;
+  const alpha = clampNumber((estimate - ALPHA_MARGIN) / (1 - 2 * ALPHA_MARGIN), 0, 1);
+
+  // The margin makes some mixed pixels opaque, and those would otherwise form a rim.
+  const coverage = confidence * colorAlpha + (1 - confidence) * alpha;
+  for (let channel = 0; channel < 3; channel++) {
+    const foregroundValue = sample[FOREGROUND + channel]!;
+    const mixedValue = coverage * foregroundValue + (1 - coverage) * sample[BACKGROUND + channel]!;
+    pixels[offset + channel] = foregroundValue + alpha * (pixels[offset + channel]! - mixedValue);
+  }
+  pixels[offset + 3]! *= alpha;
+}
+
+/** Makes the background of RGBA `pixels` transparent, in place, and refines those near the contour. */
 export function applyMatte(
   pixels: Uint8ClampedArray,
   { width, height }: SizePx,
@@ -29,65 +78,48 @@ export function applyMatte(
 ): void {
   const columns = mapAxis(width, sidePx);
   const rows = mapAxis(height, sidePx);
-  const foregroundColor = new Float64Array(3);
-  const backgroundColor = new Float64Array(3);
-  const touchesBand = Uint8Array.from(band, (value, cell) =>
-    Number(value || band[cell + 1] || band[cell + sidePx] || band[cell + sidePx + 1]),
-  );
-
-  function samplePlane(plane: Float32Array, cell: number, x: number, y: number) {
-    const top = plane[cell]! * (1 - x) + plane[cell + 1]! * x;
-    const bottom = plane[cell + sidePx]! * (1 - x) + plane[cell + sidePx + 1]! * x;
-    return top * (1 - y) + bottom * y;
-  }
-
-  function refinePixel(offset: number, cell: number, x: number, y: number) {
-    let contrast = Number.EPSILON;
-    let projection = 0;
-    let distance = 0;
-    for (let channel = 0; channel < 3; channel++) {
-      foregroundColor[channel] = samplePlane(foreground.means[channel]!, cell, x, y);
-      backgroundColor[channel] = samplePlane(background.means[channel]!, cell, x, y);
-      const axis = foregroundColor[channel]! - backgroundColor[channel]!;
-      const difference = pixels[offset + channel]! - backgroundColor[channel]!;
-      contrast += axis * axis;
-      projection += axis * difference;
-      distance += difference * difference;
-    }
-    const colorAlpha = clampNumber(projection / contrast, 0, 1);
-    const residual = distance - (projection * projection) / contrast;
-    const noise =
-      MIN_NOISE +
-      residual +
-      samplePlane(foreground.variance, cell, x, y) +
-      samplePlane(background.variance, cell, x, y);
-    const confidence =
-      (samplePlane(band, cell, x, y) * contrast) / (contrast + NOISE_FACTOR * noise);
-    const estimate = confidence * colorAlpha + (1 - confidence) * samplePlane(prior, cell, x, y);
-    const alpha = clampNumber((estimate - ALPHA_MARGIN) / (1 - 2 * ALPHA_MARGIN), 0, 1);
-
-    // The margin makes some mixed pixels opaque, and those would otherwise form a rim.
-    const coverage = confidence * colorAlpha + (1 - confidence) * alpha;
-    for (let channel = 0; channel < 3; channel++) {
-      const mixedValue =
-        coverage * foregroundColor[channel]! + (1 - coverage) * backgroundColor[channel]!;
-      pixels[offset + channel] =
-        foregroundColor[channel]! + alpha * (pixels[offset + channel]! - mixedValue);
-    }
-    pixels[offset + 3]! *= alpha;
-  }
-
+  const planes = [
+    ...[foreground, background].flatMap(({ means, variance }) => [...means, variance]),
+    band,
+    prior,
+  ];
+  const leftSample = new Float64Array(planes.length);
+  const rightSample = new Float64Array(planes.length);
+  const sample = new Float64Array(planes.length);
   const packedPixels = new Uint32Array(pixels.buffer, pixels.byteOffset, width * height);
-  for (let row = 0; row < height; row++) {
-    const firstCell = rows.indices[row]! * sidePx;
-    for (let column = 0; column < width; column++) {
-      const cell = firstCell + columns.indices[column]!;
-      const index = row * width + column;
-      if (touchesBand[cell]) {
-        refinePixel(4 * index, cell, columns.fractions[column]!, rows.fractions[row]!);
+
+  function interpolateVertically(result: Float64Array, cell: number, y: number) {
+    for (let index = 0; index < planes.length; index++) {
+      result[index] = planes[index]![cell]! * (1 - y) + planes[index]![cell + sidePx]! * y;
+    }
+  }
+
+  function refineSpan(row: number, cell: number, start: number, end: number) {
+    interpolateVertically(leftSample, cell, rows.fractions[row]!);
+    interpolateVertically(rightSample, cell + 1, rows.fractions[row]!);
+    for (let column = start; column < end; column++) {
+      const x = columns.fractions[column]!;
+      for (let index = 0; index < sample.length; index++) {
+        sample[index] = leftSample[index]! * (1 - x) + rightSample[index]! * x;
+      }
+      refinePixel(pixels, 4 * (row * width + column), sample);
+    }
+  }
+
+  function processRow(row: number) {
+    for (const { sampleIndex, start, end } of columns.spans) {
+      const cell = rows.indices[row]! * sidePx + sampleIndex;
+      if (band[cell] || band[cell + 1] || band[cell + sidePx] || band[cell + sidePx + 1]) {
+        refineSpan(row, cell, start, end);
       } else if (prior[cell] === 0) {
-        packedPixels[index] = 0;
+        for (let column = start; column < end; column++) {
+          packedPixels[row * width + column] = 0;
+        }
       }
     }
+  }
+
+  for (let row = 0; row < height; row++) {
+    processRow(row);
   }
 }

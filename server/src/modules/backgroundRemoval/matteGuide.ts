@@ -30,7 +30,7 @@ function blurAndTranspose(plane: Float32Array, sidePx: number, radius: number): 
     for (let column = 0; column < sidePx; column++) {
       const start = row * sidePx + Math.max(0, column - radius);
       const end = row * sidePx + Math.min(sidePx, column + radius + 1);
-      // A running sum would lose the smallest weights to cancellation.
+      // A running sum would not return to exactly 0 or 1.
       let sum = 0;
       for (let index = start; index < end; index++) {
         sum += plane[index]!;
@@ -45,26 +45,47 @@ function blurPlane(plane: Float32Array, sidePx: number, radius: number): Float32
   return blurAndTranspose(blurAndTranspose(plane, sidePx, radius), sidePx, radius);
 }
 
-/** `coverage` is the fraction of each pixel's neighborhood that belongs to the class. */
-function estimateColors(rgb: Uint8Array, coverage: Float32Array, sidePx: number): ColorPlanes {
+/**
+ * `coverage` is the fraction of each pixel's neighborhood that belongs to the class. Colors are
+ * estimated only where `region` is not 0.
+ */
+function estimateColors(
+  rgb: Uint8Array,
+  coverage: Float32Array,
+  region: Float32Array,
+  sidePx: number,
+): ColorPlanes {
   const weights = coverage.map(value => value ** SAMPLE_WEIGHT_EXPONENT + MIN_SAMPLE_WEIGHT);
-  const weightSums = blurPlane(weights, sidePx, COLOR_RADIUS);
+  const createPlane = () => new Float32Array(coverage.length);
+  const means: ColorPlanes['means'] = [createPlane(), createPlane(), createPlane()];
+  const variance = createPlane();
 
-  function computeLocalMean(getValue: (index: number) => number) {
-    const weightedValues = weights.map((weight, index) => weight * getValue(index));
-    const sums = blurPlane(weightedValues, sidePx, COLOR_RADIUS);
-    return sums.map((sum, index) => sum / weightSums[index]!);
+  function estimateChannel(row: number, column: number, channel: number) {
+    const lastRow = Math.min(sidePx - 1, row + COLOR_RADIUS);
+    const lastColumn = Math.min(sidePx - 1, column + COLOR_RADIUS);
+    let weightSum = 0;
+    let sum = 0;
+    let squareSum = 0;
+    for (let y = Math.max(0, row - COLOR_RADIUS); y <= lastRow; y++) {
+      for (let x = Math.max(0, column - COLOR_RADIUS); x <= lastColumn; x++) {
+        const weight = weights[y * sidePx + x]!;
+        const value = rgb[3 * (y * sidePx + x) + channel]!;
+        weightSum += weight;
+        sum += weight * value;
+        squareSum += weight * value * value;
+      }
+    }
+    const mean = sum / weightSum;
+    means[channel]![row * sidePx + column] = mean;
+    variance[row * sidePx + column]! += Math.max(0, squareSum / weightSum - mean * mean);
   }
 
-  const red = computeLocalMean(index => rgb[3 * index]!);
-  const green = computeLocalMean(index => rgb[3 * index + 1]!);
-  const blue = computeLocalMean(index => rgb[3 * index + 2]!);
-  const variance = computeLocalMean(
-    index => rgb[3 * index]! ** 2 + rgb[3 * index + 1]! ** 2 + rgb[3 * index + 2]! ** 2,
-  ).map((meanSquare, index) =>
-    Math.max(0, meanSquare - red[index]! ** 2 - green[index]! ** 2 - blue[index]! ** 2),
-  );
-  return { means: [red, green, blue], variance };
+  for (let index = 0; index < region.length; index++) {
+    for (let channel = 0; region[index] && channel < 3; channel++) {
+      estimateChannel(Math.floor(index / sidePx), index % sidePx, channel);
+    }
+  }
+  return { means, variance };
 }
 
 /** Describes both sides of the contour of `mask`. `rgb` is the square image that the model saw. */
@@ -75,13 +96,15 @@ export function createMatteGuide(rgb: Uint8Array, mask: Float32Array, sidePx: nu
   const coverage = blurPlane(binaryMask, sidePx, BAND_RADIUS);
   const band = coverage.map(value => Number(value > 0 && value < 1));
   const backgroundCoverage = coverage.map(value => 1 - value);
+  // Interpolation reads one pixel beyond the band.
+  const colorRegion = blurPlane(band, sidePx, 1);
   return {
     sidePx,
     band,
     prior: mask.map((value, index) =>
       band[index] ? (value + smoothedMask[index]!) / 2 : coverage[index]!,
     ),
-    foreground: estimateColors(rgb, coverage, sidePx),
-    background: estimateColors(rgb, backgroundCoverage, sidePx),
+    foreground: estimateColors(rgb, coverage, colorRegion, sidePx),
+    background: estimateColors(rgb, backgroundCoverage, colorRegion, sidePx),
   };
 }
