@@ -93,6 +93,15 @@ describe('normalization', () => {
     expectColor(await readPixel(stored, 8, 8), [200, 80, 64], tolerance);
   });
 
+  test.each([3, 4])('keeps every byte of the pixels of a PNG with %i channels', async channels => {
+    const raw = { width: 61, height: 47, channels };
+    const pixels = Buffer.from(
+      Array.from({ length: 61 * 47 * channels }, (_, index) => (index * index) % 257),
+    );
+    const { stored } = await uploadAndDownload(await sharp(pixels, { raw }).png().toBuffer());
+    expect(await sharp(stored).raw().toBuffer()).toEqual(pixels);
+  });
+
   test('keeps the alpha of a grayscale PNG', async () => {
     const source = await createSolidImage(8, 8, '#80808080').toColourspace('b-w').png().toBuffer();
     const { stored } = await uploadAndDownload(source);

@@ -20,10 +20,11 @@ export function encodeRendition(input: { bytes: Uint8Array; rendition: Rendition
 }
 
 export async function encodeRenditions(image: Sharp): Promise<Renditions> {
-  return {
-    thumbnail: await resizeToWebp(image, 'thumbnail'),
-    proxy: await resizeToWebp(image, 'proxy'),
-  };
+  const [thumbnail, proxy] = await Promise.all([
+    resizeToWebp(image, 'thumbnail'),
+    resizeToWebp(image, 'proxy'),
+  ]);
+  return { thumbnail, proxy };
 }
 
 /** Stores an image with its renditions. */
