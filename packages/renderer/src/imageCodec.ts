@@ -24,6 +24,16 @@ export function limitSize({ width, height }: SizePx, maxSidePx: number): SizePx 
   };
 }
 
+export function encodeSkiaImage(image: SkImage, format: ImageFormat, quality?: number): Uint8Array {
+  'worklet';
+  const bytes = image.encodeToBytes(IMAGE_FORMATS[format], quality);
+  // Native Skia returns null on failure, which its types omit.
+  if (!bytes) {
+    throw new Error(`Cannot encode a ${image.width()}×${image.height()} image as ${format}`);
+  }
+  return bytes;
+}
+
 /** Creates a codec on Skia's own PNG, JPEG and WebP support. */
 export function createSkiaImageCodec(skia: SkiaApi): ImageCodec {
   return {
@@ -46,8 +56,6 @@ export function createSkiaImageCodec(skia: SkiaApi): ImageCodec {
         lazyImage.dispose();
       }
     },
-    async encodeImage(image, format, quality) {
-      return image.encodeToBytes(IMAGE_FORMATS[format], quality);
-    },
+    encodeImage: async (image, format, quality) => encodeSkiaImage(image, format, quality),
   };
 }

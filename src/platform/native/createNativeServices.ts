@@ -21,6 +21,7 @@ import { requestIdToken } from './requestIdToken';
 import { SkiaSceneCanvas } from './SkiaSceneCanvas';
 import { SystemWebView } from './SystemWebView';
 import { tokenStorage } from './tokenStorage';
+import { withBackgroundEncoding } from './withBackgroundEncoding';
 import { withSrgbConversion } from './withSrgbConversion';
 
 export function createNativeServices(apiUrl: string): PlatformServices {
@@ -53,7 +54,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     playHapticTick: () => triggerHaptic('selection'),
     requestIdToken,
     loadFontFile,
-    imageCodec: withSrgbConversion(Skia, createSkiaImageCodec(Skia)),
+    imageCodec: withBackgroundEncoding(withSrgbConversion(Skia, createSkiaImageCodec(Skia))),
     SceneCanvas: SkiaSceneCanvas,
     WebView: SystemWebView,
     LinearGradient,
