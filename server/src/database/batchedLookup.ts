@@ -25,7 +25,7 @@ const DEFAULT_MAX_BATCH_SIZE = 16;
 /**
  * As `prepareQuery`, but the calls of one event loop turn share a round trip, which costs this
  * process more than the rest of a small request. Nothing is cached or deduplicated. A batch runs its
- * lookups in sequence, so each must be cheap and take no lock.
+ * lookups in sequence, so none may take a lock, and a slow one needs a small `maxBatchSize`.
  */
 export function prepareLookup<const Types extends ParameterTypes, Row extends object>(
   types: Types,

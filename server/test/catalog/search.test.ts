@@ -280,6 +280,15 @@ test('concurrent searches and suggestions give the results of sequential ones', 
   expect(await Promise.all(urls.map(getBody))).toEqual(expectedBodies);
 });
 
+test('a category with query syntax or a NUL does not affect the searches beside it', async () => {
+  const responses = await Promise.all(
+    ["' | !'", '\\', 'a\0', ''].map(category =>
+      member.get(`/assets?${new URLSearchParams({ q: 'onomichi', category })}`),
+    ),
+  );
+  expect(responses.map(({ status, body }) => body.items?.length ?? status)).toEqual([0, 0, 400, 1]);
+});
+
 describe('publication', () => {
   test('neither lists nor suggests a draft or a scheduled asset', async () => {
     await addMaterials(['Secretdraft'], { publishedAt: null });
